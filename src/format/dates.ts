@@ -1,0 +1,105 @@
+import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
+import { ca } from 'date-fns/locale/ca';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { eu } from 'date-fns/locale/eu';
+import { fr } from 'date-fns/locale/fr';
+import { gl } from 'date-fns/locale/gl';
+import { pt } from 'date-fns/locale/pt';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Language } from '@/i18n/languages';
+
+/** An ISO date, month or timestamp; epoch milliseconds; or a Date. */
+export type DateValue = string | number | Date;
+
+const DEFAULT_PATTERNS = {
+  medium: 'd LLL yyyy',
+  long: 'd MMMM yyyy',
+  numeric: 'dd/MM/yyyy',
+  dayMonth: 'd LLL',
+  monthYear: 'LLLL yyyy',
+  shortMonthYear: 'LLL yyyy',
+  month: 'LLLL',
+  shortMonth: 'LLL',
+  dateTime: 'd LLL yyyy, HH:mm',
+};
+
+export type DateStyle = keyof typeof DEFAULT_PATTERNS;
+
+interface DateConventions {
+  locale: Locale;
+  patterns?: Partial<Record<DateStyle, string>>;
+}
+
+const ASTURIAN_MONTHS =
+  'xineru febreru marzu abril mayu xunu xunetu agostu setiembre ochobre payares avientu'.split(' ');
+
+/** date-fns has no Asturian locale. The patterns above need only its month names. */
+const ast: Locale = {
+  ...es,
+  code: 'ast',
+  localize: {
+    ...es.localize,
+    month: (monthIndex, options) => {
+      const name = ASTURIAN_MONTHS[monthIndex] ?? '';
+      if (options?.width !== 'wide') return name === 'xunetu' ? 'xnt' : name.slice(0, 3);
+      if (options.context === 'standalone') return name;
+      return /^[ao]/.test(name) ? `d’${name}` : `de ${name}`;
+    },
+  },
+};
+
+/** The locale data is bundled, so dates do not depend on the languages that the phone has. */
+const dateConventions: Record<Language, DateConventions> = {
+  es: { locale: es, patterns: { long: "d 'de' MMMM 'de' yyyy" } },
+  en: { locale: enGB },
+  pt: { locale: pt, patterns: { long: "d 'de' MMMM 'de' yyyy" } },
+  gl: { locale: gl, patterns: { long: "d 'de' MMMM 'de' yyyy" } },
+  // In Catalan and Asturian, MMMM includes the preposition, which elides before a vowel.
+  ca: { locale: ca, patterns: { long: "d MMMM 'de' yyyy" } },
+  ast: { locale: ast, patterns: { long: "d MMMM 'de' yyyy" } },
+  fr: { locale: fr },
+  eu: {
+    locale: eu,
+    patterns: {
+      medium: 'yyyy LLL d',
+      long: "yyyy, LLLL'k' d",
+      numeric: 'yyyy/MM/dd',
+      dayMonth: 'LLL d',
+      monthYear: 'yyyy LLLL',
+      shortMonthYear: 'yyyy LLL',
+      dateTime: 'yyyy LLL d, HH:mm',
+    },
+  },
+};
+
+/** An ISO date is read as local midnight, so no time zone changes its day. */
+export function formatDate(
+  value: DateValue,
+  language: Language,
+  style: DateStyle = 'medium',
+): string {
+  const { locale, patterns } = dateConventions[language];
+  const date = typeof value === 'string' ? parseISO(value) : value;
+  return format(date, patterns?.[style] ?? DEFAULT_PATTERNS[style], { locale });
+}
+
+/** Returns the local calendar day of `date` as `yyyy-MM-dd`. */
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns the ISO date in Europe/Madrid, which is the server's definition of today. */
+export function getToday(): string {
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
+    timeZone: 'Europe/Madrid',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  })
+    .format(new Date())
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
