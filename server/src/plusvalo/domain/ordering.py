@@ -1,0 +1,42 @@
+"""The order in which transactions take effect."""
+
+from collections.abc import Iterable
+from datetime import date, time
+from itertools import groupby
+from operator import attrgetter
+
+from plusvalo.domain.transactions import Transaction
+
+_get_trade_date = attrgetter("details.trade_date")
+
+
+def sort_transactions(transactions: Iterable[Transaction]) -> list[Transaction]:
+    """Sort by trade date, then execution time where known, then entry order.
+
+    A split comes before the other transactions of its day.
+    """
+    by_entry_order = sorted(transactions, key=_get_date_and_sequence)
+    result: list[Transaction] = []
+    for _, group in groupby(by_entry_order, key=_get_trade_date):
+        day_transactions = list(group)
+        result += _sort_day(day_transactions) if len(day_transactions) > 1 else day_transactions
+    return result
+
+
+def _get_date_and_sequence(transaction: Transaction) -> tuple[date, int]:
+    return transaction.details.trade_date, transaction.sequence
+
+
+def _sort_day(transactions: list[Transaction]) -> list[Transaction]:
+    """Sort one day's `transactions`, given in entry order.
+
+    A transaction with no execution time stays after all those entered before it.
+    """
+    latest_time = time.min
+    sort_keys: list[tuple[bool, time, int]] = []
+    for index, transaction in enumerate(transactions):
+        details = transaction.details
+        effective_time = latest_time if details.execution_time is None else details.execution_time
+        latest_time = max(latest_time, effective_time)
+        sort_keys.append((details.type != "split", effective_time, index))
+    return [transactions[index] for _, _, index in sorted(sort_keys)]

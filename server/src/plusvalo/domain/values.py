@@ -1,0 +1,68 @@
+"""Value types shared by the domain and the API, with the constraints that Pydantic enforces."""
+
+from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal
+from typing import Annotated
+
+from pydantic import (
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+ZERO = Decimal(0)
+ONE = Decimal(1)
+CENT = Decimal("0.01")
+
+MAX_DECIMAL_PLACES = 18
+_SMALLEST_QUANTITY = ONE.scaleb(-MAX_DECIMAL_PLACES)
+# Under the default context, `quantize` raises when its result has more than 28 digits.
+_ROUNDING_CONTEXT = Context(prec=MAX_PREC)
+
+JSON_CONFIG = ConfigDict(
+    alias_generator=to_camel,
+    validate_by_name=True,
+    serialize_by_alias=True,
+    hide_input_in_errors=True,
+)
+
+
+def round_to_cents(amount: Decimal) -> Decimal:
+    """Round `amount` half-up to two decimal places. Adding ZERO turns -0.00 into 0.00."""
+    return amount.quantize(CENT, ROUND_HALF_UP, _ROUNDING_CONTEXT) + ZERO
+
+
+def round_quantity(quantity: Decimal) -> Decimal:
+    """Round a computed `quantity` to MAX_DECIMAL_PLACES, so that a sale can state it exactly."""
+    rounded = quantity.quantize(_SMALLEST_QUANTITY, ROUND_HALF_UP, _ROUNDING_CONTEXT)
+    return quantity if rounded == quantity else rounded
+
+
+def format_decimal(value: Decimal) -> str:
+    """Return `value` in positional notation; `str` would return `1E-8`."""
+    return format(value, "f")
+
+
+_SERIALIZER = PlainSerializer(format_decimal, return_type=str, when_used="json")
+
+DecimalString = Annotated[Decimal, _SERIALIZER, WithJsonSchema({"type": "string"})]
+
+_INPUT_BOUNDS = Field(lt=10**15, max_digits=34, decimal_places=MAX_DECIMAL_PLACES)
+_INPUT_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,15}(\.[0-9]{1,18})?$"})
+
+NonNegativeDecimal = Annotated[Decimal, Field(ge=0), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
+PositiveDecimal = Annotated[Decimal, Field(gt=0), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
+Fraction = Annotated[Decimal, Field(ge=0, le=1), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
+PositiveFraction = Annotated[Decimal, Field(gt=0, le=1), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
+
+CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
+# The check digit is not verified: brokers' files contain well-formed ISINs that fail it.
+Isin = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{2}[A-Za-z0-9]{9}[0-9]$"
+    ),
+]
