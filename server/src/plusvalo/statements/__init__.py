@@ -1,0 +1,1 @@
+"""Broker statements to rows. `parse.parse_statement` is the entry point."""
