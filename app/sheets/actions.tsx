@@ -1,0 +1,1 @@
+export { ActionMenuSheet as default } from '@/components/sheets/ActionMenu';

@@ -1,0 +1,1 @@
+export { OptionSheet as default } from '@/components/sheets/OptionPicker';

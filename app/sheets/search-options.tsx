@@ -1,0 +1,1 @@
+export { SearchableOptionSheet as default } from '@/components/sheets/OptionPicker';

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, playHaptic, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import type { BooleanControlProps } from './Switch';
+import { Touchable } from './Touchable';
+
+interface CheckboxProps extends BooleanControlProps {
+  /** Shown beside the box as part of the same target. */
+  children?: ReactNode;
+}
+
+export function Checkbox({
+  label,
+  value,
+  onChange,
+  disabled,
+  children,
+}: CheckboxProps): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!value);
+      }}
+      style={styles.target}
+    >
+      <View style={[styles.box, value && styles.checkedBox]}>
+        {value && <Icon name="check-bold" size={16} tone="inverse" />}
+      </View>
+      {children !== undefined && (
+        <Column fill gap="xs">
+          {children}
+        </Column>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.xs,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

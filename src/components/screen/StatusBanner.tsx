@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLastUpdatedAt } from '@/api/useLastUpdatedAt';
+import { useFormat } from '@/format';
+import { useTranslation } from '@/i18n';
+import { useIsOffline } from '@/state/connectivity';
+import { useIsDemo } from '@/state/session';
+import { useSessionActions } from '@/state/useSessionActions';
+import { radii, sizes, spacing, tones, type Tone } from '@/theme';
+
+import { Button, type ButtonAction } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+/** Says that the screen shows the demo sample or cached data. Renders nothing otherwise. */
+export function StatusBanner(): ReactElement | null {
+  const isDemo = useIsDemo();
+  const isOffline = useIsOffline();
+  if (isDemo) return <DemoBanner />;
+  return isOffline ? <OfflineBanner /> : null;
+}
+
+function DemoBanner(): ReactElement {
+  const { t } = useTranslation('ui');
+  const { signOut } = useSessionActions();
+  return (
+    <Banner
+      icon="flask-outline"
+      tone="info"
+      message={t('banners.demo')}
+      action={{ label: t('banners.leaveDemo'), onPress: () => void signOut() }}
+    />
+  );
+}
+
+function OfflineBanner(): ReactElement {
+  const { t } = useTranslation('ui');
+  const { formatDate } = useFormat();
+  const lastUpdatedAt = useLastUpdatedAt();
+  const message =
+    lastUpdatedAt === null
+      ? t('banners.offline')
+      : t('banners.offlineSince', { time: formatDate(lastUpdatedAt, 'dateTime') });
+  return <Banner icon="cloud-off-outline" tone="warning" message={message} />;
+}
+
+interface BannerProps {
+  icon: IconName;
+  tone: Tone;
+  message: string;
+  action?: ButtonAction;
+}
+
+function Banner({ icon, tone, message, action }: BannerProps): ReactElement {
+  const { tint, fill } = tones[tone];
+  return (
+    <Row
+      gap="sm"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}33` }]}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+      <Text variant="label" tone={tone} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="text" size="small" style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: radii.md,
+    borderWidth: 1,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { marginRight: -14 },
+});
