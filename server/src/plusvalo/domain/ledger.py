@@ -31,6 +31,13 @@ class Ledger:
     assets: Mapping[UUID, Asset]
     transactions: Sequence[Transaction]
 
+    def find_transaction(self, transaction_id: UUID) -> Transaction | None:
+        return next((item for item in self.transactions if item.id == transaction_id), None)
+
+    def get_next_sequence(self) -> int:
+        """Return a `sequence` that sorts after every stored transaction."""
+        return max((transaction.sequence for transaction in self.transactions), default=0) + 1
+
     def get_scope_id(self, portfolio_id: UUID) -> UUID | None:
         return None if self.portfolios[portfolio_id].include_in_tax else portfolio_id
 

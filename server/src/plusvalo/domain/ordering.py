@@ -1,6 +1,7 @@
 """The order in which transactions take effect."""
 
-from collections.abc import Iterable
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable, Sequence
 from datetime import date, time
 from itertools import groupby
 from operator import attrgetter
@@ -21,6 +22,22 @@ def sort_transactions(transactions: Iterable[Transaction]) -> list[Transaction]:
         day_transactions = list(group)
         result += _sort_day(day_transactions) if len(day_transactions) > 1 else day_transactions
     return result
+
+
+def merge_transactions(
+    sorted_transactions: Sequence[Transaction], added: Sequence[Transaction]
+) -> list[Transaction]:
+    """Return `sorted_transactions` with `added`, sorting only the dates that `added` spans."""
+    if not added:
+        return list(sorted_transactions)
+    added_dates = list(map(_get_trade_date, added))
+    start_index = bisect_left(sorted_transactions, min(added_dates), key=_get_trade_date)
+    end_index = bisect_right(sorted_transactions, max(added_dates), key=_get_trade_date)
+    return [
+        *sorted_transactions[:start_index],
+        *sort_transactions([*sorted_transactions[start_index:end_index], *added]),
+        *sorted_transactions[end_index:],
+    ]
 
 
 def _get_date_and_sequence(transaction: Transaction) -> tuple[date, int]:

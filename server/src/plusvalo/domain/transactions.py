@@ -13,7 +13,14 @@ from enum import StrEnum
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, TypeAdapter
+from pydantic import (
+    AfterValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    TypeAdapter,
+    ValidationInfo,
+)
 from pydantic_core import PydanticCustomError
 
 from plusvalo.domain.values import (
@@ -29,6 +36,10 @@ from plusvalo.domain.values import (
 
 def _remove_time_zone(value: time) -> time:
     return value.replace(tzinfo=None)
+
+
+def _discard_rate_for_euros(eur_rate: Decimal | None, info: ValidationInfo) -> Decimal | None:
+    return None if info.data.get("currency") == "EUR" else eur_rate
 
 
 TradeDate = Annotated[date, Field(ge=date(1950, 1, 1), le=date(2100, 12, 31))]
@@ -53,7 +64,7 @@ class _Details:
 @dataclass(frozen=True, slots=True, kw_only=True)
 class _MonetaryDetails(_Details):
     currency: CurrencyCode
-    eur_rate: PositiveDecimal | None = None
+    eur_rate: Annotated[PositiveDecimal | None, AfterValidator(_discard_rate_for_euros)] = None
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -262,13 +273,18 @@ TransactionType = Literal[
 
 @dataclass(frozen=True, slots=True)
 class Transaction:
-    """A stored transaction. `sequence` is the entry order; `import_batch_id` is None if manual."""
+    """A stored transaction.
+
+    `sequence` is the entry order. `import_batch_id` is None for a manual entry. `original_details`
+    holds the details before the first edit, so that an import still recognises its duplicate.
+    """
 
     id: UUID
     portfolio_id: UUID
     sequence: int
     details: TransactionDetails
     import_batch_id: UUID | None = None
+    original_details: TransactionDetails | None = None
 
 
 def get_asset_ids(details: TransactionDetails) -> tuple[UUID, ...]:

@@ -4,6 +4,7 @@ from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal
 from typing import Annotated
 
 from pydantic import (
+    BeforeValidator,
     ConfigDict,
     Field,
     PlainSerializer,
@@ -49,13 +50,27 @@ _SERIALIZER = PlainSerializer(format_decimal, return_type=str, when_used="json")
 
 DecimalString = Annotated[Decimal, _SERIALIZER, WithJsonSchema({"type": "string"})]
 
-_INPUT_BOUNDS = Field(lt=10**15, max_digits=34, decimal_places=MAX_DECIMAL_PLACES)
+
+def _reject_float(value: object) -> object:
+    if isinstance(value, float):
+        raise ValueError("a decimal must be a string, because a JSON number loses digits")
+    return value
+
+
+_BoundedDecimal = Annotated[
+    Decimal, Field(lt=10**15, max_digits=34, decimal_places=MAX_DECIMAL_PLACES)
+]
+_FLOAT_CHECK = BeforeValidator(_reject_float)
 _INPUT_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,15}(\.[0-9]{1,18})?$"})
 
-NonNegativeDecimal = Annotated[Decimal, Field(ge=0), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
-PositiveDecimal = Annotated[Decimal, Field(gt=0), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
-Fraction = Annotated[Decimal, Field(ge=0, le=1), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
-PositiveFraction = Annotated[Decimal, Field(gt=0, le=1), _INPUT_BOUNDS, _SERIALIZER, _INPUT_SCHEMA]
+NonNegativeDecimal = Annotated[
+    _BoundedDecimal, Field(ge=0), _FLOAT_CHECK, _SERIALIZER, _INPUT_SCHEMA
+]
+PositiveDecimal = Annotated[_BoundedDecimal, Field(gt=0), _FLOAT_CHECK, _SERIALIZER, _INPUT_SCHEMA]
+Fraction = Annotated[_BoundedDecimal, Field(ge=0, le=1), _FLOAT_CHECK, _SERIALIZER, _INPUT_SCHEMA]
+PositiveFraction = Annotated[
+    _BoundedDecimal, Field(gt=0, le=1), _FLOAT_CHECK, _SERIALIZER, _INPUT_SCHEMA
+]
 
 CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]

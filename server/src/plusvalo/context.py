@@ -1,0 +1,52 @@
+"""The objects that a process creates once and that requests and jobs share."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session, sessionmaker
+
+from plusvalo.core.clock import Clock
+from plusvalo.core.database import create_database_engine
+from plusvalo.core.encryption import configure_keyring
+from plusvalo.core.result_cache import ResultCache
+from plusvalo.core.settings import Settings
+from plusvalo.features.ledger.cache import LedgerCache
+from plusvalo.providers.ecb import FxRateProvider
+from plusvalo.providers.email import EmailSender
+
+_SHARED_CACHE_ENTRY_COUNT = 1000
+
+
+@dataclass(frozen=True, kw_only=True)
+class Providers:
+    """Outside services. None means that the operator has not configured the service."""
+
+    email_sender: EmailSender
+    fx_rate_provider: FxRateProvider
+
+
+@dataclass(frozen=True, kw_only=True)
+class AppContext:
+    """`shared_cache` holds data that belongs to no user, such as rates and prices."""
+
+    settings: Settings
+    providers: Providers
+    clock: Clock
+    engine: Engine
+    session_factory: sessionmaker[Session]
+    ledger_cache: LedgerCache
+    shared_cache: ResultCache
+
+
+def create_context(settings: Settings, providers: Providers, clock: Clock) -> AppContext:
+    configure_keyring(settings)
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    return AppContext(
+        settings=settings,
+        providers=providers,
+        clock=clock,
+        engine=engine,
+        session_factory=sessionmaker(engine, expire_on_commit=False),
+        ledger_cache=LedgerCache(settings.cached_transaction_limit),
+        shared_cache=ResultCache(_SHARED_CACHE_ENTRY_COUNT),
+    )

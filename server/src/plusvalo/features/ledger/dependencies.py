@@ -1,0 +1,25 @@
+from typing import Annotated
+
+from fastapi import Depends
+
+from plusvalo.dependencies import ContextDependency, SessionDependency
+from plusvalo.features.auth.dependencies import UserDependency
+from plusvalo.features.ledger.cache import LedgerSnapshot
+from plusvalo.features.ledger.reader import load_ledger
+from plusvalo.features.ledger.writer import LedgerWriter, lock_ledger
+
+
+def _load_request_ledger(
+    user: UserDependency, session: SessionDependency, context: ContextDependency
+) -> LedgerSnapshot:
+    return load_ledger(session, context, user.id)
+
+
+def _lock_request_ledger(
+    user: UserDependency, session: SessionDependency, context: ContextDependency
+) -> LedgerWriter:
+    return lock_ledger(session, context, user.id)
+
+
+SnapshotDependency = Annotated[LedgerSnapshot, Depends(_load_request_ledger)]
+WriterDependency = Annotated[LedgerWriter, Depends(_lock_request_ledger)]

@@ -1,0 +1,29 @@
+"""The scheduled jobs. Each is idempotent and also runs when the scheduler starts."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from apscheduler.triggers.base import BaseTrigger
+from apscheduler.triggers.cron import CronTrigger
+from apscheduler.triggers.interval import IntervalTrigger
+
+from plusvalo.context import AppContext
+from plusvalo.features.auth.codes import delete_expired_codes
+from plusvalo.features.auth.sessions import delete_expired_sessions
+from plusvalo.features.fx_rates.service import refresh_fx_rates
+from plusvalo.features.rate_limits.service import delete_expired_rate_limits
+
+
+@dataclass(frozen=True)
+class Job:
+    function: Callable[[AppContext], object]
+    trigger: BaseTrigger
+
+
+JOBS = [
+    # The ECB publishes at about 16:00 in Frankfurt. The other runs make up for a failed one.
+    Job(refresh_fx_rates, CronTrigger(minute=30, timezone="Europe/Berlin")),
+    Job(delete_expired_codes, IntervalTrigger(hours=1)),
+    Job(delete_expired_sessions, IntervalTrigger(hours=1)),
+    Job(delete_expired_rate_limits, IntervalTrigger(hours=1)),
+]

@@ -1,0 +1,108 @@
+from datetime import UTC, date, datetime
+from decimal import Decimal
+
+import hypothesis
+import pytest
+import stamina
+from fastapi.testclient import TestClient
+
+from dev.clock import FixedClock
+from dev.databases import create_temporary_database, migrate_database
+from dev.emails import InMemoryEmailSender
+from dev.settings import create_development_settings
+from plusvalo.app import create_api
+from plusvalo.context import Providers, create_context
+from plusvalo.core.database import Base
+from plusvalo.domain.fx_rates import FxRate
+from plusvalo.features.fx_rates.service import store_fx_rates
+from tests.support.api_user import ApiUser
+from tests.support.fake_rate_provider import FakeRateProvider
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def disable_retry_delays():
+    with stamina.set_testing(True, attempts=10, cap=True):
+        yield
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def settings(database_url):
+    return create_development_settings(database_url)
+
+
+@pytest.fixture
+def clock():
+    return FixedClock(datetime(2026, 12, 15, 12, tzinfo=UTC))
+
+
+@pytest.fixture
+def providers():
+    return Providers(
+        email_sender=InMemoryEmailSender(),
+        fx_rate_provider=FakeRateProvider(),
+    )
+
+
+@pytest.fixture
+def context(settings, providers, clock):
+    """A context with empty tables and caches."""
+    context = create_context(settings, providers, clock)
+    with context.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+    yield context
+    context.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api():
+    return create_api()
+
+
+@pytest.fixture
+def client(api, context):
+    api.state.context = context
+    with TestClient(api, client=("127.0.0.1", 50000)) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def user(client, context):
+    return ApiUser(client, context, "ana@example.com")
+
+
+@pytest.fixture
+def other_user(client, context):
+    return ApiUser(client, context, "bruno@example.com")
+
+
+@pytest.fixture
+def pro_user(client, context):
+    user = ApiUser(client, context, "carmen@example.com")
+    user.set_plan("pro")
+    return user
+
+
+@pytest.fixture
+def store_rates(context):
+    """Return a function that stores fixings: `store_rates("USD", {"2025-03-03": "1.10"})`."""
+
+    def store_currency_rates(currency, rate_by_date):
+        rates = [
+            FxRate(date.fromisoformat(day), currency, Decimal(rate))
+            for day, rate in rate_by_date.items()
+        ]
+        with context.session_factory.begin() as session:
+            store_fx_rates(session, rates)
+
+    return store_currency_rates
