@@ -13,12 +13,10 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev import databases
-from dev.emails import InMemoryEmailSender, create_email_router
+from dev.emails import create_email_router
+from dev.environment import create_development_environment
 from dev.logins import FREE_EMAIL, PRO_EMAIL, seed_test_logins
-from dev.providers import create_development_providers
-from dev.settings import create_development_settings
 from plusvalo.app import create_app
-from plusvalo.context import create_context
 from plusvalo.core.clock import Clock
 from plusvalo.core.logging_setup import configure_logging
 from plusvalo.scheduler import start_scheduler
@@ -29,16 +27,11 @@ _BROWSER_PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 def serve_api(database_url: str) -> None:
     databases.create_database_if_missing(database_url)
     databases.migrate_database(database_url)
-    clock = Clock()
-    email_sender = InMemoryEmailSender()
-    context = create_context(
-        create_development_settings(database_url),
-        create_development_providers(email_sender, clock),
-        clock,
-    )
+    environment = create_development_environment(database_url, Clock())
+    context = environment.context
     seed_test_logins(context)
     app = create_app(context)
-    app.include_router(create_email_router(email_sender))
+    app.include_router(create_email_router(environment.email_sender))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=_BROWSER_PREVIEW_ORIGINS,
@@ -48,6 +41,9 @@ def serve_api(database_url: str) -> None:
     host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
     print(f"API on http://{host}:{port}. Test logins: {FREE_EMAIL}, {PRO_EMAIL}", flush=True)
     scheduler = BackgroundScheduler(timezone="UTC")
+    scheduler.add_job(
+        environment.market_data_provider.update_anchored_closes, "interval", seconds=5
+    )
     start_scheduler(scheduler, context)
     try:
         uvicorn.run(app, host=host, port=port, log_config=None, timeout_graceful_shutdown=2)

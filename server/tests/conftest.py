@@ -16,6 +16,7 @@ from plusvalo.core.database import Base
 from plusvalo.domain.fx_rates import FxRate
 from plusvalo.features.fx_rates.service import store_fx_rates
 from tests.support.api_user import ApiUser
+from tests.support.fake_market_data_provider import ScriptedMarketDataProvider
 from tests.support.fake_rate_provider import FakeRateProvider
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -46,10 +47,16 @@ def clock():
 
 
 @pytest.fixture
-def providers():
+def market_data():
+    return ScriptedMarketDataProvider()
+
+
+@pytest.fixture
+def providers(market_data):
     return Providers(
         email_sender=InMemoryEmailSender(),
         fx_rate_provider=FakeRateProvider(),
+        market_data_provider=market_data,
     )
 
 

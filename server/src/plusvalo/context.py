@@ -13,6 +13,8 @@ from plusvalo.core.settings import Settings
 from plusvalo.features.ledger.cache import LedgerCache
 from plusvalo.providers.ecb import FxRateProvider
 from plusvalo.providers.email import EmailSender
+from plusvalo.providers.market_data.protocol import MarketDataProvider
+from plusvalo.providers.statement_extractor import StatementExtractor
 
 _SHARED_CACHE_ENTRY_COUNT = 1000
 
@@ -23,6 +25,8 @@ class Providers:
 
     email_sender: EmailSender
     fx_rate_provider: FxRateProvider
+    market_data_provider: MarketDataProvider | None = None
+    statement_extractor: StatementExtractor | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

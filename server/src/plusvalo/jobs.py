@@ -11,6 +11,7 @@ from plusvalo.context import AppContext
 from plusvalo.features.auth.codes import delete_expired_codes
 from plusvalo.features.auth.sessions import delete_expired_sessions
 from plusvalo.features.fx_rates.service import refresh_fx_rates
+from plusvalo.features.market_data.jobs import refresh_market_data
 from plusvalo.features.rate_limits.service import delete_expired_rate_limits
 
 
@@ -23,6 +24,7 @@ class Job:
 JOBS = [
     # The ECB publishes at about 16:00 in Frankfurt. The other runs make up for a failed one.
     Job(refresh_fx_rates, CronTrigger(minute=30, timezone="Europe/Berlin")),
+    Job(refresh_market_data, IntervalTrigger(minutes=5)),
     Job(delete_expired_codes, IntervalTrigger(hours=1)),
     Job(delete_expired_sessions, IntervalTrigger(hours=1)),
     Job(delete_expired_rate_limits, IntervalTrigger(hours=1)),

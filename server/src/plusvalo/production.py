@@ -8,13 +8,20 @@ from plusvalo.core.logging_setup import configure_logging
 from plusvalo.core.settings import Settings
 from plusvalo.providers.ecb import EcbRateProvider, EcbSettings
 from plusvalo.providers.email import SmtpEmailSender, SmtpSettings
+from plusvalo.providers.language_model import LanguageModelSettings, create_language_model
+from plusvalo.providers.market_data.adapter import create_market_data_provider
+from plusvalo.providers.market_data.config import MarketDataSettings
+from plusvalo.providers.statement_extractor import LanguageModelExtractor
 
 
 def create_production_context() -> AppContext:
     configure_logging()
     client = httpx2.Client()
+    language_model = create_language_model(client, LanguageModelSettings())
     providers = Providers(
         email_sender=SmtpEmailSender(SmtpSettings()),
         fx_rate_provider=EcbRateProvider(client, EcbSettings()),
+        market_data_provider=create_market_data_provider(client, MarketDataSettings()),
+        statement_extractor=LanguageModelExtractor(language_model) if language_model else None,
     )
     return create_context(Settings(), providers, Clock())

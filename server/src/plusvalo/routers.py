@@ -1,7 +1,10 @@
 from plusvalo.features.assets.router import router as assets_router
 from plusvalo.features.auth.router import router as auth_router
+from plusvalo.features.fire.router import router as fire_router
 from plusvalo.features.fx_rates.router import router as fx_rates_router
 from plusvalo.features.health.router import router as health_router
+from plusvalo.features.market_data.router import router as market_data_router
+from plusvalo.features.performance.router import router as performance_router
 from plusvalo.features.portfolios.router import router as portfolios_router
 from plusvalo.features.transactions.router import router as transactions_router
 from plusvalo.features.users.router import router as users_router
@@ -14,4 +17,7 @@ ROUTERS = [
     assets_router,
     transactions_router,
     fx_rates_router,
+    performance_router,
+    market_data_router,
+    fire_router,
 ]

@@ -10,9 +10,10 @@ from plusvalo.features.assets.schemas import AssetInput
 from plusvalo.features.ledger.reader import get_asset
 from plusvalo.features.ledger.validation import validate_ledger
 from plusvalo.features.ledger.writer import LedgerWriter
+from plusvalo.features.market_data.user_data import move_user_market_data
 
 
-def _normalize_text(text: str) -> str:
+def normalize_search_text(text: str) -> str:
     """Remove case and accents, so that "telefonica" finds "Telefónica"."""
     characters = unicodedata.normalize("NFKD", text.casefold())
     return "".join(character for character in characters if not unicodedata.combining(character))
@@ -20,17 +21,17 @@ def _normalize_text(text: str) -> str:
 
 def search_assets(ledger: Ledger, query: str) -> list[Asset]:
     """Return the assets whose name, ticker, ISIN or alias contains `query`, sorted by name."""
-    normalized_query = _normalize_text(query.strip())
+    normalized_query = normalize_search_text(query.strip())
     matches = [
         asset
         for asset in ledger.assets.values()
         if any(
-            normalized_query in _normalize_text(text)
+            normalized_query in normalize_search_text(text)
             for text in (asset.name, asset.ticker, asset.isin, *asset.aliases)
             if text
         )
     ]
-    return sorted(matches, key=lambda asset: _normalize_text(asset.name))
+    return sorted(matches, key=lambda asset: normalize_search_text(asset.name))
 
 
 def _find_asset_with_same_identity(ledger: Ledger, asset: Asset) -> Asset | None:
@@ -104,6 +105,7 @@ def merge_assets(writer: LedgerWriter, source_id: UUID, target_id: UUID) -> Asse
         quote_source_id=target.quote_source_id or source.quote_source_id,
     )
     merged = _add_aliases(merged, source)
+    move_user_market_data(writer, source_id, target_id)
     writer.delete_asset(source_id)
     writer.save_assets([merged])
     return merged

@@ -44,13 +44,18 @@ def validate_details(ledger: Ledger, details: TransactionDetails, today: date) -
 def validate_ledger(ledger: Ledger) -> None:
     """Check the rules that a change to another transaction, an asset or a portfolio can break."""
     for transaction in ledger.transactions:
-        details = transaction.details
-        if isinstance(details, CustodyTransfer):
-            _validate_custody_transfer(ledger, transaction.portfolio_id, details)
-        elif isinstance(details, AssetConversion) and details.type == "fund_transfer":
-            _validate_fund_transfer(ledger, details)
+        validate_transfer(ledger, transaction)
     for scope_id in ledger.list_scope_ids():
         _validate_holdings(ledger, scope_id)
+
+
+def validate_transfer(ledger: Ledger, transaction: Transaction) -> None:
+    """Check a custody transfer or a fund transfer. Any other `transaction` passes."""
+    details = transaction.details
+    if isinstance(details, CustodyTransfer):
+        _validate_custody_transfer(ledger, transaction.portfolio_id, details)
+    elif isinstance(details, AssetConversion) and details.type == "fund_transfer":
+        _validate_fund_transfer(ledger, details)
 
 
 def _validate_holdings(ledger: Ledger, scope_id: UUID | None) -> None:

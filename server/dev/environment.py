@@ -1,0 +1,40 @@
+"""The application context with a stand-in for every outside service."""
+
+import os
+from dataclasses import dataclass
+
+import httpx2
+
+from dev.emails import InMemoryEmailSender
+from dev.fx_rates import PackagedRateProvider
+from dev.market_data.provider import FakeMarketDataProvider
+from dev.settings import create_development_settings
+from plusvalo.context import AppContext, Providers, create_context
+from plusvalo.core.clock import Clock
+from plusvalo.providers.ecb import EcbRateProvider, EcbSettings, FxRateProvider
+
+
+@dataclass(frozen=True)
+class DevelopmentEnvironment:
+    context: AppContext
+    email_sender: InMemoryEmailSender
+    market_data_provider: FakeMarketDataProvider
+
+
+def create_development_environment(database_url: str, clock: Clock) -> DevelopmentEnvironment:
+    email_sender = InMemoryEmailSender()
+    market_data_provider = FakeMarketDataProvider()
+    providers = Providers(
+        email_sender=email_sender,
+        fx_rate_provider=_create_rate_provider(clock),
+        market_data_provider=market_data_provider,
+    )
+    context = create_context(create_development_settings(database_url), providers, clock)
+    market_data_provider.context = context
+    return DevelopmentEnvironment(context, email_sender, market_data_provider)
+
+
+def _create_rate_provider(clock: Clock) -> FxRateProvider:
+    if "ECB_RATES_URL" in os.environ:
+        return EcbRateProvider(httpx2.Client(), EcbSettings())
+    return PackagedRateProvider(clock)
