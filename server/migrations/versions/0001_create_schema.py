@@ -18,6 +18,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fx_rates_revision"), "fx_rates", ["revision"], unique=False)
     op.create_table(
+        "quote_sources",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "share", "etf", "fund", "crypto", name="assettype", native_enum=False, length=64
+            ),
+            nullable=True,
+        ),
+        sa.Column("ticker", sa.String(), nullable=True),
+        sa.Column("isin", sa.String(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quote_sources")),
+    )
+    op.create_table(
         "rate_limits",
         sa.Column("key_hash", sa.LargeBinary(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -122,6 +140,78 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "fire_inputs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("inputs", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_fire_inputs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_fire_inputs")),
+    )
+    op.create_table(
+        "news_feeds",
+        sa.Column("quote_source_id", sa.String(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "es",
+                "en",
+                "pt",
+                "ca",
+                "gl",
+                "eu",
+                "ast",
+                "fr",
+                name="language",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("etag", sa.String(), nullable=True),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quote_source_id"],
+            ["quote_sources.id"],
+            name=op.f("fk_news_feeds_quote_source_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("quote_source_id", "language", name=op.f("pk_news_feeds")),
+    )
+    op.create_table(
+        "news_items",
+        sa.Column("quote_source_id", sa.String(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "es",
+                "en",
+                "pt",
+                "ca",
+                "gl",
+                "eu",
+                "ast",
+                "fr",
+                name="language",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("url", sa.String(), nullable=False),
+        sa.Column("publisher", sa.String(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quote_source_id"],
+            ["quote_sources.id"],
+            name=op.f("fk_news_items_quote_source_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("quote_source_id", "language", "id", name=op.f("pk_news_items")),
+    )
+    op.create_table(
         "portfolios",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -133,6 +223,108 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_portfolios")),
     )
     op.create_index(op.f("ix_portfolios_user_id"), "portfolios", ["user_id"], unique=False)
+    op.create_table(
+        "price_points",
+        sa.Column("quote_source_id", sa.String(), nullable=False),
+        sa.Column("price_date", sa.Date(), nullable=False),
+        sa.Column("close", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quote_source_id"],
+            ["quote_sources.id"],
+            name=op.f("fk_price_points_quote_source_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("quote_source_id", "price_date", name=op.f("pk_price_points")),
+    )
+    op.create_table(
+        "asset_lookups",
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("identity_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("quote_source_id", sa.String(), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_asset_lookups_asset_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("asset_id", name=op.f("pk_asset_lookups")),
+    )
+    op.create_index(
+        op.f("ix_asset_lookups_quote_source_id"), "asset_lookups", ["quote_source_id"], unique=False
+    )
+    op.create_table(
+        "follows",
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_follows_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("asset_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_user_id"), "follows", ["user_id"], unique=False)
+    op.create_table(
+        "import_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("portfolio_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "parsing",
+                "review",
+                "committed",
+                "failed",
+                "discarded",
+                name="importstatus",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("committed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("review_revision", sa.Integer(), nullable=False),
+        sa.Column("ledger_revision", sa.BigInteger(), nullable=False),
+        sa.Column("files", sa.LargeBinary(), nullable=False),
+        sa.Column("error", sa.LargeBinary(), nullable=True),
+        sa.Column("summary", sa.LargeBinary(), nullable=False),
+        sa.Column("asset_choices", sa.LargeBinary(), nullable=False),
+        sa.Column("asset_matches", sa.LargeBinary(), nullable=False),
+        sa.Column("commit_log", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["portfolio_id"],
+            ["portfolios.id"],
+            name=op.f("fk_import_batches_portfolio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_import_batches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_batches")),
+    )
+    op.create_index(
+        op.f("ix_import_batches_portfolio_id"), "import_batches", ["portfolio_id"], unique=False
+    )
+    op.create_index(op.f("ix_import_batches_user_id"), "import_batches", ["user_id"], unique=False)
+    op.create_table(
+        "manual_prices",
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("price_date", sa.Date(), nullable=False),
+        sa.Column("price", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_manual_prices_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_manual_prices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("asset_id", "price_date", name=op.f("pk_manual_prices")),
+    )
+    op.create_index(op.f("ix_manual_prices_user_id"), "manual_prices", ["user_id"], unique=False)
     op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -156,13 +348,82 @@ def upgrade() -> None:
         ["portfolio_id", "revision"],
         unique=False,
     )
+    op.create_table(
+        "import_rows",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "duplicate",
+                "error",
+                "skipped",
+                name="importrowstatus",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "pending",
+                "imported",
+                "excluded",
+                "dismissed",
+                name="importrowresolution",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_selected", sa.Boolean(), nullable=False),
+        sa.Column("first_tax_year", sa.SmallInteger(), nullable=True),
+        sa.Column("last_tax_year", sa.SmallInteger(), nullable=True),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("findings", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["import_batches.id"],
+            name=op.f("fk_import_rows_batch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("batch_id", "row_index", name=op.f("pk_import_rows")),
+    )
+    op.create_index(
+        op.f("ix_import_rows_batch_id"),
+        "import_rows",
+        ["batch_id"],
+        unique=False,
+        postgresql_where=sa.text("first_tax_year IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_import_rows_batch_id"),
+        table_name="import_rows",
+        postgresql_where=sa.text("first_tax_year IS NOT NULL"),
+    )
+    op.drop_table("import_rows")
     op.drop_index(op.f("ix_transactions_portfolio_id_revision"), table_name="transactions")
     op.drop_table("transactions")
+    op.drop_index(op.f("ix_manual_prices_user_id"), table_name="manual_prices")
+    op.drop_table("manual_prices")
+    op.drop_index(op.f("ix_import_batches_user_id"), table_name="import_batches")
+    op.drop_index(op.f("ix_import_batches_portfolio_id"), table_name="import_batches")
+    op.drop_table("import_batches")
+    op.drop_index(op.f("ix_follows_user_id"), table_name="follows")
+    op.drop_table("follows")
+    op.drop_index(op.f("ix_asset_lookups_quote_source_id"), table_name="asset_lookups")
+    op.drop_table("asset_lookups")
+    op.drop_table("price_points")
     op.drop_index(op.f("ix_portfolios_user_id"), table_name="portfolios")
     op.drop_table("portfolios")
+    op.drop_table("news_items")
+    op.drop_table("news_feeds")
+    op.drop_table("fire_inputs")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_assets_user_id"), table_name="assets")
@@ -172,5 +433,6 @@ def downgrade() -> None:
     op.drop_table("used_keys")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limits")
+    op.drop_table("quote_sources")
     op.drop_index(op.f("ix_fx_rates_revision"), table_name="fx_rates")
     op.drop_table("fx_rates")
