@@ -10,6 +10,7 @@ from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import (
     AssetConversion,
     CustodyTransfer,
+    Transaction,
     TransactionDetails,
     get_asset_ids,
 )
