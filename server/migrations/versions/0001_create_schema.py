@@ -251,6 +251,28 @@ def upgrade() -> None:
         op.f("ix_asset_lookups_quote_source_id"), "asset_lookups", ["quote_source_id"], unique=False
     )
     op.create_table(
+        "filed_losses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("portfolio_id", sa.Uuid(), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("losses", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["portfolio_id"],
+            ["portfolios.id"],
+            name=op.f("fk_filed_losses_portfolio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_filed_losses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_filed_losses")),
+    )
+    op.create_index(
+        op.f("ix_filed_losses_portfolio_id"), "filed_losses", ["portfolio_id"], unique=False
+    )
+    op.create_index(op.f("ix_filed_losses_user_id"), "filed_losses", ["user_id"], unique=False)
+    op.create_table(
         "follows",
         sa.Column("asset_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -416,6 +438,9 @@ def downgrade() -> None:
     op.drop_table("import_batches")
     op.drop_index(op.f("ix_follows_user_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(op.f("ix_filed_losses_user_id"), table_name="filed_losses")
+    op.drop_index(op.f("ix_filed_losses_portfolio_id"), table_name="filed_losses")
+    op.drop_table("filed_losses")
     op.drop_index(op.f("ix_asset_lookups_quote_source_id"), table_name="asset_lookups")
     op.drop_table("asset_lookups")
     op.drop_table("price_points")
