@@ -1,0 +1,1 @@
+"""The tax engine applied to hypothetical trades. Nothing here changes a calculation."""

@@ -1,0 +1,154 @@
+"""Hypothetical purchases that would defer a loss or cancel a release."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from plusvalo.domain.assets import Asset
+from plusvalo.domain.holdings import remove_repeated_splits
+from plusvalo.domain.ledger import TaxScope, select_related_transactions
+from plusvalo.domain.ordering import merge_transactions
+from plusvalo.domain.tax.arithmetic import use_high_precision
+from plusvalo.domain.tax.calculation import TaxCalculation
+from plusvalo.domain.tax.currencies import RateResolver
+from plusvalo.domain.tax.engine import replay_scope
+from plusvalo.domain.tax.results import ZERO_EUR, Sale
+from plusvalo.domain.tax.totals import sum_lines_by_year
+from plusvalo.domain.transactions import Transaction, get_asset_ids
+
+
+@dataclass(frozen=True, slots=True)
+class AffectedSale:
+    """The purchase is a replacement for `sale`, which defers more and releases less."""
+
+    sale: Sale
+    block_until: date
+    deferred_loss_eur: Decimal
+    cancelled_release_eur: Decimal
+
+
+@dataclass(frozen=True, slots=True)
+class AffectedYear:
+    year: int
+    tax_change_eur: Decimal
+    carry_forward_change_eur: Decimal
+
+
+@dataclass(frozen=True, slots=True)
+class PurchaseEffect:
+    """`first_safe_date` is None when the purchase affects no sale."""
+
+    sales: Sequence[AffectedSale]
+    years: Sequence[AffectedYear]
+    deferred_loss_eur: Decimal
+    cancelled_release_eur: Decimal
+    tax_change_eur: Decimal
+    first_safe_date: date | None
+
+
+@use_high_precision
+def check_purchase(calculation: TaxCalculation, purchase: Transaction) -> PurchaseEffect:
+    """Return the effect of the two-month rule on `purchase`, which replaces any with its id.
+
+    Both histories that are compared contain the purchase, and in one it is no replacement. The
+    result thus excludes what a backdated lot changes in the gains of later sales.
+    """
+    scope = _build_related_scope(calculation.scope, [purchase])
+    before = _recalculate_assets(calculation, scope, exempt_purchase=purchase)
+    after = _recalculate_assets(calculation, scope, exempt_purchase=None)
+    sales = _list_affected_sales(before.replay.sales, after.replay.sales, purchase)
+    sale_years = sorted({affected.sale.sale_date.year for affected in sales})
+    years = [_compare_year(before, after, year) for year in sale_years]
+    return PurchaseEffect(
+        sales=sales,
+        years=years,
+        deferred_loss_eur=sum((sale.deferred_loss_eur for sale in sales), ZERO_EUR),
+        cancelled_release_eur=sum((sale.cancelled_release_eur for sale in sales), ZERO_EUR),
+        tax_change_eur=sum((year.tax_change_eur for year in years), ZERO_EUR),
+        first_safe_date=_find_first_safe_date(before.replay.sales, sales) if sales else None,
+    )
+
+
+def find_replacement_purchases(
+    scope: TaxScope, assets: Mapping[UUID, Asset], rates: RateResolver, added: Sequence[Transaction]
+) -> set[UUID]:
+    """Return the ids of the purchases in `added` that would defer a loss or cancel a release."""
+    replay = replay_scope(_build_related_scope(scope, added), assets, rates)
+    replacement_ids = {
+        fill.id
+        for sale in replay.sales
+        if sale.wash is not None
+        for replacement in sale.wash.replacements
+        for fill in replacement.fills
+    }
+    return replacement_ids.intersection(transaction.id for transaction in added)
+
+
+def _build_related_scope(scope: TaxScope, added: Sequence[Transaction]) -> TaxScope:
+    """Return `scope` with `added`, reduced to the assets whose lots they can change."""
+    added_ids = {transaction.id for transaction in added}
+    related = select_related_transactions(scope.transactions, _collect_asset_ids(added))
+    kept = [transaction for transaction in related if transaction.id not in added_ids]
+    return replace(scope, transactions=remove_repeated_splits(merge_transactions(kept, added)))
+
+
+def _collect_asset_ids(transactions: Iterable[Transaction]) -> set[UUID]:
+    return {asset_id for item in transactions for asset_id in get_asset_ids(item.details)}
+
+
+def _recalculate_assets(
+    calculation: TaxCalculation, scope: TaxScope, exempt_purchase: Transaction | None
+) -> TaxCalculation:
+    """Return a calculation with the sales of the assets in `scope` and the totals of all assets."""
+    replay = replay_scope(scope, calculation.assets, calculation.rates, exempt_purchase)
+    asset_ids = _collect_asset_ids(scope.transactions)
+    totals_by_year = {
+        year: {key: totals for key, totals in totals_by_asset.items() if key not in asset_ids}
+        for year, totals_by_asset in calculation.totals_by_year.items()
+    }
+    for year, totals_by_asset in sum_lines_by_year(replay.sales, replay.payments).items():
+        totals_by_year.setdefault(year, {}).update(totals_by_asset)
+    return replace(calculation, scope=scope, replay=replay, totals_by_year=totals_by_year)
+
+
+def _list_affected_sales(
+    sales_before: Sequence[Sale], sales_after: Sequence[Sale], purchase: Transaction
+) -> list[AffectedSale]:
+    """Return the sales whose window holds the purchase and whose deductible loss it lowers."""
+    purchase_date = purchase.details.trade_date
+    return [
+        AffectedSale(
+            sale=after,
+            block_until=after.wash.window.block_until,
+            deferred_loss_eur=max(ZERO_EUR, after.deferred_loss_eur - before.deferred_loss_eur),
+            cancelled_release_eur=max(ZERO_EUR, before.released_loss_eur - after.released_loss_eur),
+        )
+        for before, after in zip(sales_before, sales_after, strict=True)
+        if after.wash is not None
+        and after.wash.replacements
+        and _is_inside_window(after, purchase_date)
+        and after.taxable_gain_eur > before.taxable_gain_eur
+    ]
+
+
+def _is_inside_window(sale: Sale, day: date) -> bool:
+    if sale.wash is None:
+        return False
+    return (sale.wash.window.start or sale.sale_date) <= day <= sale.wash.window.block_until
+
+
+def _compare_year(before: TaxCalculation, after: TaxCalculation, year: int) -> AffectedYear:
+    old, new = before.assess_year(year), after.assess_year(year)
+    carry_forward_change = new.savings_base.carry_forward_eur - old.savings_base.carry_forward_eur
+    return AffectedYear(year, new.tax_eur - old.tax_eur, carry_forward_change)
+
+
+def _find_first_safe_date(sales: Sequence[Sale], affected_sales: Sequence[AffectedSale]) -> date:
+    """Return the day after the affected windows and after any other window that continues them."""
+    safe_date = max(affected.block_until for affected in affected_sales) + timedelta(days=1)
+    for sale in sales:
+        if sale.wash and sale.wash.unmatched_quantity and _is_inside_window(sale, safe_date):
+            safe_date = sale.wash.window.block_until + timedelta(days=1)
+    return safe_date

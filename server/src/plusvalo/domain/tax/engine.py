@@ -1,0 +1,205 @@
+"""Replays a tax scope's transactions, in order, into sales, payments and open positions."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from operator import attrgetter
+from uuid import UUID
+
+from plusvalo.domain.assets import Asset
+from plusvalo.domain.ledger import TaxScope
+from plusvalo.domain.tax.arithmetic import round_amount, use_high_precision
+from plusvalo.domain.tax.corporate_actions import compute_rescalings, sum_spin_off_quantities
+from plusvalo.domain.tax.currencies import RateResolver, list_rate_issues
+from plusvalo.domain.tax.income import list_payments
+from plusvalo.domain.tax.lots import Lot, create_lot
+from plusvalo.domain.tax.orders import Order, add_transaction_taxes, build_orders
+from plusvalo.domain.tax.position import Position
+from plusvalo.domain.tax.results import (
+    ZERO_EUR,
+    GainAmounts,
+    Issue,
+    Payment,
+    PaymentAmounts,
+    PaymentKind,
+    Sale,
+    SaleKind,
+)
+from plusvalo.domain.transactions import (
+    AssetConversion,
+    CapitalReturn,
+    RightsSale,
+    SpinOff,
+    StakingReward,
+    Transaction,
+)
+from plusvalo.domain.values import ONE, ZERO
+
+# Until this year a sale of rights reduced the cost of the shares (disposición transitoria 29).
+FIRST_YEAR_OF_RIGHTS_AS_GAIN = 2017
+
+
+@dataclass(frozen=True, slots=True)
+class ReplayResult:
+    """`sales` and `payments` are sorted by date. `issues` are those that belong to neither.
+
+    `positions` holds the final state of every asset; copy a position before changing it.
+    """
+
+    sales: Sequence[Sale]
+    payments: Sequence[Payment]
+    issues: Sequence[Issue]
+    positions: Mapping[UUID, Position]
+
+
+@use_high_precision
+def replay_scope(
+    scope: TaxScope,
+    assets: Mapping[UUID, Asset],
+    rates: RateResolver,
+    exempt_purchase: Transaction | None = None,
+) -> ReplayResult:
+    """`exempt_purchase` opens its lot but is no replacement, which isolates its effect as one."""
+    return _Replay(scope, assets, rates).apply_transactions(exempt_purchase)
+
+
+class _Replay:
+    def __init__(self, scope: TaxScope, assets: Mapping[UUID, Asset], rates: RateResolver) -> None:
+        self._scope = scope
+        self._rates = rates
+        self._positions = {asset_id: Position(asset) for asset_id, asset in assets.items()}
+        self._orders = build_orders(scope, rates)
+        self._issues = add_transaction_taxes(self._orders.values(), scope, rates)
+        self._rescalings = compute_rescalings(scope)
+        self._spin_off_quantities = sum_spin_off_quantities(scope)
+        self._payments = list_payments(scope, rates)
+        self._sales: list[Sale] = []
+
+    def apply_transactions(self, exempt_purchase: Transaction | None) -> ReplayResult:
+        purchases = self._schedule_purchases(exempt_purchase)
+        for index, transaction in enumerate(self._scope.transactions):
+            if index in purchases:
+                position, lot = purchases.pop(index)
+                position.queue.append_lot(lot)
+            elif order := self._orders.get(index):
+                self._sales.append(self._positions[order.asset_id].sell_units(order))
+            elif rescaling := self._rescalings.get(index):
+                self._positions[rescaling.asset_id].rescale_units(rescaling)
+            else:
+                self._apply_other_transaction(index, transaction)
+        self._payments.sort(key=attrgetter("transaction.details.trade_date"))
+        return ReplayResult(self._sales, self._payments, self._issues, self._positions)
+
+    def _schedule_purchases(
+        self, exempt_purchase: Transaction | None
+    ) -> dict[int, tuple[Position, Lot]]:
+        """Create every purchase's lot in advance, because a sale looks ahead for replacements."""
+        purchases: dict[int, tuple[Position, Lot]] = {}
+        unit_scales = dict.fromkeys(self._positions.values(), ONE)
+        for index in range(len(self._scope.transactions)):
+            if (order := self._orders.get(index)) and not order.is_sale:
+                position = self._positions[order.asset_id]
+                lot = create_lot(order, is_purchase=order.fills[0] is not exempt_purchase)
+                purchases[index] = (position, lot)
+                if lot.is_purchase:
+                    position.queue.schedule_purchase(lot, unit_scales[position])
+            elif rescaling := self._rescalings.get(index):
+                unit_scales[self._positions[rescaling.asset_id]] *= rescaling.ratio
+        return purchases
+
+    def _apply_other_transaction(self, index: int, transaction: Transaction) -> None:
+        match details := transaction.details:
+            case AssetConversion():
+                ownership = self._get_ownership(transaction.portfolio_id)
+                self._positions[details.asset_id].convert_units(
+                    details.quantity * ownership,
+                    self._positions[details.target_asset_id],
+                    details.target_quantity * ownership,
+                    details.trade_date,
+                )
+            case SpinOff() if index in self._spin_off_quantities:
+                self._positions[details.asset_id].spin_off_cost(
+                    details.cost_fraction,
+                    self._positions[details.target_asset_id],
+                    self._spin_off_quantities[index],
+                )
+            case StakingReward():
+                self._add_reward_lot(index, transaction, details)
+            case RightsSale():
+                self._sell_rights(transaction, details)
+            case CapitalReturn():
+                self._return_capital(transaction, details)
+
+    def _get_ownership(self, portfolio_id: UUID) -> Decimal:
+        return self._scope.portfolios[portfolio_id].ownership_fraction
+
+    def _add_reward_lot(self, index: int, transaction: Transaction, reward: StakingReward) -> None:
+        """The lot costs the market value that was declared as income (art. 43.1)."""
+        rate = self._rates.resolve_rate(reward.currency, reward.trade_date, reward.eur_rate)
+        quantity = reward.quantity * self._get_ownership(transaction.portfolio_id)
+        order = Order(
+            index=index,
+            is_sale=False,
+            fills=(transaction,),
+            asset_id=reward.asset_id,
+            trade_date=reward.trade_date,
+            rate=rate,
+            quantity=quantity,
+            gross_amount=quantity * reward.unit_price,
+            issues=list_rate_issues(rate, transaction),
+        )
+        self._positions[reward.asset_id].queue.append_lot(create_lot(order, is_purchase=False))
+
+    def _sell_rights(self, transaction: Transaction, details: RightsSale) -> None:
+        """The whole amount is a gain (art. 37.1.a); before 2017, only its excess over the cost."""
+        ownership = self._get_ownership(transaction.portfolio_id)
+        rate = self._rates.resolve_rate(details.currency, details.trade_date, details.eur_rate)
+        issues = list_rate_issues(rate, transaction)
+        proceeds = (details.amount - details.fees) * ownership
+        gain_eur, withholding_eur = None, ZERO_EUR
+        if rate.eur_rate is not None:
+            gain_eur = round_amount(proceeds / rate.eur_rate)
+            withholding_eur = round_amount(details.spanish_withholding * ownership / rate.eur_rate)
+        if details.trade_date.year < FIRST_YEAR_OF_RIGHTS_AS_GAIN and proceeds > 0:
+            gain_eur, issues = self._positions[details.asset_id].reduce_cost(proceeds, rate, issues)
+            if gain_eur == 0 and not withholding_eur:
+                return
+        amounts = None if gain_eur is None else GainAmounts(gain_eur, ZERO_EUR, gain_eur, ZERO_EUR)
+        self._sales.append(
+            Sale(
+                kind=SaleKind.RIGHTS,
+                fills=(transaction,),
+                asset_id=details.asset_id,
+                sale_date=details.trade_date,
+                rate=rate,
+                quantity=ZERO,
+                proceeds=proceeds,
+                fees=details.fees * ownership,
+                spanish_withholding_eur=withholding_eur,
+                amounts=amounts,
+                lots=(),
+                wash=None,
+                issues=issues,
+            )
+        )
+
+    def _return_capital(self, transaction: Transaction, details: CapitalReturn) -> None:
+        """The amount reduces the cost, and any excess is income (arts. 25.1.e and 33.3.a)."""
+        rate = self._rates.resolve_rate(details.currency, details.trade_date, details.eur_rate)
+        amount = details.amount * self._get_ownership(transaction.portfolio_id)
+        excess_eur, issues = self._positions[details.asset_id].reduce_cost(
+            amount, rate, list_rate_issues(rate, transaction)
+        )
+        if excess_eur == 0:
+            return
+        self._payments.append(
+            Payment(
+                kind=PaymentKind.CAPITAL_RETURN,
+                transaction=transaction,
+                asset_id=details.asset_id,
+                rate=rate,
+                amount=amount,
+                amounts=None if excess_eur is None else PaymentAmounts(excess_eur),
+                issues=issues,
+            )
+        )

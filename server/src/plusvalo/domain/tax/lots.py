@@ -1,0 +1,213 @@
+"""The open lots of one asset, oldest first (art. 37.2), and their use as replacement units."""
+
+from bisect import insort
+from collections import deque
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from operator import attrgetter
+
+from plusvalo.domain.tax.arithmetic import EPSILON, allocate_quantity
+from plusvalo.domain.tax.orders import Order
+from plusvalo.domain.tax.results import Issue, Replacement, Window
+from plusvalo.domain.values import ONE, ZERO
+
+_get_order_index = attrgetter("order.index")
+
+
+@dataclass(slots=True, eq=False)
+class Lot:
+    """Units acquired by `order`. `cost` is in the order's currency; neither cost is rounded.
+
+    `cost_eur` has no meaning while `issues` holds a missing rate. `matched_quantity` units have
+    already served as replacement units. Only a lot with `is_purchase` can serve as such.
+    """
+
+    order: Order
+    is_purchase: bool
+    quantity: Decimal
+    cost: Decimal
+    cost_eur: Decimal
+    matched_quantity: Decimal
+    issues: tuple[Issue, ...]
+
+    def copy(self) -> "Lot":
+        return Lot(
+            self.order,
+            self.is_purchase,
+            self.quantity,
+            self.cost,
+            self.cost_eur,
+            self.matched_quantity,
+            self.issues,
+        )
+
+    def remove_units(self, quantity: Decimal) -> "Lot":
+        """Remove and return `quantity` units, fewer than the lot has. Matched units go first."""
+        part = Lot(
+            self.order,
+            self.is_purchase,
+            quantity,
+            self.cost * quantity / self.quantity,
+            self.cost_eur * quantity / self.quantity,
+            min(self.matched_quantity, quantity),
+            self.issues,
+        )
+        self.quantity -= quantity
+        self.cost -= part.cost
+        self.cost_eur -= part.cost_eur
+        self.matched_quantity -= part.matched_quantity
+        return part
+
+
+def create_lot(order: Order, *, is_purchase: bool) -> Lot:
+    """Cost includes the fees and taxes of the purchase (art. 35.1)."""
+    cost = order.gross_amount + order.fees
+    eur_rate = order.rate.eur_rate
+    cost_eur = ZERO if eur_rate is None else cost / eur_rate
+    return Lot(order, is_purchase, order.quantity, cost, cost_eur, ZERO, order.issues)
+
+
+def rescale_lots(lots: list[Lot], total_quantity: Decimal) -> None:
+    """Change the quantities of `lots` in proportion, so that they add up to `total_quantity`."""
+    quantities = allocate_quantity(total_quantity, [lot.quantity for lot in lots])
+    for lot, quantity in zip(lots, quantities, strict=True):
+        if lot.matched_quantity:
+            lot.matched_quantity = min(quantity, lot.matched_quantity * quantity / lot.quantity)
+        lot.quantity = quantity
+
+
+class LotQueue:
+    """Every lot enters and leaves each internal queue once, so a replay takes linear time.
+
+    `matched_quantity` counts the matched units of open lots and of scheduled purchases.
+    A unit scale is the number of units that one unit of the start of the history has become.
+    """
+
+    def __init__(self) -> None:
+        self.lots: deque[Lot] = deque()
+        self.quantity = ZERO
+        self.matched_quantity = ZERO
+        self._unit_scale = ONE
+        # Open lots that may still have unmatched units, in the order of `lots`.
+        self._candidates: deque[Lot] = deque()
+        # Purchases that the replay has not reached, each with the unit scale of its date.
+        self._scheduled: deque[tuple[Lot, Decimal]] = deque()
+        # The date on which each closed lot left, and its order.
+        self._closed: list[tuple[date, Order]] = []
+        self._partly_removed_lot: Lot | None = None
+
+    def copy(self) -> "LotQueue":
+        """Return an independent copy of a queue that has no scheduled purchase left."""
+        queue = LotQueue()
+        queue.lots = deque(lot.copy() for lot in self.lots)
+        queue.quantity = self.quantity
+        queue.matched_quantity = self.matched_quantity
+        queue._candidates = deque(lot for lot in queue.lots if lot.is_purchase)
+        queue._closed = self._closed.copy()
+        return queue
+
+    def schedule_purchase(self, lot: Lot, unit_scale: Decimal) -> None:
+        """Announce a purchase before the replay, so that earlier sales can match its units."""
+        self._scheduled.append((lot, unit_scale))
+
+    def append_lot(self, lot: Lot) -> None:
+        """Add a lot that is newer than all others."""
+        self.lots.append(lot)
+        self.quantity += lot.quantity
+        if lot.is_purchase:
+            self._candidates.append(lot)
+        if self._scheduled and self._scheduled[0][0] is lot:
+            self._scheduled.popleft()
+
+    def insert_lots(self, lots: list[Lot]) -> None:
+        """Add lots that come from another asset and keep their acquisition dates."""
+        for lot in lots:
+            insort(self.lots, lot, key=_get_order_index)
+            self.quantity += lot.quantity
+            self.matched_quantity += lot.matched_quantity
+            if lot.is_purchase:
+                insort(self._candidates, lot, key=_get_order_index)
+
+    def remove_oldest(self, quantity: Decimal, day: date) -> list[Lot]:
+        """Remove and return the oldest `quantity` units, or all units if there are fewer."""
+        lots = self.lots
+        removed_lots: list[Lot] = []
+        remaining = quantity
+        self._partly_removed_lot = None
+        while lots and remaining:
+            lot = lots[0]
+            if lot.quantity > remaining:
+                self._partly_removed_lot = lot
+                lot = lot.remove_units(remaining)
+            else:
+                lots.popleft()
+                self._closed.append((day, lot.order))
+                if self._candidates and self._candidates[0] is lot:
+                    self._candidates.popleft()
+            removed_lots.append(lot)
+            remaining -= lot.quantity
+            self.matched_quantity -= lot.matched_quantity
+        self.quantity = self.quantity - quantity if lots else ZERO
+        return removed_lots
+
+    def rescale_units(self, total_quantity: Decimal, ratio: Decimal) -> None:
+        """Turn each unit into `ratio` units; the open lots then add up to `total_quantity`."""
+        rescale_lots(list(self.lots), total_quantity)
+        self.quantity = total_quantity if self.lots else ZERO
+        self.matched_quantity *= ratio
+        self._unit_scale *= ratio
+
+    def match_replacements(self, quantity: Decimal, window: Window) -> list[Replacement]:
+        """Match up to `quantity` units of the sale that `remove_oldest` has just served."""
+        replacements: list[Replacement] = []
+        tolerance = quantity * EPSILON
+        remaining = quantity
+        for lot, units_per_sold_unit in self._iterate_replacement_lots(window):
+            available = (lot.quantity - lot.matched_quantity) / units_per_sold_unit
+            if available <= tolerance:
+                continue
+            matched = remaining if available >= remaining - tolerance else available
+            lot_quantity = matched * units_per_sold_unit
+            lot.matched_quantity = min(lot.quantity, lot.matched_quantity + lot_quantity)
+            replacements.append(Replacement(lot.order.fills, matched))
+            remaining -= matched
+            if not remaining:
+                break
+        self.matched_quantity += quantity - remaining
+        return replacements
+
+    def _iterate_replacement_lots(self, window: Window) -> Iterator[tuple[Lot, Decimal]]:
+        """Yield earlier purchases, later purchases, then the remainder of the partly sold lot.
+
+        Each lot comes with the number of its units that equal one sold unit. The caller asks for
+        the next lot only once the previous one is exhausted, which then leaves its queue.
+        """
+        remainder_lot = None
+        if window.start is not None and not self._is_single_purchase(window.start):
+            candidates = self._candidates
+            while candidates and candidates[0].order.trade_date < window.start:
+                candidates.popleft()
+            if candidates and candidates[0] is self._partly_removed_lot:
+                remainder_lot = candidates[0]
+            index = 0 if remainder_lot is None else 1
+            while len(candidates) > index:
+                yield candidates[index], ONE
+                del candidates[index]
+        scheduled = self._scheduled
+        while scheduled and scheduled[0][0].order.trade_date <= window.block_until:
+            lot, unit_scale = scheduled[0]
+            yield lot, unit_scale / self._unit_scale
+            scheduled.popleft()
+        if remainder_lot is not None:
+            yield remainder_lot, ONE
+
+    def _is_single_purchase(self, window_start: date) -> bool:
+        """Return whether all units held since `window_start` come from one purchase."""
+        if not self.lots or self.lots[0].order is not self.lots[-1].order:
+            return False
+        for closing_date, order in reversed(self._closed):
+            if order is not self.lots[0].order:
+                return closing_date < window_start
+        return True

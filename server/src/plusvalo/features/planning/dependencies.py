@@ -1,0 +1,65 @@
+from dataclasses import dataclass
+from decimal import Decimal
+from functools import cached_property
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+
+from plusvalo.dependencies import ContextDependency, SessionDependency
+from plusvalo.domain.holdings import Holdings
+from plusvalo.domain.ledger import TaxScope
+from plusvalo.domain.performance.prices import Price
+from plusvalo.domain.performance.tracker import Tracker
+from plusvalo.domain.planning.simulator import SaleSimulator
+from plusvalo.domain.tax.calculation import TaxCalculation
+from plusvalo.domain.tax.notices import NoticeSeverity
+from plusvalo.features.ledger.dependencies import SnapshotDependency
+from plusvalo.features.performance.service import load_tracker
+from plusvalo.features.tax.report_responses import load_notices
+from plusvalo.features.tax.service import load_tax_calculation
+
+
+@dataclass
+class PlanningData:
+    """The user's data for one request. Prices are loaded only if the request needs one."""
+
+    session: SessionDependency
+    context: ContextDependency
+    snapshot: SnapshotDependency
+
+    def load_calculation(self, portfolio_id: UUID | None) -> TaxCalculation:
+        return load_tax_calculation(self.session, self.context, self.snapshot, portfolio_id)
+
+    def find_price(self, scope: TaxScope, asset_id: UUID) -> Price | None:
+        quote = self._tracker.find_quote(asset_id, next(iter(scope.portfolios), None))
+        return quote.price if quote else None
+
+    def get_held_quantities(self, scope: TaxScope, asset_id: UUID) -> dict[UUID, Decimal]:
+        """Return the units of each portfolio of `scope` that holds the asset."""
+        holdings = self.snapshot.results.get_or_compute(
+            ("holdings", scope.id), lambda: _compute_holdings(scope)
+        )
+        return {
+            portfolio_id: quantity
+            for portfolio_id in scope.portfolios
+            if (quantity := holdings.get_quantity(portfolio_id, asset_id))
+        }
+
+    def is_report_incomplete(self, simulator: SaleSimulator) -> bool:
+        notices = load_notices(self.session, simulator.calculation, simulator.baseline)
+        return any(notice.severity == NoticeSeverity.INCOMPLETE for notice in notices)
+
+    @cached_property
+    def _tracker(self) -> Tracker:
+        return load_tracker(self.session, self.context, self.snapshot)
+
+
+PlanningDependency = Annotated[PlanningData, Depends()]
+
+
+def _compute_holdings(scope: TaxScope) -> Holdings:
+    holdings = Holdings()
+    for transaction in scope.transactions:
+        holdings.apply_transaction(transaction)
+    return holdings
