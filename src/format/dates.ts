@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import type { Locale } from 'date-fns/locale';
-import { ca } from 'date-fns/locale/ca';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { eu } from 'date-fns/locale/eu';
@@ -33,23 +32,28 @@ interface DateConventions {
   patterns?: Partial<Record<DateStyle, string>>;
 }
 
-const ASTURIAN_MONTHS =
-  'xineru febreru marzu abril mayu xunu xunetu agostu setiembre ochobre payares avientu'.split(' ');
+/**
+ * Builds a locale from space-separated month names. date-fns lacks Asturian, and its Catalan lacks
+ * the preposition that elides before a vowel, which the MMMM token includes here.
+ */
+function createElidingLocale(wideNames: string, abbreviatedNames: string): Locale {
+  const month: Locale['localize']['month'] = (monthIndex, options) => {
+    const isWide = options?.width === 'wide';
+    const name = (isWide ? wideNames : abbreviatedNames).split(' ')[monthIndex] ?? '';
+    if (options?.context === 'standalone') return name;
+    return /^[ao]/.test(name) ? `d’${name}` : `de ${name}`;
+  };
+  return { ...es, localize: { ...es.localize, month } };
+}
 
-/** date-fns has no Asturian locale. The patterns above need only its month names. */
-const ast: Locale = {
-  ...es,
-  code: 'ast',
-  localize: {
-    ...es.localize,
-    month: (monthIndex, options) => {
-      const name = ASTURIAN_MONTHS[monthIndex] ?? '';
-      if (options?.width !== 'wide') return name === 'xunetu' ? 'xnt' : name.slice(0, 3);
-      if (options.context === 'standalone') return name;
-      return /^[ao]/.test(name) ? `d’${name}` : `de ${name}`;
-    },
-  },
-};
+const ast = createElidingLocale(
+  'xineru febreru marzu abril mayu xunu xunetu agostu setiembre ochobre payares avientu',
+  'xin feb mar abr may xun xnt ago set och pay avi',
+);
+const ca = createElidingLocale(
+  'gener febrer març abril maig juny juliol agost setembre octubre novembre desembre',
+  'gen. febr. març abr. maig juny jul. ag. set. oct. nov. des.',
+);
 
 /** The locale data is bundled, so dates do not depend on the languages that the phone has. */
 const dateConventions: Record<Language, DateConventions> = {
@@ -57,7 +61,6 @@ const dateConventions: Record<Language, DateConventions> = {
   en: { locale: enGB },
   pt: { locale: pt, patterns: { long: "d 'de' MMMM 'de' yyyy" } },
   gl: { locale: gl, patterns: { long: "d 'de' MMMM 'de' yyyy" } },
-  // In Catalan and Asturian, MMMM includes the preposition, which elides before a vowel.
   ca: { locale: ca, patterns: { long: "d MMMM 'de' yyyy" } },
   ast: { locale: ast, patterns: { long: "d MMMM 'de' yyyy" } },
   fr: { locale: fr },

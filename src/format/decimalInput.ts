@@ -43,7 +43,9 @@ export function parseDecimalInput(text: string, language: Language): DecimalInpu
   const { decimalSeparator } = numberConventions[language];
   const localValue = readDecimal(normalizedText, decimalSeparator);
   const foreignValue = readDecimal(normalizedText, decimalSeparator === ',' ? '.' : ',');
-  if (localValue !== null && foreignValue !== null && localValue !== foreignValue) {
+  const hasTwoReadings =
+    localValue !== null && foreignValue !== null && localValue !== foreignValue;
+  if (hasTwoReadings && !normalizedText.includes(decimalSeparator)) {
     return {
       status: 'ambiguous',
       asInteger: localValue,

@@ -1,0 +1,26 @@
+import type { CSSProperties, ReactElement } from 'react';
+
+import type { DatePickerProps } from '@/services/datePicker';
+
+export function BrowserDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  accessibilityLabel,
+  onChange,
+}: DatePickerProps): ReactElement {
+  return (
+    <input
+      type="date"
+      autoFocus
+      aria-label={accessibilityLabel}
+      defaultValue={value}
+      min={minimumDate}
+      max={maximumDate}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={style}
+    />
+  );
+}
+
+const style: CSSProperties = { marginTop: 8, padding: 12, fontSize: 16 };

@@ -1,0 +1,30 @@
+import { router, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+
+import { useSession } from '@/state/session';
+
+import { getScreenOptions } from './screenOptions';
+
+export function RootStack(): ReactElement {
+  const isSignedOut = useSession(({ status }) => status === 'signedOut');
+  const signInReason = useSession((session) => session.signInReason);
+
+  useEffect(() => {
+    if (signInReason === null) return;
+    // The generic sheets are outside both guards, so one may still be open.
+    router.dismissTo('/welcome');
+    router.push('/sign-in');
+  }, [signInReason]);
+
+  return (
+    <Stack screenOptions={getScreenOptions}>
+      <Stack.Protected guard={!isSignedOut}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedOut}>
+        <Stack.Screen name="welcome" />
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createAlertsState() {
+  return {};
+}
+
+export const alertsHandlers: Handlers = {};

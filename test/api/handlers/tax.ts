@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createTaxState() {
+  return {};
+}
+
+export const taxHandlers: Handlers = {};

@@ -1,0 +1,7 @@
+import type { Handlers } from '../types';
+
+export function createTrackerState() {
+  return {};
+}
+
+export const trackerHandlers: Handlers = {};
