@@ -1,0 +1,47 @@
+from sqlalchemy.orm import Session
+
+from plusvalo.context import AppContext
+from plusvalo.domain.performance.history import MarketPrices
+from plusvalo.domain.performance.prices import CloseSeries
+from plusvalo.domain.performance.tracker import Tracker
+from plusvalo.features.fx_rates.service import load_fx_rates
+from plusvalo.features.ledger.cache import LedgerSnapshot
+from plusvalo.features.market_data.closes import load_close_series
+from plusvalo.features.market_data.user_data import load_manual_prices
+
+
+def load_tracker(session: Session, context: AppContext, snapshot: LedgerSnapshot) -> Tracker:
+    """Return the user's figures from stored prices, without contacting the provider.
+
+    The result is cached until the ledger, a rate, one of its closes or the date changes.
+    """
+    today = context.clock.get_today()
+    fx_rates = load_fx_rates(session, context)
+    assets = snapshot.ledger.assets.values()
+    source_ids = {asset.id: asset.quote_source_id for asset in assets if asset.quote_source_id}
+    series = load_close_series(session, context, set(source_ids.values()))
+    closes = {
+        asset_id: series[source_id]
+        for asset_id, source_id in source_ids.items()
+        if source_id in series
+    }
+
+    def build_tracker() -> Tracker:
+        market_prices = MarketPrices(closes, load_manual_prices(session, snapshot.user_id))
+        return Tracker(snapshot.ledger, market_prices, fx_rates, today)
+
+    # A series compares by identity, and each revision of a source is a new object.
+    version = (today, fx_rates.revision, *closes.values())
+    return snapshot.results.get_or_compute("tracker", build_tracker, version)
+
+
+def load_benchmark_closes(session: Session, context: AppContext) -> dict[str, CloseSeries]:
+    """Return the stored closes of each configured index, by its name."""
+    provider = context.providers.market_data_provider
+    benchmarks = provider.benchmarks if provider else []
+    series = load_close_series(session, context, [item.quote_source_id for item in benchmarks])
+    return {
+        item.name: series[item.quote_source_id]
+        for item in benchmarks
+        if item.quote_source_id in series
+    }
