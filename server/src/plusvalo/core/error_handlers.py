@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from plusvalo.core.errors import ApiError
 from plusvalo.core.schemas import ApiModel
+from plusvalo.domain.transactions import DETAILS_ERROR_CODES
 
 logger = logging.getLogger(__name__)
 
@@ -39,12 +40,13 @@ def register_error_handlers(app: FastAPI) -> None:
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
         first_error = error.errors()[0]
+        reason = first_error["type"]
         location = [str(part) for part in first_error["loc"]]
         return _build_response(
             HTTPStatus.UNPROCESSABLE_ENTITY,
-            "invalid_request",
+            reason if reason in DETAILS_ERROR_CODES else "invalid_request",
             f"{'.'.join(location)}: {first_error['msg']}",
-            {"field": location[-1], "reason": first_error["type"]},
+            {"field": location[-1], "reason": reason},
         )
 
     @app.exception_handler(HTTPException)

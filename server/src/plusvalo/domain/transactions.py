@@ -47,6 +47,10 @@ ExecutionTime = Annotated[time, AfterValidator(_remove_time_zone)]
 SplitUnits = Annotated[int, Field(ge=1, le=1_000_000)]
 
 
+# Validation errors of this module that the app explains in their own words.
+DETAILS_ERROR_CODES = ("withholding_exceeds_amount", "asset_required")
+
+
 class FeeKind(StrEnum):
     CUSTODY = "custody"
     TRANSACTION_TAX = "transaction_tax"

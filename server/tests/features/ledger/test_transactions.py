@@ -122,7 +122,7 @@ def test_withholding_above_the_gross_amount_is_refused(user, portfolio_id):
 
     response = user.post_transaction(portfolio_id, body)
 
-    assert response.json()["params"]["reason"] == "withholding_exceeds_amount"
+    assert get_refusal(response) == (422, "withholding_exceeds_amount")
 
 
 def test_fund_transfer_of_an_etf_is_refused(user, portfolio_id):

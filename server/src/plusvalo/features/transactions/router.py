@@ -37,10 +37,13 @@ FilterDependency = Annotated[TransactionFilter, Depends(_get_filter)]
 
 @router.get("/transactions")
 def list_transactions(
-    snapshot: SnapshotDependency, criteria: FilterDependency, page: PageDependency
+    snapshot: SnapshotDependency,
+    criteria: FilterDependency,
+    page: PageDependency,
+    portfolio_id: Annotated[UUID | None, Query(alias="portfolioId")] = None,
 ) -> Page[TransactionResponse]:
-    """List the transactions of all portfolios, newest first."""
-    matches = service.filter_transactions(snapshot.ledger, criteria, portfolio_id=None)
+    """List the transactions of all portfolios, or of `portfolioId`, newest first."""
+    matches = service.filter_transactions(snapshot.ledger, criteria, portfolio_id)
     return page.build_page(matches, partial(build_transaction_response, snapshot.ledger))
 
 
@@ -51,9 +54,7 @@ def list_portfolio_transactions(
     criteria: FilterDependency,
     page: PageDependency,
 ) -> Page[TransactionResponse]:
-    portfolio = reader.get_portfolio(snapshot.ledger, portfolio_id)
-    matches = service.filter_transactions(snapshot.ledger, criteria, portfolio.id)
-    return page.build_page(matches, partial(build_transaction_response, snapshot.ledger))
+    return list_transactions(snapshot, criteria, page, portfolio_id)
 
 
 @router.post("/portfolios/{portfolio_id}/transactions", status_code=HTTPStatus.CREATED)

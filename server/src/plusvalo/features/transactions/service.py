@@ -19,7 +19,7 @@ from plusvalo.domain.transactions import (
 from plusvalo.domain.values import ZERO, round_quantity
 from plusvalo.features.assets.service import search_assets
 from plusvalo.features.auth.sessions import CurrentUser
-from plusvalo.features.ledger.reader import get_asset, get_transaction
+from plusvalo.features.ledger.reader import get_asset, get_portfolio, get_transaction
 from plusvalo.features.ledger.validation import require_editable_portfolio
 from plusvalo.features.ledger.writer import LedgerWriter
 from plusvalo.features.transactions.schemas import CryptoSwapInput, TransactionFilter
@@ -31,7 +31,8 @@ def filter_transactions(
     """Return the matching transactions, newest first."""
     matches = list(reversed(ledger.transactions))
     if portfolio_id is not None:
-        matches = [item for item in matches if item.portfolio_id == portfolio_id]
+        portfolio = get_portfolio(ledger, portfolio_id)
+        matches = [item for item in matches if item.portfolio_id == portfolio.id]
     if criteria.types:
         matches = [item for item in matches if item.details.type in criteria.types]
     if criteria.year is not None:
