@@ -1,0 +1,1 @@
+export { AssetPickerSheet as default } from '@/components/ledger/AssetPickerSheet';

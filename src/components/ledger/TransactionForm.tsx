@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import type { AssetResponse, PortfolioResponse, TransactionResponse } from '@/api/generated';
+import { useDeleteTransaction } from '@/api/transactions';
+import { Column, confirmAction, ExpandableCard, navigateBack, showToast, Text } from '@/components';
+import { useProGate } from '@/components/account/useProGate';
+import { DateField, FormScreen, FormSection, SelectField } from '@/components/form';
+import { useTranslation } from '@/i18n';
+
+import { TransactionField } from './TransactionField';
+import { transactionSchema, type TransactionValues } from './transactionSchema';
+import { TransactionTypeField } from './TransactionTypeField';
+import { type FieldName, formTypes, transactionTypes, typeDefinitions } from './transactionTypes';
+import { useDependentFieldReset } from './useDependentFieldReset';
+import { useSaveTransaction } from './useSaveTransaction';
+
+interface TransactionFormProps {
+  title: string;
+  defaultValues: TransactionValues;
+  portfolios: PortfolioResponse[];
+  /** The transaction being edited. */
+  original?: TransactionResponse;
+}
+
+export function TransactionForm({
+  title,
+  defaultValues,
+  portfolios,
+  original,
+}: TransactionFormProps): ReactElement {
+  const { t } = useTranslation(['ledger', 'ui']);
+  const { runLimitedAction } = useProGate();
+  const saveTransaction = useSaveTransaction(original);
+  const deleteTransaction = useDeleteTransaction();
+  const form = useForm({ resolver: zodResolver(transactionSchema), defaultValues });
+  const { control, formState } = form;
+  useDependentFieldReset(form);
+
+  const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
+  const { mainFields, detailFields } = typeDefinitions[type];
+  const visibleDetailFields = detailFields.filter(
+    (name) => name !== 'eurRate' || currency !== 'EUR',
+  );
+  const [isDetailsOpen, setIsDetailsOpen] = useState(
+    detailFields.some((name) => defaultValues[name] !== ''),
+  );
+
+  function adoptAssetCurrency(asset: AssetResponse): void {
+    if (!original && !form.getFieldState('currency').isDirty)
+      form.setValue('currency', asset.currency);
+  }
+
+  function renderField(name: FieldName): ReactElement {
+    return (
+      <TransactionField
+        key={name}
+        control={control}
+        name={name}
+        portfolios={portfolios}
+        onAssetSelect={adoptAssetCurrency}
+      />
+    );
+  }
+
+  async function submitForm(values: TransactionValues): Promise<boolean> {
+    const transaction = await runLimitedAction('portfolios', () => saveTransaction(values));
+    if (transaction === undefined) return false;
+    showToast(t('transactionForm.saved'));
+    navigateBack();
+    return true;
+  }
+
+  async function confirmDeletion(transactionId: string): Promise<boolean> {
+    const isConfirmed = await confirmAction({
+      title: t('transactionForm.deleteTitle'),
+      message: t('transactionForm.deleteMessage'),
+      confirmLabel: t('ui:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await deleteTransaction.mutateAsync(transactionId);
+    showToast(t('transactionForm.deleted'));
+    navigateBack();
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      onSubmit={submitForm}
+      deleteAction={
+        original && {
+          label: t('transactionForm.delete'),
+          onPress: () => confirmDeletion(original.id),
+        }
+      }
+    >
+      <TransactionTypeField control={control} types={original ? transactionTypes : formTypes} />
+      <FormSection>
+        {portfolios.length > 1 && (
+          <SelectField
+            control={control}
+            name="portfolioId"
+            label={t('fields.portfolioId')}
+            options={portfolios.map(({ id, name }) => ({ value: id, label: name }))}
+            disabled={original !== undefined}
+          />
+        )}
+        <DateField control={control} name="tradeDate" label={t('fields.tradeDate')} />
+        {mainFields.map(renderField)}
+      </FormSection>
+      {visibleDetailFields.length > 0 && (
+        <ExpandableCard
+          summary={<Text variant="bodyMedium">{t('transactionForm.details')}</Text>}
+          isExpanded={isDetailsOpen || visibleDetailFields.some((name) => name in formState.errors)}
+          onToggle={() => setIsDetailsOpen(!isDetailsOpen)}
+        >
+          <Column gap="lg">{visibleDetailFields.map(renderField)}</Column>
+        </ExpandableCard>
+      )}
+    </FormScreen>
+  );
+}
