@@ -3,6 +3,8 @@
 from dataclasses import dataclass, field
 from enum import StrEnum
 
+MAX_PARAM_LENGTH = 80
+
 
 class StatementErrorCode(StrEnum):
     """Why a whole file is rejected."""
@@ -92,6 +94,11 @@ class RowError:
     params: dict[str, str] = field(default_factory=dict)
 
 
+def build_row_error(code: RowErrorCode, params: dict[str, str]) -> RowError:
+    """Return an error whose `params`, which may quote a cell of any length, are truncated."""
+    return RowError(code, {key: value[:MAX_PARAM_LENGTH] for key, value in params.items()})
+
+
 class StatementError(Exception):
     """The file cannot be imported. Instances can be pickled across a process boundary."""
 
@@ -112,4 +119,4 @@ class InvalidRowError(Exception):
 
     def __init__(self, code: RowErrorCode, **params: str) -> None:
         super().__init__(code)
-        self.error = RowError(code, {key: value[:80] for key, value in params.items()})
+        self.error = build_row_error(code, params)

@@ -7,7 +7,13 @@ from enum import StrEnum
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.transactions import FeeKind, TransactionType
-from plusvalo.statements.errors import TAXABLE_OUTSIDE_REPORT, RowError, RowErrorCode, SkipReason
+from plusvalo.statements.errors import (
+    TAXABLE_OUTSIDE_REPORT,
+    RowError,
+    RowErrorCode,
+    SkipReason,
+    build_row_error,
+)
 
 
 class Broker(StrEnum):
@@ -96,7 +102,11 @@ class StatementRow:
     def set_error(self, code: RowErrorCode, **params: str) -> None:
         """Record an error, unless the row already has one."""
         if self.error is None:
-            self.error = RowError(code, params)
+            self.error = build_row_error(code, params)
+
+    def derive_row_id(self, suffix: str) -> str | None:
+        """Return the id of a further row that comes from the same line."""
+        return f"{self.row_id}:{suffix}" if self.row_id else None
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,0 +1,60 @@
+"""Detection of a document's broker and report from its content."""
+
+from plusvalo.statements.errors import StatementError, StatementErrorCode
+from plusvalo.statements.formats import ReportFormat, TableFormat
+from plusvalo.statements.readers.document import Document
+from plusvalo.statements.registry import FORMATS_BY_BROKER
+from plusvalo.statements.rows import Broker
+
+# A header that lacks at most this fraction of a format's required columns is a damaged copy of it.
+_MAX_MISSING_FRACTION = 0.34
+
+
+def detect_format(
+    document: Document, selected_broker: Broker | None
+) -> tuple[Broker, ReportFormat]:
+    """Return the broker and the supported format of `document`, or raise `StatementError`."""
+    for broker, report_formats in FORMATS_BY_BROKER.items():
+        for report_format in report_formats:
+            if report_format.matches_document(document):
+                _check_format(broker, report_format, selected_broker)
+                return broker, report_format
+    _check_missing_columns(document, selected_broker)
+    raise StatementError(StatementErrorCode.UNKNOWN_FORMAT, "The file matches no built-in format")
+
+
+def _check_format(
+    broker: Broker, report_format: ReportFormat, selected_broker: Broker | None
+) -> None:
+    if selected_broker not in (None, broker):
+        raise StatementError(
+            StatementErrorCode.WRONG_BROKER,
+            f"broker is {selected_broker}, but the file is a report of {broker}",
+            {"selectedBroker": str(selected_broker), "detectedBroker": broker.value},
+        )
+    if not report_format.is_supported:
+        raise StatementError(
+            StatementErrorCode.WRONG_REPORT,
+            f"The {report_format.kind} report of {broker} cannot support a tax calculation",
+            {"broker": broker.value},
+        )
+
+
+def _check_missing_columns(document: Document, selected_broker: Broker | None) -> None:
+    candidates: list[tuple[float, Broker, list[str]]] = []
+    # The template's required headers are too generic to identify it.
+    brokers = [selected_broker] if selected_broker else set(FORMATS_BY_BROKER) - {Broker.PLUSVALO}
+    for broker in brokers:
+        for report_format in FORMATS_BY_BROKER[broker]:
+            if isinstance(report_format, TableFormat) and report_format.is_supported:
+                layout = report_format.layout
+                for columns in map(layout.find_missing_columns, document.sheets):
+                    candidates.append((len(columns) / len(layout.required), broker, columns))
+    candidates = [entry for entry in candidates if 0 < entry[0] <= _MAX_MISSING_FRACTION]
+    if candidates:
+        _, broker, columns = min(candidates)
+        raise StatementError(
+            StatementErrorCode.MISSING_COLUMNS,
+            f"The file resembles a report of {broker} but lacks the columns {columns}",
+            {"broker": broker.value, "columns": ", ".join(columns)},
+        )

@@ -1,0 +1,69 @@
+"""The report formats that a broker's module declares."""
+
+import re
+from abc import ABC, abstractmethod
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.readers.document import Document
+from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.tables import Table
+
+
+@dataclass(frozen=True, kw_only=True)
+class ReportFormat(ABC):
+    """`kind`, `date_tolerance_days` and `is_secondary` are described in `ParsedStatement`."""
+
+    kind: str
+    date_tolerance_days: int = 0
+    is_secondary: bool = False
+    # The row order assumed when the dates do not show it.
+    is_newest_first: bool = False
+
+    @property
+    def is_supported(self) -> bool:
+        """False for a report that is recognised only to tell the user that it is the wrong one."""
+        return True
+
+    @abstractmethod
+    def matches_document(self, document: Document) -> bool: ...
+
+    @abstractmethod
+    def parse_document(self, document: Document) -> list[StatementRow]: ...
+
+
+@dataclass(frozen=True, kw_only=True)
+class TableFormat(ReportFormat):
+    """A table in a CSV file, an HTML page or a workbook, recognised by its header."""
+
+    layout: TableLayout
+    parse_table: Callable[[Table], list[StatementRow]] | None
+
+    @property
+    def is_supported(self) -> bool:
+        return self.parse_table is not None
+
+    def matches_document(self, document: Document) -> bool:
+        return any(self.layout.find_header_index(sheet) is not None for sheet in document.sheets)
+
+    def parse_document(self, document: Document) -> list[StatementRow]:
+        return self.parse_table(Table(self.layout, document.sheets)) if self.parse_table else []
+
+
+@dataclass(frozen=True, kw_only=True)
+class PdfFormat(ReportFormat):
+    """A PDF whose first pages match every regular expression of `markers`."""
+
+    markers: tuple[str, ...]
+    parse_pdf: Callable[[Document], list[StatementRow]] | None
+
+    @property
+    def is_supported(self) -> bool:
+        return self.parse_pdf is not None
+
+    def matches_document(self, document: Document) -> bool:
+        return all(re.search(marker, document.pdf_text) for marker in self.markers)
+
+    def parse_document(self, document: Document) -> list[StatementRow]:
+        return self.parse_pdf(document) if self.parse_pdf else []

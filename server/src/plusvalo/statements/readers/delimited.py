@@ -1,0 +1,57 @@
+import csv
+import io
+import re
+from itertools import islice
+
+from plusvalo.statements.errors import StatementError, StatementErrorCode
+from plusvalo.statements.readers.document import Sheet, build_sheet
+
+_DELIMITERS = ",;\t|"
+_SAMPLE_LENGTH = 20_000
+_SAMPLE_ROW_COUNT = 50
+_LABEL_PATTERN = re.compile(r"\W*[^\W\d]\D*")
+
+
+def read_delimited_text(text: str) -> Sheet:
+    reader = csv.reader(
+        io.StringIO(text, newline=""), delimiter=_choose_delimiter(text), skipinitialspace=True
+    )
+    try:
+        sheet = build_sheet([cell.strip() for cell in cells] for cells in reader)
+    except csv.Error as error:
+        raise StatementError(
+            StatementErrorCode.CORRUPT_FILE, f"Malformed CSV at line {reader.line_num}"
+        ) from error
+    if text.count('"') % 2:
+        _check_closed_quotes(sheet)
+    return sheet
+
+
+def split_single_column(sheet: Sheet) -> Sheet:
+    """Split a CSV file that Excel opened with another delimiter, leaving each line in column A."""
+    if not sheet or any(any(row.cells[1:]) for row in sheet):
+        return sheet
+    return read_delimited_text("\n".join(row.cells[0] for row in sheet))
+
+
+def _choose_delimiter(text: str) -> str:
+    """Return the delimiter that yields the longest header; `csv.Sniffer` fails on title rows."""
+
+    def count_header_labels(delimiter: str) -> int:
+        reader = csv.reader(io.StringIO(text[:_SAMPLE_LENGTH], newline=""), delimiter=delimiter)
+        label_counts = (
+            sum(1 for cell in cells if _LABEL_PATTERN.fullmatch(cell))
+            for cells in islice(reader, _SAMPLE_ROW_COUNT)
+        )
+        return max(label_counts, default=0)
+
+    return max(_DELIMITERS, key=count_header_labels)
+
+
+def _check_closed_quotes(sheet: Sheet) -> None:
+    """Reject an unclosed quote, which makes the following rows part of one cell."""
+    for row in sheet:
+        if any("\n" in cell or "\r" in cell for cell in row.cells):
+            raise StatementError(
+                StatementErrorCode.CORRUPT_FILE, f"Unclosed quote at line {row.line_number}"
+            )

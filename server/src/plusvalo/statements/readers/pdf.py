@@ -1,0 +1,53 @@
+import io
+from contextlib import closing
+
+import pdfplumber
+import pypdfium2
+from pypdfium2.raw import FPDF_ERR_PASSWORD
+
+from plusvalo.statements.errors import StatementError, StatementErrorCode
+from plusvalo.statements.limits import MAX_PAGE_COUNT
+from plusvalo.statements.readers.document import PdfLine
+
+# A gap wider than this fraction of the font size separates two words.
+_WORD_GAP_RATIO = 0.15
+
+
+def read_pdf_lines(content: bytes, page_limit: int | None = None) -> list[PdfLine]:
+    """Return the lines of the first `page_limit` pages, or of every page, from top to bottom."""
+    _check_pages(content)
+    lines: list[PdfLine] = []
+    try:
+        with pdfplumber.open(io.BytesIO(content)) as pdf:
+            for page in pdf.pages[:page_limit]:
+                for line in page.extract_text_lines(
+                    return_chars=False, x_tolerance_ratio=_WORD_GAP_RATIO
+                ):
+                    text = " ".join(line["text"].split())
+                    lines.append(PdfLine(len(lines) + 1, page.page_number, line["x0"], text))
+                page.close()
+    except MemoryError:
+        raise
+    except Exception as error:  # pdfminer raises arbitrary built-in exceptions on malformed input.
+        raise StatementError(StatementErrorCode.CORRUPT_FILE, "The PDF is malformed") from error
+    return lines
+
+
+def _check_pages(content: bytes) -> None:
+    """Reject an unusable PDF with PDFium, which is much faster than pdfplumber."""
+    try:
+        with closing(pypdfium2.PdfDocument(content)) as pdf:
+            if len(pdf) > MAX_PAGE_COUNT:
+                raise StatementError(
+                    StatementErrorCode.TOO_MANY_PAGES,
+                    f"The PDF has {len(pdf)} pages; the limit is {MAX_PAGE_COUNT}",
+                    {"maxPages": str(MAX_PAGE_COUNT)},
+                )
+            if not any(page.get_textpage().get_text_bounded().strip() for page in pdf):
+                raise StatementError(StatementErrorCode.SCANNED_PDF, "The PDF has no text layer")
+    except pypdfium2.PdfiumError as error:
+        if error.err_code == FPDF_ERR_PASSWORD:
+            raise StatementError(
+                StatementErrorCode.PASSWORD_PROTECTED, "The PDF is password-protected"
+            ) from error
+        raise StatementError(StatementErrorCode.CORRUPT_FILE, "The PDF is malformed") from error
