@@ -34,6 +34,15 @@ def allocate_proportionally(
     return [*parts, total - sum(parts, ZERO)]
 
 
+def convert_minor_units(
+    amount: Decimal | None, currency: str | None
+) -> tuple[Decimal | None, str | None]:
+    """Convert pence to pounds, and likewise for other hundredths; return other values unchanged."""
+    if currency not in MAJOR_CURRENCY_BY_MINOR_UNIT:
+        return amount, currency
+    return amount and amount / 100, MAJOR_CURRENCY_BY_MINOR_UNIT[currency]
+
+
 def set_figures(
     row: StatementRow,
     *,
@@ -44,13 +53,8 @@ def set_figures(
 ) -> None:
     """Store a trade's figures without their signs, converting pence to pounds."""
     row.quantity = remove_sign(quantity)
-    row.unit_price = remove_sign(unit_price)
-    row.amount = remove_sign(amount)
-    row.currency = currency
-    if currency in MAJOR_CURRENCY_BY_MINOR_UNIT:
-        row.currency = MAJOR_CURRENCY_BY_MINOR_UNIT[currency]
-        row.unit_price = row.unit_price and row.unit_price / 100
-        row.amount = row.amount and row.amount / 100
+    row.unit_price, row.currency = convert_minor_units(remove_sign(unit_price), currency)
+    row.amount, _ = convert_minor_units(remove_sign(amount), currency)
 
 
 def check_gross_amount(row: StatementRow) -> None:

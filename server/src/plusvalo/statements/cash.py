@@ -5,6 +5,9 @@ from decimal import Decimal
 from enum import Enum, auto
 
 from plusvalo.domain.transactions import FeeKind, TransactionType
+from plusvalo.domain.values import CENT
+from plusvalo.statements.amounts import sum_amounts
+from plusvalo.statements.commissions import merge_commissions
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.withholding import WithholdingEntry, attach_withholdings
@@ -19,6 +22,7 @@ class CashKind(Enum):
     CAPITAL_RETURN = auto()
     CUSTODY_FEE = auto()
     TRANSACTION_TAX = auto()
+    COMMISSION = auto()
     OTHER_FEE = auto()
     REWARD = auto()
 
@@ -32,6 +36,7 @@ _TYPES_BY_KIND: dict[CashKind, tuple[TransactionType | None, TransactionType | N
     CashKind.CAPITAL_RETURN: ("capital_return", None),
     CashKind.CUSTODY_FEE: (None, "fee"),
     CashKind.TRANSACTION_TAX: (None, "fee"),
+    CashKind.COMMISSION: ("deposit", "fee"),
     CashKind.OTHER_FEE: ("deposit", "fee"),
 }
 _FEE_KIND_BY_KIND = {
@@ -43,6 +48,7 @@ _KINDS_WITH_ASSET = (
     CashKind.DIVIDEND_WITHHOLDING,
     CashKind.CAPITAL_RETURN,
     CashKind.TRANSACTION_TAX,
+    CashKind.COMMISSION,
 )
 
 
@@ -51,7 +57,8 @@ class CashRows:
 
     def __init__(self) -> None:
         self._withholdings: list[WithholdingEntry] = []
-        self._reward_notices: list[StatementRow] = []
+        self._commissions: list[StatementRow] = []
+        self._additional_rows: list[StatementRow] = []
 
     def add_row(
         self,
@@ -70,12 +77,21 @@ class CashRows:
         else:
             row.asset = row.asset if kind in _KINDS_WITH_ASSET else None
             self._set_type(row, kind, amount)
+            if kind is CashKind.COMMISSION and row.type == "fee" and row.error is None:
+                self._commissions.append(row)
+
+    def add_fee(self, row: StatementRow, fee: Decimal | None) -> None:
+        """Add a row for the `fee` charged on `row`, whose type has no field for it."""
+        if fee:
+            self._additional_rows.append(_build_fee_row(row, abs(fee)))
 
     def merge_rows(self, rows: list[StatementRow]) -> list[StatementRow]:
-        """Return all `rows` of the file, with withholdings merged and rewards called out."""
+        """Return all `rows` of the file, with withholdings and commissions merged."""
+        if self._commissions:
+            merge_commissions(rows, self._commissions)
         if self._withholdings:
             attach_withholdings(rows, self._withholdings)
-        return rows + self._reward_notices
+        return rows + self._additional_rows
 
     def _set_type(self, row: StatementRow, kind: CashKind, amount: Decimal | None) -> None:
         if amount is None:
@@ -91,7 +107,7 @@ class CashRows:
                 row.fee_kind = _FEE_KIND_BY_KIND.get(kind, FeeKind.OTHER)
             elif kind is CashKind.REWARD and amount > 0:
                 # The deposit keeps the cash balance right; the notice says that it may be taxable.
-                self._reward_notices.append(replace(row, type=None, skip_reason=SkipReason.REWARD))
+                self._additional_rows.append(replace(row, type=None, skip_reason=SkipReason.REWARD))
         elif row.trade_date is None:
             row.set_error(RowErrorCode.MISSING_VALUE, field="tradeDate")
         elif row.error is None:
@@ -99,10 +115,19 @@ class CashRows:
             self._withholdings.append(WithholdingEntry(row, -amount, is_on_interest))
 
 
-def build_fee_row(
-    source_row: StatementRow, amount: Decimal, currency: str | None, kind: FeeKind = FeeKind.OTHER
-) -> StatementRow:
-    """Return a row for a fee that `source_row`, whose type has no `fees` field, was charged."""
+def reconcile_income(
+    income: StatementRow, fees: Decimal, net_amount: Decimal | None
+) -> list[StatementRow]:
+    """Check `income` against `net_amount`, before or after `fees`; return the row of `fees`."""
+    if income.amount is not None and net_amount is not None:
+        withholding = sum_amounts(income.spanish_withholding, income.foreign_withholding)
+        difference = income.amount - withholding - net_amount
+        if not -CENT <= difference <= fees + CENT:
+            income.set_error(RowErrorCode.AMOUNT_MISMATCH)
+    return [_build_fee_row(income, fees)] if fees else []
+
+
+def _build_fee_row(source_row: StatementRow, amount: Decimal) -> StatementRow:
     return StatementRow(
         line_number=source_row.line_number,
         description=source_row.description,
@@ -111,6 +136,6 @@ def build_fee_row(
         trade_date=source_row.trade_date,
         execution_time=source_row.execution_time,
         amount=amount,
-        currency=currency,
-        fee_kind=kind,
+        currency=source_row.currency,
+        fee_kind=FeeKind.OTHER,
     )

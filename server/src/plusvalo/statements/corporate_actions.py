@@ -87,7 +87,7 @@ def set_split(
     row.unit_price = row.amount = None
     ratio = _find_simple_ratio(new_quantity, old_quantity)
     difference = new_quantity - _scale_quantity(old_quantity, ratio or Fraction(1))
-    if ratio is None or abs(difference) > _QUANTITY_TOLERANCE:
+    if ratio is None or ratio == 1 or abs(difference) > _QUANTITY_TOLERANCE:
         row.set_error(RowErrorCode.SPLIT_RATIO_REQUIRED)
         return []
     rounding_row = replace(

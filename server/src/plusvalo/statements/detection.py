@@ -2,6 +2,7 @@
 
 from plusvalo.statements.errors import StatementError, StatementErrorCode
 from plusvalo.statements.formats import ReportFormat, TableFormat
+from plusvalo.statements.layouts import build_missing_columns_error
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.registry import FORMATS_BY_BROKER
 from plusvalo.statements.rows import Broker
@@ -14,29 +15,37 @@ def detect_format(
     document: Document, selected_broker: Broker | None
 ) -> tuple[Broker, ReportFormat]:
     """Return the broker and the supported format of `document`, or raise `StatementError`."""
-    for broker, report_formats in FORMATS_BY_BROKER.items():
-        for report_format in report_formats:
-            if report_format.matches_document(document):
-                _check_format(broker, report_format, selected_broker)
-                return broker, report_format
+    if match := _find_format(document, is_supported=True):
+        _check_broker(match[0], selected_broker)
+        return match
+    if match := _find_format(document, is_supported=False):
+        broker, report_format = match
+        _check_broker(broker, selected_broker)
+        raise StatementError(
+            StatementErrorCode.WRONG_REPORT,
+            f"The {report_format.kind} report of {broker} cannot support a tax calculation",
+            {"broker": broker.value},
+        )
     _check_missing_columns(document, selected_broker)
     raise StatementError(StatementErrorCode.UNKNOWN_FORMAT, "The file matches no built-in format")
 
 
-def _check_format(
-    broker: Broker, report_format: ReportFormat, selected_broker: Broker | None
-) -> None:
+def _find_format(document: Document, is_supported: bool) -> tuple[Broker, ReportFormat] | None:
+    for broker, report_formats in FORMATS_BY_BROKER.items():
+        for report_format in report_formats:
+            if report_format.is_supported == is_supported and report_format.matches_document(
+                document
+            ):
+                return broker, report_format
+    return None
+
+
+def _check_broker(broker: Broker, selected_broker: Broker | None) -> None:
     if selected_broker not in (None, broker):
         raise StatementError(
             StatementErrorCode.WRONG_BROKER,
             f"broker is {selected_broker}, but the file is a report of {broker}",
             {"selectedBroker": str(selected_broker), "detectedBroker": broker.value},
-        )
-    if not report_format.is_supported:
-        raise StatementError(
-            StatementErrorCode.WRONG_REPORT,
-            f"The {report_format.kind} report of {broker} cannot support a tax calculation",
-            {"broker": broker.value},
         )
 
 
@@ -53,8 +62,4 @@ def _check_missing_columns(document: Document, selected_broker: Broker | None) -
     candidates = [entry for entry in candidates if 0 < entry[0] <= _MAX_MISSING_FRACTION]
     if candidates:
         _, broker, columns = min(candidates)
-        raise StatementError(
-            StatementErrorCode.MISSING_COLUMNS,
-            f"The file resembles a report of {broker} but lacks the columns {columns}",
-            {"broker": broker.value, "columns": ", ".join(columns)},
-        )
+        raise build_missing_columns_error(broker, columns)

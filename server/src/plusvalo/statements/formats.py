@@ -6,7 +6,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.readers.document import Document
+from plusvalo.statements.limits import check_row_count
+from plusvalo.statements.readers.document import Document, Sheet
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.tables import Table
 
@@ -49,6 +50,23 @@ class TableFormat(ReportFormat):
 
     def parse_document(self, document: Document) -> list[StatementRow]:
         return self.parse_table(Table(self.layout, document.sheets)) if self.parse_table else []
+
+
+@dataclass(frozen=True, kw_only=True)
+class SheetFormat(ReportFormat):
+    """A sheet that holds several tables with different columns."""
+
+    matches_sheet: Callable[[Sheet], bool]
+    parse_sheet: Callable[[Sheet], list[StatementRow]]
+
+    def matches_document(self, document: Document) -> bool:
+        return any(map(self.matches_sheet, document.sheets))
+
+    def parse_document(self, document: Document) -> list[StatementRow]:
+        sheets = filter(self.matches_sheet, document.sheets)
+        rows = [row for sheet in sheets for row in self.parse_sheet(sheet)]
+        check_row_count(len(rows))
+        return rows
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -4,6 +4,7 @@ The legs share no reference, arrive days apart, and can be many-to-many. They ar
 legs that do not balance are left to the user.
 """
 
+import re
 from collections import defaultdict, deque
 from collections.abc import Iterator
 from dataclasses import replace
@@ -13,8 +14,9 @@ from itertools import groupby
 
 from plusvalo.domain.values import CENT, ZERO
 from plusvalo.statements.amounts import allocate_proportionally, is_close
-from plusvalo.statements.corporate_actions import Leg
+from plusvalo.statements.corporate_actions import Leg, append_leg
 from plusvalo.statements.errors import RowErrorCode, SkipReason
+from plusvalo.statements.labels import normalize_label
 from plusvalo.statements.rows import StatementRow
 
 _MAX_DELAY = timedelta(days=14)
@@ -24,6 +26,24 @@ _AMOUNT_TOLERANCE = Decimal("0.05")
 _MIXED_CURRENCY_TOLERANCE = Decimal("0.25")
 _QUANTITY_PRECISION = Decimal("0.00000001")
 _MAX_GROUP_SIZE = 60
+
+# A merger of funds is as tax-neutral as a transfer.
+_TRANSFER_PATTERN = re.compile(r"traspaso|switch|fusion")
+_TRADE_PATTERN = re.compile(r"(suscripcion|reembolso)( fondos( de)? inversion)?")
+
+
+def classify_fund_operation(row: StatementRow, legs: list[Leg]) -> None:
+    """Type `row` by its Spanish description, or append it to `legs` if it is part of a transfer."""
+    label = normalize_label(row.description)
+    is_incoming = label.startswith(("suscr", "alta"))
+    if not is_incoming and not label.startswith(("reemb", "baja")):
+        row.set_error(RowErrorCode.UNKNOWN_TYPE, value=row.description)
+    elif _TRANSFER_PATTERN.search(label):
+        append_leg(legs, row, is_incoming)
+    elif _TRADE_PATTERN.fullmatch(label):
+        row.type = "buy" if is_incoming else "sell"
+    else:
+        row.set_error(RowErrorCode.UNKNOWN_TYPE, value=row.description)
 
 
 def pair_fund_transfers(legs: list[Leg]) -> list[StatementRow]:

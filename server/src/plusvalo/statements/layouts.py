@@ -8,6 +8,7 @@ from functools import cached_property
 from plusvalo.statements.errors import MAX_PARAM_LENGTH, StatementError, StatementErrorCode
 from plusvalo.statements.labels import normalize_label
 from plusvalo.statements.readers.document import Sheet
+from plusvalo.statements.rows import Broker
 
 _HEADER_SEARCH_ROW_COUNT = 50
 
@@ -16,7 +17,7 @@ _HEADER_SEARCH_ROW_COUNT = 50
 class TableLayout:
     """The columns of a table. Each maps a key to its header spellings, separated by `|`.
 
-    The key `date` is mandatory. It and the optional `time` are read into every row.
+    The columns with the keys `date` and `time` are read into every row.
     """
 
     required: Mapping[str, str]
@@ -87,3 +88,11 @@ class TableLayout:
     def _find_missing_keys(self, cells: list[str]) -> list[str]:
         keys = {self.find_key(cell) for cell in set(cells)}
         return [key for key in self.required if key not in keys]
+
+
+def build_missing_columns_error(broker: Broker, columns: list[str]) -> StatementError:
+    return StatementError(
+        StatementErrorCode.MISSING_COLUMNS,
+        f"The file resembles a report of {broker} but lacks the columns {columns}",
+        {"broker": broker.value, "columns": ", ".join(columns)},
+    )

@@ -1,19 +1,18 @@
 """The Account report: every cash movement, with the trades described in free text."""
 
 import re
-from collections import defaultdict
 from decimal import Decimal
 
-from plusvalo.statements.amounts import check_gross_amount, remove_sign, set_figures, sum_amounts
-from plusvalo.statements.assets import get_asset_key
-from plusvalo.statements.brokers.degiro.products import classify_product_name, classify_trade
+from plusvalo.statements.amounts import check_gross_amount, remove_sign, set_figures
 from plusvalo.statements.brokers.degiro.transactions import ORDER_ID_HEADERS, get_order_id
 from plusvalo.statements.cash import CashKind, CashRows
+from plusvalo.statements.commissions import merge_commissions
 from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import InvalidRowError, RowErrorCode, SkipReason
 from plusvalo.statements.labels import LabelClassifier
 from plusvalo.statements.layouts import TableLayout
 from plusvalo.statements.numbers import DecimalMark, find_decimal_marks, parse_decimal
+from plusvalo.statements.products import classify_product_name, classify_trade
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.tables import Record, Table
 
@@ -74,7 +73,8 @@ def parse_account(table: Table) -> list[StatementRow]:
     cash_rows = CashRows()
     legs: list[Leg] = []
     rows = [_parse_record(record, cash_rows, legs) for record in table.records]
-    _merge_commissions(rows)
+    commissions = [row for row in rows if row.skip_reason is SkipReason.IN_TRADE_REPORT]
+    merge_commissions(rows, commissions)
     return cash_rows.merge_rows(rows) + pair_corporate_actions(legs)
 
 
@@ -141,34 +141,3 @@ def _set_direction(
         append_leg(legs, row, is_incoming=amount < 0)
     else:
         row.set_error(RowErrorCode.UNKNOWN_CORPORATE_ACTION)
-
-
-def _merge_commissions(rows: list[StatementRow]) -> None:
-    """Add each commission to the nearest fill of its order or, in a PDF, of its asset and day."""
-    fills_by_order: defaultdict[object, list[StatementRow]] = defaultdict(list)
-    for row in rows:
-        if row.type in ("buy", "sell"):
-            fills_by_order[row.order_id, row.trade_date, get_asset_key(row.asset)].append(row)
-    for row in rows:
-        if row.skip_reason is SkipReason.IN_TRADE_REPORT:
-            fills = fills_by_order[row.order_id, row.trade_date, get_asset_key(row.asset)]
-            if fills:
-                _merge_commission(row, fills)
-
-
-def _merge_commission(commission: StatementRow, fills: list[StatementRow]) -> None:
-    fill = min(
-        fills,
-        key=lambda fill: (
-            fill.execution_time != commission.execution_time,
-            abs(fill.line_number - commission.line_number),
-            # DEGIRO prints a commission above its fill.
-            fill.line_number < commission.line_number,
-        ),
-    )
-    commission.skip_reason = SkipReason.MERGED
-    if fill.fee_currency in (None, commission.currency):
-        fill.fees = sum_amounts(fill.fees, commission.amount)
-        fill.fee_currency = commission.currency
-    else:
-        fill.set_error(RowErrorCode.MISSING_VALUE, field="fees")

@@ -3,10 +3,10 @@
 from datetime import time
 
 from plusvalo.statements.amounts import check_gross_amount, set_figures, sum_amounts
-from plusvalo.statements.brokers.degiro.products import classify_trade
 from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import RowErrorCode
 from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.products import classify_trade
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.tables import Record, Table
 

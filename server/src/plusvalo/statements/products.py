@@ -1,4 +1,4 @@
-"""Products that DEGIRO lists among the trades but that are outside the tax report."""
+"""Products outside the tax report, recognised by name where a file has no asset class."""
 
 import re
 from functools import lru_cache

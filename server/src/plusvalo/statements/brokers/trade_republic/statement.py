@@ -1,0 +1,114 @@
+"""The account statement. It states only net cash, whose direction the running balance gives."""
+
+import re
+from decimal import Decimal
+
+from plusvalo.statements.amounts import set_figures
+from plusvalo.statements.assets import ISIN_REGEX
+from plusvalo.statements.brokers.trade_republic.assets import build_asset
+from plusvalo.statements.brokers.trade_republic.statement_entries import Entry, find_entries
+from plusvalo.statements.cash import CashKind, CashRows
+from plusvalo.statements.errors import RowErrorCode
+from plusvalo.statements.labels import LabelClassifier
+from plusvalo.statements.notices import NUMBER_REGEX, Notice, parse_spanish_decimal
+from plusvalo.statements.products import classify_product_name
+from plusvalo.statements.readers.document import Document
+from plusvalo.statements.rows import StatementRow
+
+_OPENING_BALANCE_PATTERN = re.compile(rf"BALANCE INICIAL.*\n(?:.*\n)??\D*?({NUMBER_REGEX}) ?€")
+_AMOUNTS_PATTERN = re.compile(
+    rf"(?P<text>.*?)(?P<amount>\d[\d.]{{0,40}},\d\d) ?€ ?(?P<balance>{NUMBER_REGEX}) ?€"
+)
+_TRADE_REGEX = r"((?:Buy|Sell) trade|Savings plan execution|Ejecución .*?(?:Compra|Venta))"
+_QUANTITY_REGEX = r"quantity: ?(\d{1,15}(?:\.\d{1,18})?)"
+_TRADE_TYPE_PATTERN = re.compile(r"^(?:Comercio|Operar)\b")
+_KINDS = LabelClassifier(
+    {
+        r"\btransaccion\b.*\btarjeta\b": (CashKind.TRANSFER, "Transacción con tarjeta"),
+        r"\btransferencia\b": (CashKind.TRANSFER, "Transferencia"),
+        r"\bintereses\b|\binterest payment\b": (CashKind.INTEREST, "Pago de intereses"),
+        r"\bcash dividend\b": (CashKind.DIVIDEND, "Cash Dividend"),
+        r"\brecompensa\b": (CashKind.REWARD, "Recompensa"),
+    }
+)
+
+
+def parse_account_statement(document: Document) -> list[StatementRow]:
+    opening_match = _OPENING_BALANCE_PATTERN.search(document.pdf_text)
+    balance = parse_spanish_decimal(opening_match[1]) if opening_match else None
+    cash_rows = CashRows()
+    rows: list[StatementRow] = []
+    for entry in find_entries(document.pdf_lines):
+        notice, amount, balance = _read_entry(entry, balance)
+        row = notice.row
+        isin = notice.get_text(rf"\b({ISIN_REGEX})\b")
+        if notice.find_match(_TRADE_REGEX) and isin:
+            _read_trade(notice, isin, amount)
+        else:
+            # The description of an unknown row is not kept: it may name a counterparty.
+            kind, row.description = _KINDS.classify_text(notice.text) or (None, "")
+            row.asset = build_asset(isin, "")
+            if kind is None:
+                row.set_error(RowErrorCode.MISSING_VALUE, field="type")
+            cash_rows.add_row(row, kind, amount, "EUR")
+            if row.type in ("dividend", "dividend_reversal", "interest"):
+                row.set_error(RowErrorCode.GROSS_AMOUNT_REQUIRED)
+        rows.append(row)
+    return cash_rows.merge_rows(rows)
+
+
+def _read_entry(
+    entry: Entry, previous_balance: Decimal | None
+) -> tuple[Notice, Decimal | None, Decimal | None]:
+    """Return the entry's text without its figures, its signed amount and the balance after it."""
+    notice = Notice(entry.line_number, entry.date_text)
+    notice.row.trade_date = notice.read_date("(.+)")
+    lines = [_TRADE_TYPE_PATTERN.sub("", line) for line in entry.lines]
+    matches = {
+        index: match
+        for index, line in enumerate(lines)
+        if (match := _AMOUNTS_PATTERN.fullmatch(line))
+    }
+    amount = balance = None
+    if len(matches) != 1:
+        notice.row.set_error(RowErrorCode.UNREADABLE_ROW)
+    for index, match in matches.items():
+        balance = parse_spanish_decimal(match["balance"])
+        change = None if previous_balance is None else balance - previous_balance
+        # A quantity that touches the amount reads as one number; the balance tells them apart.
+        if change is not None and _is_amount_suffix(_format_amount(change), match):
+            amount = change
+            lines[index] = (match["text"] + match["amount"]).removesuffix(_format_amount(change))
+        else:
+            notice.row.set_error(RowErrorCode.AMOUNT_MISMATCH)
+            lines[index] = match["text"]
+            if re.fullmatch(NUMBER_REGEX, match["amount"]):
+                amount = parse_spanish_decimal(match["amount"]).copy_sign(change or 1)
+    notice.text = " ".join(" ".join(lines).split())
+    return notice, amount, balance
+
+
+def _format_amount(amount: Decimal) -> str:
+    return f"{abs(amount):,.2f}".translate(str.maketrans(",.", ".,"))
+
+
+def _is_amount_suffix(amount_text: str, match: re.Match[str]) -> bool:
+    follows_quantity = match["text"].rstrip().endswith("quantity:")
+    return match["amount"] == amount_text or (
+        follows_quantity and match["amount"].endswith(amount_text)
+    )
+
+
+def _read_trade(notice: Notice, isin: str, amount: Decimal | None) -> None:
+    row = notice.row
+    row.description = notice.get_text(_TRADE_REGEX)
+    row.type = (
+        "sell" if row.description.startswith("Sell") or row.description.endswith("Venta") else "buy"
+    )
+    quantity = notice.get_text(_QUANTITY_REGEX)
+    name = notice.get_text(rf"{isin} (.*?),? quantity:")
+    row.asset = build_asset(isin, name)
+    row.skip_reason = classify_product_name(name)
+    set_figures(
+        row, quantity=Decimal(quantity) if quantity else None, amount=amount, currency="EUR"
+    )

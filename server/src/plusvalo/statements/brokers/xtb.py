@@ -1,0 +1,176 @@
+"""XTB's cash operations. Type labels are translated, so the English comment is read first.
+
+No export states an instrument's currency, so a trade is recorded at its cash amount in the
+account's currency.
+"""
+
+import re
+from decimal import Decimal
+from itertools import pairwise
+
+from plusvalo.domain.assets import AssetType
+from plusvalo.statements.amounts import is_close, set_figures
+from plusvalo.statements.cash import CashKind, CashRows
+from plusvalo.statements.errors import RowErrorCode, SkipReason
+from plusvalo.statements.formats import TableFormat
+from plusvalo.statements.labels import LabelClassifier, normalize_label
+from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.numbers import find_currency
+from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.tables import Record, Table
+
+_LAYOUT = TableLayout(
+    required={
+        "date": "Time",
+        "id": "ID",
+        "type": "Type",
+        "ticker": "Symbol|Ticker",
+        "comment": "Comment",
+        "amount": "Amount",
+    },
+    optional={"name": "Instrument", "category": "Category"},
+    numeric_keys=("amount",),
+)
+_POSITIONS_LAYOUT = TableLayout(
+    required={"date": "Open Time", "price": "Open Price", "quantity": "Volume", "type": "Type"}
+)
+
+_NUMBER_REGEX = r"\d{1,12}(?:\.\d{1,12})?"
+# In `3/7.5`, 3 is the fill and 7.5 the whole order.
+_TRADE_PATTERN = re.compile(
+    rf"(open|close) buy (?:\S+ )?({_NUMBER_REGEX})(?:/{_NUMBER_REGEX})? @ ({_NUMBER_REGEX})",
+    re.IGNORECASE,
+)
+_EURO_MARKET_SUFFIXES = (".ES", ".DE", ".FR", ".NL", ".IT", ".PT", ".BE", ".FI")
+_ASSET_TYPE_BY_CATEGORY = {"stock": AssetType.SHARE, "etf": AssetType.ETF}
+_PREAMBLE_ROW_COUNT = 15
+
+_KINDS_BY_COMMENT = LabelClassifier[CashKind | SkipReason](
+    {
+        r"^(profit|swap|rollover) of position": SkipReason.DERIVATIVE,
+        r"\bwht\b": CashKind.DIVIDEND_WITHHOLDING,
+        r"\bshr$": CashKind.DIVIDEND,
+        r"^free funds interest tax": CashKind.INTEREST_WITHHOLDING,
+        r"^free funds interest": CashKind.INTEREST,
+        r"^transfer from \d+ to \d+": SkipReason.INTERNAL_TRANSFER,
+    }
+)
+_KINDS_BY_TYPE = LabelClassifier[CashKind | SkipReason](
+    {
+        r"cfd|^swap|^rollover|^close trade|^dividend equivalent": SkipReason.DERIVATIVE,
+        r"^dividen[dt]$": CashKind.DIVIDEND,
+        r"^withholding tax": CashKind.DIVIDEND_WITHHOLDING,
+        r"^free funds interests? tax": CashKind.INTEREST_WITHHOLDING,
+        r"^free funds interest": CashKind.INTEREST,
+        r"^(deposito?|withdrawal|retirada)$": CashKind.TRANSFER,
+        r"^(subaccount )?transfer$": SkipReason.INTERNAL_TRANSFER,
+        r"ftt|^stamp duty": CashKind.TRANSACTION_TAX,
+        r"^(commission|sec fee)$": CashKind.COMMISSION,
+    }
+)
+
+
+def _parse_cash_operations(table: Table) -> list[StatementRow]:
+    cash_rows = CashRows()
+    currency = _find_stated_currency(table) or _infer_currency(table)
+    profit_keys = {
+        _get_position_key(record)
+        for record in table.records
+        if record.get_text("comment").lower().startswith("profit of position")
+    }
+    for record in table.records:
+        row = record.row
+        row.description = record.get_text("type")
+        row.asset = record.read_asset(_ASSET_TYPE_BY_CATEGORY.get(record.get_label("category")))
+        match = _match_trade(record)
+        if match and record.get_label("category") != "cfd":
+            _read_trade(record, match, currency, _get_position_key(record) in profit_keys)
+        else:
+            cash_rows.add_row(
+                row, _classify_record(record), record.read_decimal("amount"), currency
+            )
+        # Rows of different types can share an id.
+        if identifier := record.get_identifier("id"):
+            row.row_id = f"{identifier}:{row.type}"
+    return cash_rows.merge_rows([record.row for record in table.records])
+
+
+def _match_trade(record: Record) -> re.Match[str] | None:
+    return _TRADE_PATTERN.fullmatch(" ".join(record.get_text("comment").split()))
+
+
+def _get_position_key(record: Record) -> object:
+    return record.get_label("ticker"), record.row.trade_date
+
+
+def _classify_record(record: Record) -> CashKind | SkipReason | None:
+    type_kind = _KINDS_BY_TYPE.classify_text(record.get_text("type"))
+    if record.get_label("category") == "cfd" or type_kind is SkipReason.DERIVATIVE:
+        return SkipReason.DERIVATIVE
+    if record.get_label("type") in ("spin off", "spinoff"):
+        # Its comment looks like a dividend's, but the cash may also be the sale of a fraction.
+        record.row.set_error(RowErrorCode.UNKNOWN_CORPORATE_ACTION)
+        return None
+    return _KINDS_BY_COMMENT.classify_text(record.get_text("comment")) or type_kind
+
+
+def _read_trade(
+    record: Record, match: re.Match[str], currency: str | None, has_profit_row: bool
+) -> None:
+    row = record.row
+    row.type = "buy" if match[1].lower() == "open" else "sell"
+    amount = record.read_decimal("amount")
+    set_figures(row, quantity=Decimal(match[2]), amount=amount, currency=currency)
+    if amount and (amount > 0) == (row.type == "buy"):
+        row.set_error(RowErrorCode.AMOUNT_MISMATCH)
+    elif _is_priced_in_account_currency(record, match):
+        row.unit_price = Decimal(match[3])
+    elif (currency == "EUR" and _is_euro_market(record)) or (has_profit_row and row.type == "sell"):
+        # Some exports book a sale as its original cost plus a separate row for the profit.
+        row.set_error(RowErrorCode.AMOUNT_MISMATCH)
+
+
+def _is_euro_market(record: Record) -> bool:
+    return record.get_text("ticker").upper().endswith(_EURO_MARKET_SUFFIXES)
+
+
+def _is_priced_in_account_currency(record: Record, match: re.Match[str]) -> bool:
+    amount = record.read_decimal("amount")
+    gross_amount = Decimal(match[2]) * Decimal(match[3])
+    return amount is not None and is_close(abs(amount), gross_amount, Decimal("0.0005"))
+
+
+def _find_stated_currency(table: Table) -> str | None:
+    """Return the value beneath a `Currency` cell at the top of a sheet."""
+    for sheet in table.sheets:
+        for row, next_row in pairwise(sheet[:_PREAMBLE_ROW_COUNT]):
+            for label, value in zip(row.cells, next_row.cells, strict=False):
+                if normalize_label(label) == "currency" and (currency := find_currency(value)):
+                    return currency
+    return None
+
+
+def _infer_currency(table: Table) -> str | None:
+    """Return the currency whose market's trades needed no conversion; by default, the euro."""
+    euro_results: list[bool] = []
+    dollar_results: list[bool] = []
+    for record in table.records:
+        match = _match_trade(record)
+        if match and _is_euro_market(record):
+            euro_results.append(_is_priced_in_account_currency(record, match))
+        elif match and record.get_text("ticker").upper().endswith(".US"):
+            dollar_results.append(_is_priced_in_account_currency(record, match))
+    if not any(euro_results) and sum(dollar_results) * 2 > len(dollar_results):
+        return "USD"
+    return None if euro_results and not any(euro_results) else "EUR"
+
+
+FORMATS = (
+    TableFormat(
+        kind="cash_operations",
+        layout=_LAYOUT,
+        parse_table=_parse_cash_operations,
+        is_newest_first=True,
+    ),
+    TableFormat(kind="positions", layout=_POSITIONS_LAYOUT, parse_table=None),
+)
