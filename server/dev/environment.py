@@ -8,6 +8,8 @@ import httpx2
 from dev.emails import InMemoryEmailSender
 from dev.fx_rates import PackagedRateProvider
 from dev.market_data.provider import FakeMarketDataProvider
+from dev.passkeys import create_development_relying_party
+from dev.receipts import FakeReceiptValidator
 from dev.settings import create_development_settings
 from plusvalo.context import AppContext, Providers, create_context
 from plusvalo.core.clock import Clock
@@ -27,6 +29,8 @@ def create_development_environment(database_url: str, clock: Clock) -> Developme
     providers = Providers(
         email_sender=email_sender,
         fx_rate_provider=_create_rate_provider(clock),
+        receipt_validator=FakeReceiptValidator(),
+        relying_party=create_development_relying_party(),
         market_data_provider=market_data_provider,
     )
     context = create_context(create_development_settings(database_url), providers, clock)

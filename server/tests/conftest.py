@@ -9,6 +9,8 @@ from fastapi.testclient import TestClient
 from dev.clock import FixedClock
 from dev.databases import create_temporary_database, migrate_database
 from dev.emails import InMemoryEmailSender
+from dev.passkeys import create_development_relying_party
+from dev.receipts import FakeReceiptValidator
 from dev.settings import create_development_settings
 from plusvalo.app import create_api
 from plusvalo.context import Providers, create_context
@@ -56,6 +58,8 @@ def providers(market_data):
     return Providers(
         email_sender=InMemoryEmailSender(),
         fx_rate_provider=FakeRateProvider(),
+        receipt_validator=FakeReceiptValidator(),
+        relying_party=create_development_relying_party(),
         market_data_provider=market_data,
     )
 

@@ -11,9 +11,11 @@ from plusvalo.core.encryption import configure_keyring
 from plusvalo.core.result_cache import ResultCache
 from plusvalo.core.settings import Settings
 from plusvalo.features.ledger.cache import LedgerCache
+from plusvalo.features.passkeys.relying_party import RelyingParty
 from plusvalo.providers.ecb import FxRateProvider
 from plusvalo.providers.email import EmailSender
 from plusvalo.providers.market_data.protocol import MarketDataProvider
+from plusvalo.providers.receipts.protocol import ReceiptValidator
 from plusvalo.providers.statement_extractor import StatementExtractor
 
 _SHARED_CACHE_ENTRY_COUNT = 1000
@@ -25,6 +27,8 @@ class Providers:
 
     email_sender: EmailSender
     fx_rate_provider: FxRateProvider
+    receipt_validator: ReceiptValidator
+    relying_party: RelyingParty | None = None
     market_data_provider: MarketDataProvider | None = None
     statement_extractor: StatementExtractor | None = None
 

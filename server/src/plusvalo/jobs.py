@@ -8,10 +8,13 @@ from apscheduler.triggers.cron import CronTrigger
 from apscheduler.triggers.interval import IntervalTrigger
 
 from plusvalo.context import AppContext
+from plusvalo.features.account.deletion import evict_deleted_ledgers
 from plusvalo.features.auth.codes import delete_expired_codes
 from plusvalo.features.auth.sessions import delete_expired_sessions
+from plusvalo.features.billing.jobs import delete_unclaimed_subscriptions, poll_subscriptions
 from plusvalo.features.fx_rates.service import refresh_fx_rates
 from plusvalo.features.market_data.jobs import refresh_market_data
+from plusvalo.features.passkeys.challenges import delete_expired_challenges
 from plusvalo.features.rate_limits.service import delete_expired_rate_limits
 
 
@@ -25,6 +28,10 @@ JOBS = [
     # The ECB publishes at about 16:00 in Frankfurt. The other runs make up for a failed one.
     Job(refresh_fx_rates, CronTrigger(minute=30, timezone="Europe/Berlin")),
     Job(refresh_market_data, IntervalTrigger(minutes=5)),
+    Job(poll_subscriptions, IntervalTrigger(minutes=1)),
+    Job(delete_unclaimed_subscriptions, IntervalTrigger(days=1)),
+    Job(evict_deleted_ledgers, IntervalTrigger(minutes=5)),
+    Job(delete_expired_challenges, IntervalTrigger(hours=1)),
     Job(delete_expired_codes, IntervalTrigger(hours=1)),
     Job(delete_expired_sessions, IntervalTrigger(hours=1)),
     Job(delete_expired_rate_limits, IntervalTrigger(hours=1)),

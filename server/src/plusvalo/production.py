@@ -6,11 +6,13 @@ from plusvalo.context import AppContext, Providers, create_context
 from plusvalo.core.clock import Clock
 from plusvalo.core.logging_setup import configure_logging
 from plusvalo.core.settings import Settings
+from plusvalo.features.passkeys.relying_party import PasskeySettings, create_relying_party
 from plusvalo.providers.ecb import EcbRateProvider, EcbSettings
 from plusvalo.providers.email import SmtpEmailSender, SmtpSettings
 from plusvalo.providers.language_model import LanguageModelSettings, create_language_model
 from plusvalo.providers.market_data.adapter import create_market_data_provider
 from plusvalo.providers.market_data.config import MarketDataSettings
+from plusvalo.providers.receipts.validator import ReceiptSettings, StoreReceiptValidator
 from plusvalo.providers.statement_extractor import LanguageModelExtractor
 
 
@@ -21,6 +23,8 @@ def create_production_context() -> AppContext:
     providers = Providers(
         email_sender=SmtpEmailSender(SmtpSettings()),
         fx_rate_provider=EcbRateProvider(client, EcbSettings()),
+        receipt_validator=StoreReceiptValidator(client, ReceiptSettings()),
+        relying_party=create_relying_party(PasskeySettings()),
         market_data_provider=create_market_data_provider(client, MarketDataSettings()),
         statement_extractor=LanguageModelExtractor(language_model) if language_model else None,
     )

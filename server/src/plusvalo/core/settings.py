@@ -8,7 +8,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
 
-def _split_on_commas(value: object) -> object:
+def split_on_commas(value: object) -> object:
     return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
 
@@ -23,7 +23,7 @@ class Settings(DatabaseSettings):
 
     session_secret: Secret
     encryption_keys: Annotated[
-        list[Secret], NoDecode, Field(min_length=1), BeforeValidator(_split_on_commas)
+        list[Secret], NoDecode, Field(min_length=1), BeforeValidator(split_on_commas)
     ]
     lookup_key: Secret
     database_pool_size: int = Field(default=12, ge=1)

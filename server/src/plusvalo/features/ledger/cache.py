@@ -48,6 +48,10 @@ class LedgerCache:
         with self._lock:
             self._snapshots[snapshot.user_id] = snapshot
 
+    def list_user_ids(self) -> list[UUID]:
+        with self._lock:
+            return list(self._snapshots)
+
     def remove_snapshot(self, user_id: UUID) -> None:
         with self._lock:
             self._snapshots.pop(user_id, None)

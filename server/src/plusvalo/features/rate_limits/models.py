@@ -8,6 +8,7 @@ from plusvalo.core.database import Base
 class RateLimitRecord(Base):
     __tablename__ = "rate_limits"
 
-    key_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    name: Mapped[str] = mapped_column(primary_key=True)
+    subject_hash: Mapped[bytes] = mapped_column(primary_key=True)
     request_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -21,6 +21,10 @@ class RateLimit:
     window: timedelta = timedelta(hours=1)
 
 
+def _compute_subject_hash(subject: str) -> bytes:
+    return compute_lookup_hash("rate limit", subject)
+
+
 def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: datetime) -> None:
     """Count one request by `subject` and refuse it past `limit`. A rollback undoes the count."""
     is_expired = RateLimitRecord.expires_at <= now
@@ -28,12 +32,13 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: da
     request_count, expires_at = session.execute(
         insert(RateLimitRecord)
         .values(
-            key_hash=compute_lookup_hash(limit.name, subject),
+            name=limit.name,
+            subject_hash=_compute_subject_hash(subject),
             request_count=1,
             expires_at=new_expiry,
         )
         .on_conflict_do_update(
-            index_elements=[RateLimitRecord.key_hash],
+            index_elements=[RateLimitRecord.name, RateLimitRecord.subject_hash],
             set_={
                 "request_count": case((is_expired, 1), else_=RateLimitRecord.request_count + 1),
                 "expires_at": case((is_expired, new_expiry), else_=RateLimitRecord.expires_at),
@@ -47,6 +52,10 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: da
             f"Rate limit {limit.name} allows {limit.max_request_count} requests per {limit.window}",
             retry_after_minutes=math.ceil((expires_at - now) / timedelta(minutes=1)),
         )
+
+
+def delete_rate_limits(session: Session, subject: str) -> None:
+    session.execute(delete(RateLimitRecord).filter_by(subject_hash=_compute_subject_hash(subject)))
 
 
 def delete_expired_rate_limits(context: AppContext) -> None:
