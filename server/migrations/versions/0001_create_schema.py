@@ -37,10 +37,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "rate_limits",
-        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("subject_hash", sa.LargeBinary(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limits")),
+        sa.PrimaryKeyConstraint("name", "subject_hash", name=op.f("pk_rate_limits")),
     )
     op.create_table(
         "sign_in_codes",
@@ -212,6 +213,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("quote_source_id", "language", "id", name=op.f("pk_news_items")),
     )
     op.create_table(
+        "passkey_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("challenge", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passkey_challenges_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkey_challenges")),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_user_id"), "passkey_challenges", ["user_id"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
         "portfolios",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -236,6 +271,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("quote_source_id", "price_date", name=op.f("pk_price_points")),
     )
+    op.create_table(
+        "subscriptions",
+        sa.Column("subscription_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase", sa.LargeBinary(), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("subscription_hash", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_poll_at"), "subscriptions", ["next_poll_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "asset_lookups",
         sa.Column("asset_id", sa.Uuid(), nullable=False),
@@ -401,6 +453,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("is_selected", sa.Boolean(), nullable=False),
+        sa.Column("needs_attention", sa.Boolean(), nullable=False),
         sa.Column("first_tax_year", sa.SmallInteger(), nullable=True),
         sa.Column("last_tax_year", sa.SmallInteger(), nullable=True),
         sa.Column("content", sa.LargeBinary(), nullable=False),
@@ -418,7 +471,7 @@ def upgrade() -> None:
         "import_rows",
         ["batch_id"],
         unique=False,
-        postgresql_where=sa.text("first_tax_year IS NOT NULL"),
+        postgresql_where=sa.text("resolution = 'pending'"),
     )
 
 
@@ -426,7 +479,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_import_rows_batch_id"),
         table_name="import_rows",
-        postgresql_where=sa.text("first_tax_year IS NOT NULL"),
+        postgresql_where=sa.text("resolution = 'pending'"),
     )
     op.drop_table("import_rows")
     op.drop_index(op.f("ix_transactions_portfolio_id_revision"), table_name="transactions")
@@ -443,9 +496,16 @@ def downgrade() -> None:
     op.drop_table("filed_losses")
     op.drop_index(op.f("ix_asset_lookups_quote_source_id"), table_name="asset_lookups")
     op.drop_table("asset_lookups")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_poll_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_table("price_points")
     op.drop_index(op.f("ix_portfolios_user_id"), table_name="portfolios")
     op.drop_table("portfolios")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
+    op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
+    op.drop_table("passkey_challenges")
     op.drop_table("news_items")
     op.drop_table("news_feeds")
     op.drop_table("fire_inputs")
