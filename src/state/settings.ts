@@ -9,6 +9,7 @@ export interface Settings {
   language: Language;
   isPrivacyModeOn: boolean;
   isBiometricLockOn: boolean;
+  isPushMuted: boolean;
   /**
    * Whether this installation stored the session that the secure store holds. The iOS keychain
    * outlives an uninstall, so a reinstall would otherwise open the account with the lock off.
@@ -21,6 +22,7 @@ function getDefaultSettings(): Settings {
     language: selectLanguage(getLocales().map((locale) => locale.languageCode)),
     isPrivacyModeOn: false,
     isBiometricLockOn: false,
+    isPushMuted: false,
     hasStoredSession: false,
   };
 }

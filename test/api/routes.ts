@@ -1,49 +1,49 @@
-import * as sdk from '@/api/generated/sdk.gen';
-
+import openApi from '../../server/openapi.json';
 import type { Operation } from './types';
 
-interface Route {
-  method: string;
-  url: string;
+interface Schema {
+  type?: string;
+  anyOf?: Schema[];
 }
 
-/** A client whose methods return the route instead of sending a request. */
-const routeReader = Object.fromEntries(
-  ['get', 'post', 'put', 'patch', 'delete'].map((method) => [
+interface OperationDefinition {
+  operationId: string;
+  parameters?: { name: string; in: string; schema: Schema }[];
+}
+
+const paths = openApi.paths as Record<string, Record<string, OperationDefinition>>;
+
+const routes = Object.entries(paths).flatMap(([template, definitions]) =>
+  Object.entries(definitions).map(([method, { operationId, parameters = [] }]) => ({
     method,
-    ({ url }: Route) => ({ method, url }),
-  ]),
+    parameters,
+    pattern: new RegExp(`^${template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`),
+    operation: operationId.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()) as Operation,
+  })),
 );
 
-const routes = (Object.keys(sdk) as Operation[])
-  .map((operation) => {
-    const readRoute = sdk[operation] as unknown as (options: { client: object }) => Route;
-    const { method, url } = readRoute({ client: routeReader });
-    const pattern = new RegExp(`^${url.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
-    return { operation, method, pattern, parameterCount: url.split('{').length - 1 };
-  })
-  .sort((first, second) => first.parameterCount - second.parameterCount);
-
-function parseParameter(name: string, value: string) {
-  if (value === 'true' || value === 'false') return value === 'true';
-  return /(year|limit|index)$/i.test(name) && /^\d+$/.test(value) ? Number(value) : value;
+function parseParameter(values: string[], schema: Schema) {
+  const type = schema.type ?? schema.anyOf?.[0]?.type;
+  if (type === 'array') return values;
+  if (type === 'boolean') return values[0] === 'true';
+  return type === 'integer' ? Number(values[0]) : values[0];
 }
 
-function parseParameters(entries: [string, string][]) {
-  return Object.fromEntries(entries.map(([name, value]) => [name, parseParameter(name, value)]));
-}
-
-/** Returns the generated operation that sends `method` to `url`, with its parameters. */
+/** Returns the OpenAPI operation that answers `method` at `url`, with its typed parameters. */
 export function matchRoute(method: string, url: string) {
   const { pathname, searchParams } = new URL(url);
-  const route = routes.find(
-    (candidate) => candidate.method === method && candidate.pattern.test(pathname),
-  );
-  if (route === undefined)
-    throw new Error(`No API route has method=${method} and path=${pathname}.`);
+  const route = routes.find((entry) => entry.method === method && entry.pattern.test(pathname));
+  if (!route) throw new Error(`No API route has method=${method} and path=${pathname}.`);
+
+  const parseParameters = (values: URLSearchParams) =>
+    Object.fromEntries(
+      route.parameters
+        .filter(({ name }) => values.has(name))
+        .map(({ name, schema }) => [name, parseParameter(values.getAll(name), schema)]),
+    );
   return {
     operation: route.operation,
-    path: parseParameters(Object.entries(route.pattern.exec(pathname)?.groups ?? {})),
-    query: parseParameters([...searchParams]),
+    path: parseParameters(new URLSearchParams({ ...route.pattern.exec(pathname)?.groups })),
+    query: parseParameters(searchParams),
   };
 }

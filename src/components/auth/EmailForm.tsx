@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { router } from 'expo-router';
 import { z } from 'zod';
 
 import { useRequestCode } from '@/api/auth';
 import { Button, Card, Notice, Screen, Text } from '@/components';
+import { PasskeySignInButton } from '@/components/account/PasskeySignInButton';
 import { emailSchema, TextField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
@@ -55,6 +56,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
           onPress={() => void submitForm()}
         />
       </Card>
+      <PasskeySignInButton />
       <Text variant="caption" align="center">
         {t('signIn.dataProtection')}
       </Text>

@@ -1,5 +1,5 @@
 import { router, Stack } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { useSession } from '@/state/session';
 
@@ -8,13 +8,15 @@ import { getScreenOptions } from './screenOptions';
 export function RootStack(): ReactElement {
   const isSignedOut = useSession(({ status }) => status === 'signedOut');
   const signInReason = useSession((session) => session.signInReason);
+  const hasHadSession = useRef(false);
 
   useEffect(() => {
-    if (signInReason === null) return;
+    hasHadSession.current ||= !isSignedOut;
+    if (!isSignedOut || !hasHadSession.current) return;
     // The generic sheets are outside both guards, so one may still be open.
     router.dismissTo('/welcome');
-    router.push('/sign-in');
-  }, [signInReason]);
+    if (signInReason !== null) router.push('/sign-in');
+  }, [isSignedOut, signInReason]);
 
   return (
     <Stack screenOptions={getScreenOptions}>
