@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev import databases
+from dev.demo.sample_login import SAMPLE_EMAIL, seed_sample_login
 from dev.emails import create_email_router
 from dev.environment import create_development_environment
 from dev.logins import FREE_EMAIL, PRO_EMAIL, seed_test_logins
@@ -30,6 +31,7 @@ def serve_api(database_url: str) -> None:
     environment = create_development_environment(database_url, Clock())
     context = environment.context
     seed_test_logins(context)
+    seed_sample_login(context)
     app = create_app(context)
     app.include_router(create_email_router(environment.email_sender))
     app.add_middleware(
@@ -39,7 +41,8 @@ def serve_api(database_url: str) -> None:
         allow_headers=["*"],
     )
     host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
-    print(f"API on http://{host}:{port}. Test logins: {FREE_EMAIL}, {PRO_EMAIL}", flush=True)
+    print(f"API on http://{host}:{port}")
+    print(f"Test logins: {FREE_EMAIL}, {PRO_EMAIL}, {SAMPLE_EMAIL}", flush=True)
     scheduler = BackgroundScheduler(timezone="UTC")
     scheduler.add_job(
         environment.market_data_provider.update_anchored_closes, "interval", seconds=5

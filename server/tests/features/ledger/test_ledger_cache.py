@@ -1,0 +1,55 @@
+from uuid import UUID
+
+import pytest
+
+from plusvalo.context import create_context
+from plusvalo.features.ledger.reader import load_ledger
+from plusvalo.features.ledger.writer import lock_ledger
+from tests.support.api_user import build_trade_body
+
+
+@pytest.fixture
+def second_context(context, settings, providers, clock):
+    """The context of another process on the same database."""
+    second_context = create_context(settings, providers, clock)
+    yield second_context
+    second_context.engine.dispose()
+
+
+def load_quantities(context, user):
+    with context.session_factory() as session:
+        transactions = load_ledger(session, context, user.id).ledger.transactions
+    return [transaction.details.quantity for transaction in transactions]
+
+
+def test_cache_follows_a_deletion_and_an_insertion_by_another_process(
+    user, second_context, portfolio_id, asset_id, sale_id
+):
+    load_quantities(second_context, user)
+
+    user.delete(f"/transactions/{sale_id}")
+    user.create_transaction(portfolio_id, build_trade_body("buy", asset_id, "2025-01-02", "3", "9"))
+
+    assert load_quantities(second_context, user) == [3, 10]
+
+
+def test_cache_follows_an_edit_by_another_process(user, second_context, asset_id, purchase_id):
+    load_quantities(second_context, user)
+
+    body = build_trade_body("buy", asset_id, "2025-03-01", "7", "100")
+    user.put(f"/transactions/{purchase_id}", json=body)
+
+    assert load_quantities(second_context, user) == [7]
+
+
+def test_rolled_back_write_never_reaches_the_cache(user, context, second_context, purchase_id):
+    with context.session_factory() as session:
+        lock_ledger(session, context, user.id).write_transactions(deleted_ids=[UUID(purchase_id)])
+        load_ledger(session, context, user.id)
+        session.rollback()
+
+    # This write takes the revision that the rolled-back write had.
+    with second_context.session_factory.begin() as session:
+        lock_ledger(session, second_context, user.id)
+
+    assert load_quantities(context, user) == [10]
