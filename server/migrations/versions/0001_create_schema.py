@@ -112,6 +112,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email_hash", name=op.f("uq_users_email_hash")),
     )
     op.create_table(
+        "alert_states",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_anomaly_feed_active", sa.Boolean(), nullable=False),
+        sa.Column("evaluation_count", sa.BigInteger(), nullable=False),
+        sa.Column("ledger_revision", sa.BigInteger(), nullable=False),
+        sa.Column("price_revision", sa.BigInteger(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_states_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_alert_states")),
+    )
+    op.create_table(
         "assets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identity_hash", sa.LargeBinary(), nullable=True),
@@ -289,6 +302,120 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
+        "summaries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "completed", "failed", name="summarystatus", native_enum=False, length=64
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "es",
+                "en",
+                "pt",
+                "ca",
+                "gl",
+                "eu",
+                "ast",
+                "fr",
+                name="language",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_free", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paragraphs", sa.LargeBinary(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_summaries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_summaries")),
+    )
+    op.create_index(op.f("ix_summaries_user_id"), "summaries", ["user_id"], unique=False)
+    op.create_table(
+        "alert_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("rule", sa.LargeBinary(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("portfolio_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_alert_rules_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["portfolio_id"],
+            ["portfolios.id"],
+            name=op.f("fk_alert_rules_portfolio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_rules_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_rules")),
+    )
+    op.create_index(op.f("ix_alert_rules_asset_id"), "alert_rules", ["asset_id"], unique=False)
+    op.create_index(
+        op.f("ix_alert_rules_portfolio_id"), "alert_rules", ["portfolio_id"], unique=False
+    )
+    op.create_index(op.f("ix_alert_rules_user_id"), "alert_rules", ["user_id"], unique=False)
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "price_above",
+                "price_below",
+                "portfolio_drop",
+                "unusual_move",
+                "missing_price",
+                "possible_split",
+                "window_opened",
+                "window_breached",
+                "window_cleared",
+                name="alertkind",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deduplication_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("figures", sa.LargeBinary(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("portfolio_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_alerts_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["portfolio_id"],
+            ["portfolios.id"],
+            name=op.f("fk_alerts_portfolio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint("deduplication_hash", name=op.f("uq_alerts_deduplication_hash")),
+    )
+    op.create_index(op.f("ix_alerts_asset_id"), "alerts", ["asset_id"], unique=False)
+    op.create_index(op.f("ix_alerts_created_at"), "alerts", ["created_at"], unique=False)
+    op.create_index(op.f("ix_alerts_portfolio_id"), "alerts", ["portfolio_id"], unique=False)
+    op.create_index(op.f("ix_alerts_user_id"), "alerts", ["user_id"], unique=False)
+    op.create_table(
         "asset_lookups",
         sa.Column("asset_id", sa.Uuid(), nullable=False),
         sa.Column("identity_hash", sa.LargeBinary(), nullable=False),
@@ -400,6 +527,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_manual_prices_user_id"), "manual_prices", ["user_id"], unique=False)
     op.create_table(
+        "push_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.LargeBinary(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_token_hash"), "push_tokens", ["token_hash"], unique=False)
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("portfolio_id", sa.Uuid(), nullable=False),
@@ -473,9 +620,44 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("resolution = 'pending'"),
     )
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("is_grouped", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.String(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alerts.id"],
+            name=op.f("fk_push_deliveries_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["push_tokens.session_id"],
+            name=op.f("fk_push_deliveries_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_alert_id"), "push_deliveries", ["alert_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_deliveries_due_at"), "push_deliveries", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_push_deliveries_session_id"), "push_deliveries", ["session_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_push_deliveries_session_id"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_due_at"), table_name="push_deliveries")
+    op.drop_index(op.f("ix_push_deliveries_alert_id"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")
     op.drop_index(
         op.f("ix_import_rows_batch_id"),
         table_name="import_rows",
@@ -484,6 +666,9 @@ def downgrade() -> None:
     op.drop_table("import_rows")
     op.drop_index(op.f("ix_transactions_portfolio_id_revision"), table_name="transactions")
     op.drop_table("transactions")
+    op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
+    op.drop_index(op.f("ix_push_tokens_token_hash"), table_name="push_tokens")
+    op.drop_table("push_tokens")
     op.drop_index(op.f("ix_manual_prices_user_id"), table_name="manual_prices")
     op.drop_table("manual_prices")
     op.drop_index(op.f("ix_import_batches_user_id"), table_name="import_batches")
@@ -496,6 +681,17 @@ def downgrade() -> None:
     op.drop_table("filed_losses")
     op.drop_index(op.f("ix_asset_lookups_quote_source_id"), table_name="asset_lookups")
     op.drop_table("asset_lookups")
+    op.drop_index(op.f("ix_alerts_user_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_portfolio_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_created_at"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_asset_id"), table_name="alerts")
+    op.drop_table("alerts")
+    op.drop_index(op.f("ix_alert_rules_user_id"), table_name="alert_rules")
+    op.drop_index(op.f("ix_alert_rules_portfolio_id"), table_name="alert_rules")
+    op.drop_index(op.f("ix_alert_rules_asset_id"), table_name="alert_rules")
+    op.drop_table("alert_rules")
+    op.drop_index(op.f("ix_summaries_user_id"), table_name="summaries")
+    op.drop_table("summaries")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_next_poll_at"), table_name="subscriptions")
     op.drop_table("subscriptions")
@@ -514,6 +710,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assets_user_id"), table_name="assets")
     op.drop_index(op.f("ix_assets_quote_source_id"), table_name="assets")
     op.drop_table("assets")
+    op.drop_table("alert_states")
     op.drop_table("users")
     op.drop_table("used_keys")
     op.drop_table("sign_in_codes")
