@@ -1,0 +1,184 @@
+"""Writes the selected rows of a batch to the ledger, all or none."""
+
+from collections.abc import Collection, Iterator, Sequence
+from dataclasses import replace
+
+from sqlalchemy.orm import Session
+
+from plusvalo.context import AppContext
+from plusvalo.core.errors import ApiError, ConflictError
+from plusvalo.domain.transactions import CustodyTransfer, Transaction
+from plusvalo.features.auth.sessions import CurrentUser
+from plusvalo.features.imports import review_store
+from plusvalo.features.imports.batches import require_status
+from plusvalo.features.imports.fingerprints import compute_row_fingerprint
+from plusvalo.features.imports.models import ImportBatchRecord
+from plusvalo.features.imports.review import Review
+from plusvalo.features.imports.reviewed_row import ReviewedRow
+from plusvalo.features.imports.row_transactions import list_opening_rows
+from plusvalo.features.imports.schemas import ImportCommitInput
+from plusvalo.features.imports.values import (
+    ImportRowResolution,
+    ImportRowStatus,
+    ImportStatus,
+    TransactionLink,
+)
+from plusvalo.features.ledger.validation import require_editable_portfolio
+from plusvalo.features.ledger.writer import LedgerWriter
+
+_TAXED_TYPES = ("sell", "dividend", "interest", "rights_sale", "staking_reward")
+
+
+def commit_batch(
+    writer: LedgerWriter,
+    context: AppContext,
+    user: CurrentUser,
+    batch: ImportBatchRecord,
+    body: ImportCommitInput,
+) -> None:
+    """Import the pending rows among `body.row_indexes`. `batch` must be locked.
+
+    A repeated request writes nothing, because its rows are no longer pending.
+    """
+    session = writer.session
+    require_status(batch, ImportStatus.REVIEW, ImportStatus.COMMITTED)
+    require_editable_portfolio(writer.ledger, user, batch.portfolio_id)
+    stored_rows = review_store.load_pending_rows(session, batch.id)
+    selected_indexes = set(body.row_indexes)
+    if batch.status == ImportStatus.COMMITTED:
+        selected_indexes &= stored_rows.keys()
+        if not selected_indexes:
+            return
+    content_by_index = {index: row.content for index, row in stored_rows.items()}
+    review = review_store.compute_review(session, context, batch, writer.ledger, content_by_index)
+    is_stale = body.review_revision not in (None, batch.review_revision) or any(
+        item.status != stored_rows[item.index].status for item in review.items
+    )
+    review_store.store_review(session, batch, review, stored_rows)
+    batch.ledger_revision = writer.revision
+    if is_stale:
+        finish_review(session, batch, review)
+        # The new review must outlive the rollback that follows an error.
+        session.commit()
+        raise ConflictError("import_review_stale", f"The review of import {batch.id} has changed")
+    selected_items = _select_items(review, selected_indexes)
+    _write_ledger(writer, user, batch, review, selected_items)
+    _resolve_items(session, batch, review, selected_items)
+    batch.status = ImportStatus.COMMITTED
+    batch.committed_at = batch.committed_at or context.clock.get_now()
+    review_store.publish_row_counts(session, batch)
+
+
+def finish_review(session: Session, batch: ImportBatchRecord, review: Review) -> None:
+    """Update the counts. In a committed batch, a row that has become a duplicate is resolved."""
+    if batch.status == ImportStatus.COMMITTED:
+        _resolve_items(session, batch, review, selected_items=[])
+    review_store.publish_row_counts(session, batch)
+
+
+def _select_items(review: Review, selected_indexes: Collection[int]) -> list[ReviewedRow]:
+    item_by_index = {item.index: item for item in review.items if item.error is None}
+    for row_index in selected_indexes:
+        if row_index not in item_by_index:
+            raise ApiError(
+                "import_row_not_importable",
+                f"rowIndexes contains {row_index}, which has an error, is skipped or is unknown",
+                row_index=row_index,
+            )
+    return [item_by_index[row_index] for row_index in sorted(selected_indexes)]
+
+
+def _write_ledger(
+    writer: LedgerWriter,
+    user: CurrentUser,
+    batch: ImportBatchRecord,
+    review: Review,
+    selected_items: Sequence[ReviewedRow],
+) -> None:
+    transactions = [transaction for item in selected_items for transaction in item.transactions]
+    for transaction in transactions:
+        if isinstance(details := transaction.details, CustodyTransfer):
+            require_editable_portfolio(writer.ledger, user, details.target_portfolio_id)
+    # Selecting a duplicate says that it is another transaction, so it completes nothing.
+    separate_ids = {item.duplicated_id for item in selected_items}
+    completed = {
+        transaction_id: transaction
+        for transaction_id, transaction in review.completed_transactions.items()
+        if transaction_id not in separate_ids
+    }
+    replaced_details_by_id = {
+        item.id: item.details for item in writer.ledger.transactions if item.id in completed
+    }
+    batch.commit_log = replace(
+        batch.commit_log,
+        replaced_details_by_id=replaced_details_by_id | batch.commit_log.replaced_details_by_id,
+    )
+    _save_assets(writer, review, selected_items)
+    writer.write_transactions([*transactions, *completed.values()])
+    batch.summary = replace(batch.summary, tax_year=_find_tax_year(batch, transactions))
+
+
+def _save_assets(
+    writer: LedgerWriter, review: Review, selected_items: Sequence[ReviewedRow]
+) -> None:
+    """Create the assets of `selected_items`, and store what they and the duplicates taught."""
+    stored_assets, matcher = writer.ledger.assets, review.matcher
+    asset_ids = {
+        matcher.get_asset_id(item.row.asset) for item in review.items if item.duplicated_id
+    }
+    asset_ids &= stored_assets.keys()
+    for item in selected_items:
+        asset_ids.add(matcher.get_asset_id(item.row.asset))
+        asset_ids.add(matcher.get_asset_id(item.row.target_asset))
+    assets = (matcher.assets[asset_id] for asset_id in asset_ids if asset_id)
+    writer.save_assets([asset for asset in assets if asset != stored_assets.get(asset.id)])
+
+
+def _find_tax_year(batch: ImportBatchRecord, transactions: Sequence[Transaction]) -> int | None:
+    years = [
+        transaction.details.trade_date.year
+        for transaction in transactions
+        if transaction.details.type in _TAXED_TYPES
+    ]
+    return max(filter(None, [*years, batch.summary.tax_year]), default=None)
+
+
+def _resolve_items(
+    session: Session,
+    batch: ImportBatchRecord,
+    review: Review,
+    selected_items: Sequence[ReviewedRow],
+) -> None:
+    """Resolve the imported rows and the duplicates, and link them to their transactions.
+
+    The first commit also excludes the valid rows that the user left unselected.
+    """
+    selected_indexes = {item.index for item in selected_items}
+    other_items = [item for item in review.items if item.index not in selected_indexes]
+    unwritten_ids = {item.transaction_id for item in other_items}
+    links = [link for item in selected_items for link in _generate_links(item)]
+    excluded_indexes: list[int] = []
+    for item in other_items:
+        if item.duplicated_id and item.duplicated_id not in unwritten_ids:
+            file_index = item.content.file_index
+            links += [
+                TransactionLink(item.duplicated_id, file_index, each) for each in item.fingerprints
+            ]
+            excluded_indexes.append(item.index)
+        elif batch.status == ImportStatus.REVIEW and item.status is not ImportRowStatus.ERROR:
+            excluded_indexes.append(item.index)
+    if links:
+        batch.commit_log = replace(batch.commit_log, links=batch.commit_log.links + links)
+    for indexes, resolution in (
+        (selected_indexes, ImportRowResolution.IMPORTED),
+        (excluded_indexes, ImportRowResolution.EXCLUDED),
+    ):
+        review_store.resolve_rows(session, review_store.match_rows(batch.id, indexes), resolution)
+
+
+def _generate_links(item: ReviewedRow) -> Iterator[TransactionLink]:
+    file_index = item.content.file_index
+    for fingerprint in item.fingerprints:
+        yield TransactionLink(item.transaction_id, file_index, fingerprint)
+    for transaction, row in zip(item.transactions, list_opening_rows(item.content), strict=False):
+        yield TransactionLink(transaction.id, file_index, compute_row_fingerprint(row))

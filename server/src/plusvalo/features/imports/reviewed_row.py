@@ -1,0 +1,62 @@
+from dataclasses import dataclass, field
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from plusvalo.domain.transactions import Transaction
+from plusvalo.features.imports.fingerprints import Fingerprint, compute_row_fingerprint
+from plusvalo.features.imports.values import (
+    ErrorDetails,
+    ImportRowStatus,
+    RowContent,
+    RowFindings,
+)
+from plusvalo.statements.rows import StatementRow
+
+
+@dataclass(slots=True)
+class ReviewedRow:
+    """The working state of one row, which the steps of a review fill in.
+
+    `row` has the user's correction and any market value applied. `transactions` are what the row
+    would write: its opening lots, then its own transaction, whose id is `transaction_id`.
+    """
+
+    index: int
+    content: RowContent
+    row: StatementRow
+    fingerprints: list[Fingerprint]
+    transaction_id: UUID = field(default_factory=uuid4)
+    transactions: list[Transaction] = field(default_factory=list)
+    duplicated_id: UUID | None = None
+    error: ErrorDetails | None = None
+    priced_amount_eur: Decimal | None = None
+    is_repurchase: bool = False
+    completes_existing: bool = False
+
+    @classmethod
+    def from_content(cls, index: int, content: RowContent) -> "ReviewedRow":
+        fingerprints = [compute_row_fingerprint(content.source)]
+        if content.correction:
+            fingerprints.append(compute_row_fingerprint(content.correction.row))
+        return cls(index, content, content.get_current_row(), fingerprints)
+
+    @property
+    def status(self) -> ImportRowStatus:
+        if self.row.skip_reason:
+            return ImportRowStatus.SKIPPED
+        if self.duplicated_id:
+            return ImportRowStatus.DUPLICATE
+        return ImportRowStatus.ERROR if self.error else ImportRowStatus.NEW
+
+    @property
+    def is_flagged(self) -> bool:
+        """Whether the user has yet to check this doubtful row from the language model."""
+        return self.content.flag is not None and self.content.correction is None
+
+    @property
+    def is_selected(self) -> bool:
+        return self.status is ImportRowStatus.NEW and not self.is_flagged
+
+    def build_findings(self) -> RowFindings | None:
+        values = (self.error, self.priced_amount_eur, self.is_repurchase, self.completes_existing)
+        return RowFindings(*values) if any(values) else None
