@@ -5,6 +5,7 @@ import hypothesis
 import pytest
 import stamina
 from fastapi.testclient import TestClient
+from sqlalchemy import MetaData, NullPool, create_engine
 
 from dev.clock import FixedClock
 from dev.databases import create_temporary_database, migrate_database
@@ -14,7 +15,6 @@ from dev.receipts import FakeReceiptValidator
 from dev.settings import create_development_settings
 from plusvalo.app import create_api
 from plusvalo.context import Providers, create_context
-from plusvalo.core.database import Base
 from plusvalo.domain.fx_rates import FxRate
 from plusvalo.features.fx_rates.service import store_fx_rates
 from tests.support.api_user import ApiUser
@@ -36,6 +36,14 @@ def database_url():
     with create_temporary_database() as url:
         migrate_database(url)
         yield url
+
+
+@pytest.fixture(scope="session")
+def database_tables(database_url):
+    """The migrated tables, each after the tables that it references."""
+    metadata = MetaData()
+    metadata.reflect(create_engine(database_url, poolclass=NullPool))
+    return [table for table in metadata.sorted_tables if table.name != "alembic_version"]
 
 
 @pytest.fixture
@@ -65,11 +73,11 @@ def providers(market_data):
 
 
 @pytest.fixture
-def context(settings, providers, clock):
+def context(settings, providers, clock, database_tables):
     """A context with empty tables and caches."""
     context = create_context(settings, providers, clock)
     with context.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
+        for table in reversed(database_tables):
             connection.execute(table.delete())
     yield context
     context.engine.dispose()
