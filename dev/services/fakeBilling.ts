@@ -1,8 +1,8 @@
 import type { Billing, StorePlan, StoreReceipt } from '@/services/billing';
 
 const PLANS: StorePlan[] = [
-  { id: 'monthly', price: '4.99', currency: 'EUR', trialDays: 7 },
   { id: 'annual', price: '39.99', currency: 'EUR', trialDays: 7 },
+  { id: 'monthly', price: '4.99', currency: 'EUR', trialDays: 7 },
 ];
 
 const receipts: StoreReceipt[] = [];

@@ -6,4 +6,31 @@ export const unsupportedPasskeys: Passkeys = {
   getCredential: async () => null,
 };
 
-export const browserPasskeys: Passkeys = unsupportedPasskeys;
+/** A browser reports a cancelled ceremony as NotAllowedError. */
+async function serializeCredential<Result>(
+  ceremony: Promise<Credential | null>,
+): Promise<Result | null> {
+  try {
+    const credential = await ceremony;
+    return credential instanceof PublicKeyCredential ? (credential.toJSON() as Result) : null;
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'NotAllowedError') return null;
+    throw error;
+  }
+}
+
+export const browserPasskeys: Passkeys = {
+  isSupported: () => 'PublicKeyCredential' in window,
+  createCredential(options) {
+    const publicKey = PublicKeyCredential.parseCreationOptionsFromJSON(
+      options as PublicKeyCredentialCreationOptionsJSON,
+    );
+    return serializeCredential(navigator.credentials.create({ publicKey }));
+  },
+  getCredential(options) {
+    const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(
+      options as PublicKeyCredentialRequestOptionsJSON,
+    );
+    return serializeCredential(navigator.credentials.get({ publicKey }));
+  },
+};

@@ -5,11 +5,13 @@ export interface StorePlan {
   /** A decimal string. */
   price: string;
   currency: string;
+  /** 0 when the store account has already used its trial. */
   trialDays: number;
 }
 
 export interface StoreReceipt {
   store: 'app_store' | 'google_play';
+  /** A StoreKit 2 signed transaction or a Google Play purchase token. */
   receipt: string;
 }
 

@@ -29,7 +29,7 @@ const runLimitedAction: RunAction = async (feature, action) => {
   } catch (error) {
     if (!hasErrorCode(error, 'pro_required', 'summary_quota_exceeded')) throw error;
     // The cached plan may have lapsed.
-    void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() });
+    await queryClient.invalidateQueries({ queryKey: getAccountQueryKey() });
     return runAfterPurchase(feature, action);
   }
 };

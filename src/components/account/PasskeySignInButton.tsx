@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { usePasskeySignIn } from '@/api/passkeys';
+import { Button, Notice } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useErrorMessage } from '@/i18n/useErrorMessage';
+import { useServices } from '@/services';
+
+export function PasskeySignInButton(): ReactElement | null {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const { passkeys } = useServices();
+  const signIn = usePasskeySignIn();
+
+  if (!passkeys.isSupported()) return null;
+  return (
+    <>
+      <Button
+        label={t('signIn.passkey')}
+        icon="key-outline"
+        variant="secondary"
+        isLoading={signIn.isPending}
+        onPress={() => signIn.mutate()}
+      />
+      {signIn.isError && <Notice kind="error" message={getErrorMessage(signIn.error)} />}
+    </>
+  );
+}
