@@ -1,6 +1,7 @@
 """Asset references, and the inference of an asset's type from its name."""
 
 import re
+import unicodedata
 from functools import lru_cache
 
 from plusvalo.domain.assets import AssetType
@@ -31,8 +32,8 @@ def build_asset_reference(
 ) -> AssetReference | None:
     """Return a reference, or None if the arguments are empty. A malformed `isin` is dropped."""
     isin = isin.upper() if is_isin(isin) else ""
-    ticker = ticker.upper()
-    name = " ".join(name.split())[:_MAX_NAME_LENGTH]
+    ticker = unicodedata.normalize("NFKC", ticker).upper()
+    name = " ".join(unicodedata.normalize("NFC", name).split())[:_MAX_NAME_LENGTH]
     if not (isin or ticker or name):
         return None
     return AssetReference(

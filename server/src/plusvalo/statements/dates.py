@@ -80,6 +80,7 @@ def parse_date(text: str, order: DateOrder | None) -> date:
     return day
 
 
+@lru_cache(maxsize=4096)
 def parse_time(text: str) -> time:
     if fraction_match := _DAY_FRACTION_PATTERN.fullmatch(text):
         return _convert_day_fraction(fraction_match[1] or "0")

@@ -1,7 +1,7 @@
 """Detection of a document's broker and report from its content."""
 
 from plusvalo.statements.errors import StatementError, StatementErrorCode
-from plusvalo.statements.formats import ReportFormat, TableFormat
+from plusvalo.statements.formats import ReportFormat, SheetFormat, TableFormat
 from plusvalo.statements.layouts import build_missing_columns_error
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.registry import FORMATS_BY_BROKER
@@ -55,8 +55,11 @@ def _check_missing_columns(document: Document, selected_broker: Broker | None) -
     brokers = [selected_broker] if selected_broker else set(FORMATS_BY_BROKER) - {Broker.PLUSVALO}
     for broker in brokers:
         for report_format in FORMATS_BY_BROKER[broker]:
-            if isinstance(report_format, TableFormat) and report_format.is_supported:
-                layout = report_format.layout
+            if (
+                isinstance(report_format, TableFormat | SheetFormat)
+                and report_format.is_supported
+                and (layout := report_format.layout)
+            ):
                 for columns in map(layout.find_missing_columns, document.sheets):
                     candidates.append((len(columns) / len(layout.required), broker, columns))
     candidates = [entry for entry in candidates if 0 < entry[0] <= _MAX_MISSING_FRACTION]

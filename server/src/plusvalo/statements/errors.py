@@ -22,6 +22,7 @@ class StatementErrorCode(StrEnum):
     WRONG_REPORT = "wrong_report"  # broker
     MISSING_COLUMNS = "missing_columns"  # broker, columns
     DUPLICATE_COLUMN = "duplicate_column"  # column
+    UNKNOWN_COLUMN = "unknown_column"  # column
     NO_TRANSACTIONS = "no_transactions"
 
 

@@ -54,10 +54,12 @@ class TableFormat(ReportFormat):
 
 @dataclass(frozen=True, kw_only=True)
 class SheetFormat(ReportFormat):
-    """A sheet that holds several tables with different columns."""
+    """A sheet that one header does not identify, such as one with several tables."""
 
     matches_sheet: Callable[[Sheet], bool]
     parse_sheet: Callable[[Sheet], list[StatementRow]]
+    # Used only to name the columns that a damaged file lacks.
+    layout: TableLayout | None = None
 
     def matches_document(self, document: Document) -> bool:
         return any(map(self.matches_sheet, document.sheets))

@@ -27,6 +27,8 @@ _MIXED_CURRENCY_TOLERANCE = Decimal("0.25")
 _QUANTITY_PRECISION = Decimal("0.00000001")
 _MAX_GROUP_SIZE = 60
 
+# The other leg of an external transfer is at another institution.
+_EXTERNAL_TRANSFER_PATTERN = re.compile(r"traspaso (e|externo)$")
 # A merger of funds is as tax-neutral as a transfer.
 _TRANSFER_PATTERN = re.compile(r"traspaso|switch|fusion")
 _TRADE_PATTERN = re.compile(r"(suscripcion|reembolso)( fondos( de)? inversion)?")
@@ -38,6 +40,8 @@ def classify_fund_operation(row: StatementRow, legs: list[Leg]) -> None:
     is_incoming = label.startswith(("suscr", "alta"))
     if not is_incoming and not label.startswith(("reemb", "baja")):
         row.set_error(RowErrorCode.UNKNOWN_TYPE, value=row.description)
+    elif _EXTERNAL_TRANSFER_PATTERN.search(label):
+        _set_unpaired(row, is_incoming)
     elif _TRANSFER_PATTERN.search(label):
         append_leg(legs, row, is_incoming)
     elif _TRADE_PATTERN.fullmatch(label):
@@ -58,7 +62,7 @@ def pair_fund_transfers(legs: list[Leg]) -> list[StatementRow]:
             additional_rows += _merge_group(group)
         else:
             for leg in group:
-                _set_unpaired(leg)
+                _set_unpaired(leg.row, leg.is_incoming)
     return additional_rows
 
 
@@ -165,12 +169,11 @@ def _split_source(
     return additional_rows
 
 
-def _set_unpaired(leg: Leg) -> None:
-    row = leg.row
+def _set_unpaired(row: StatementRow, is_incoming: bool) -> None:
     row.market_value_eur = (row.amount or None) if row.currency == "EUR" else None
     # The amount of an incoming leg is not the cost of its units.
     row.unit_price = row.amount = None
-    if leg.is_incoming:
+    if is_incoming:
         row.set_error(RowErrorCode.TRANSFER_SOURCE_MISSING)
     else:
         row.type = "fund_transfer"

@@ -17,6 +17,11 @@ def normalize_label(text: str) -> str:
     return " ".join(_WORD_PATTERN.findall(unaccented_text.lower()))
 
 
+def normalize_header(text: str) -> str:
+    """Return the label of `text` without spaces, so that `TradeDate` equals `Trade date`."""
+    return normalize_label(text).replace(" ", "")
+
+
 class LabelClassifier(Generic[_Value]):
     """Maps a text to the value of the first regular expression found in its normalized form."""
 

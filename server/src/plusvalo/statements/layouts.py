@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from functools import cached_property
 
 from plusvalo.statements.errors import MAX_PARAM_LENGTH, StatementError, StatementErrorCode
-from plusvalo.statements.labels import normalize_label
+from plusvalo.statements.labels import normalize_header, normalize_label
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import Broker
 
@@ -37,17 +37,17 @@ class TableLayout:
     allows_extra_cells: bool = False
 
     @cached_property
-    def key_by_label(self) -> dict[str, str]:
+    def _key_by_header(self) -> dict[str, str]:
         return {
-            normalize_label(spelling): key
+            normalize_header(spelling): key
             for key, spellings in {**self.required, **self.optional}.items()
             for spelling in spellings.split("|")
         }
 
     def find_key(self, header_cell: str) -> str | None:
         """Return the key of `header_cell`, which may end with a unit, as `Total (EUR)` does."""
-        return self.key_by_label.get(normalize_label(header_cell)) or self.key_by_label.get(
-            normalize_label(header_cell.partition("(")[0])
+        return self._key_by_header.get(normalize_header(header_cell)) or self._key_by_header.get(
+            normalize_header(header_cell.partition("(")[0])
         )
 
     def is_header(self, cells: list[str]) -> bool:
@@ -78,10 +78,11 @@ class TableLayout:
             if key is not None:
                 index_by_key[key] = index
         for key, (anchor_key, offset) in self.relative.items():
-            if anchor_key in index_by_key:
+            # An offset means nothing once the columns were reordered around the date.
+            if index_by_key.get(anchor_key, -1) > index_by_key["date"]:
                 index = index_by_key[anchor_key] + offset
                 label = normalize_label("".join(header_cells[index : index + 1]))
-                if index >= 0 and re.fullmatch(self.relative_header_regex, label):
+                if re.fullmatch(self.relative_header_regex, label):
                     index_by_key[key] = index
         return index_by_key
 

@@ -23,7 +23,7 @@ DATE_REGEX = r"\d\d[-/.]\d\d[-/.]\d{4}"
 
 
 def parse_spanish_decimal(text: str) -> Decimal:
-    return parse_decimal(text, ",")
+    return parse_decimal(text, lambda: ",")
 
 
 class Notice:

@@ -1,7 +1,7 @@
 """Numbers and currencies as brokers, spreadsheets and people write them."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from decimal import Decimal
 from typing import Literal
 
@@ -18,16 +18,17 @@ _MAX_MAGNITUDE = 10**15
 
 # An ungrouped number. `1.234` and `1,234` are excluded: they have two readings.
 _PLAIN_PATTERN = re.compile(r"[+-]?(?![1-9]\d{0,2}[.,]\d{3}$)\d{1,15}(?:[.,]\d{1,18})?")
-# A positive exponent is not accepted: Excel writes one when it drops digits.
+# An exponent above 9 is not accepted: Excel writes one when it drops digits.
+_EXPONENT_REGEX = r"(?:[eE](?:-\d\d?|\+?0?\d))?"
 _PATTERN_BY_MARK: dict[DecimalMark, re.Pattern[str]] = {
-    ".": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.\d+)?(?:[eE]-\d\d?)?"),
-    ",": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,\d+)?(?:[eE]-\d\d?)?"),
+    ".": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.\d+)?" + _EXPONENT_REGEX),
+    ",": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,\d+)?" + _EXPONENT_REGEX),
 }
 _NEGATIVE_PATTERN = re.compile(r"[-−–](.+)|(.+)-|\((.+)\)")
 
 
-def parse_decimal(text: str, decimal_mark: DecimalMark | None = None) -> Decimal:
-    """Parse `text`, or raise `InvalidRowError`. `decimal_mark` decides between two readings."""
+def parse_decimal(text: str, find_mark: Callable[[], DecimalMark | None]) -> Decimal:
+    """Parse `text`, or raise `InvalidRowError`. `find_mark` is called if it has two readings."""
     if _PLAIN_PATTERN.fullmatch(text):
         return Decimal(text.replace(",", "."))
     readings = _find_readings(text)
@@ -38,6 +39,7 @@ def parse_decimal(text: str, decimal_mark: DecimalMark | None = None) -> Decimal
         return values.pop()
     if isinstance(text, NumericCell):
         return readings["."]
+    decimal_mark = find_mark()
     if decimal_mark is None:
         raise InvalidRowError(RowErrorCode.AMBIGUOUS_NUMBER, value=text)
     return readings[decimal_mark]

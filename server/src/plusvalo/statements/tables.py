@@ -20,7 +20,6 @@ from plusvalo.statements.numbers import (
     DecimalMark,
     find_currency,
     find_decimal_marks,
-    is_ambiguous_number,
     parse_currency,
     parse_decimal,
 )
@@ -65,12 +64,15 @@ class Record:
         text = self.cells[index]
         return "" if text in _EMPTY_TEXTS else text
 
+    def get_filled_keys(self) -> set[str]:
+        return set(filter(self.get_text, self._index_by_key))
+
     def get_label(self, key: str) -> str:
         return normalize_label(self.get_text(key))
 
     def get_identifier(self, key: str) -> str | None:
         """Return an id, or None where Excel has rounded it to a form such as `5,3E+11`."""
-        text = self.get_text(key).lower()
+        text = self.get_text(key).lower().removesuffix(".0")
         return text if text and "e+" not in text else None
 
     def find_unit(self, key: str) -> str | None:
@@ -84,9 +86,8 @@ class Record:
         text = self.get_text(key)
         if not text:
             return None
-        mark = self._table.find_decimal_mark(key, text) if is_ambiguous_number(text) else None
         try:
-            return parse_decimal(text, mark)
+            return parse_decimal(text, lambda: self._table.find_decimal_mark(key, text))
         except InvalidRowError as exception:
             self._store_error(exception)
             return None
@@ -212,13 +213,13 @@ class Table:
                 self.records.append(record)
 
     def _is_continuation(self, record: Record) -> bool:
-        wrapped_count = sum(1 for key in self.layout.wrapping_keys if record.get_text(key))
-        return bool(self.records) and wrapped_count == sum(map(bool, record.cells))
+        filled_keys = record.get_filled_keys()
+        return bool(self.records and filled_keys) and filled_keys <= set(self.layout.wrapping_keys)
 
     def _is_annotation(self, record: Record, has_date: bool) -> bool:
         """Return whether `record` is a note, a total or a balance instead of a transaction."""
         ignored_labels = self.layout.ignored_labels
-        texts = [cell for cell in record.cells if cell]
+        texts = list(filter(None, record.cells))
         if ignored_labels and not ignored_labels.isdisjoint(map(normalize_label, texts[:2])):
             return True
         if len(texts) == 1:

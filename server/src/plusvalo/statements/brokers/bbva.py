@@ -125,9 +125,10 @@ def _read_dividend(notice: Notice) -> list[StatementRow]:
 def _read_custody_fee(notice: Notice) -> None:
     row = notice.row
     row.type, row.fee_kind, row.currency = "fee", FeeKind.CUSTODY, "EUR"
-    row.amount = _read_item(notice, _TOTAL_LABEL)
-    value_date = notice.read_date(rf"FECHA VALOR\D*({DATE_REGEX})")
-    row.trade_date = value_date or notice.read_date(rf"FECHA.*\n?.*?({DATE_REGEX})")
+    row.amount = notice.read_amount(rf"^{_TOTAL_LABEL}\D*?({NUMBER_REGEX})$")
+    # The fee's value date is the last day of its period; the notice is dated some days later.
+    period_end = notice.read_date(r"LIQUIDACIÓN: \S+ - (\S+)")
+    row.trade_date = period_end or notice.read_date(r"\b(\d\d[-/]\d\d[-/](?:\d\d){1,2})\b")
 
 
 FORMATS = (

@@ -1,5 +1,6 @@
 """The Plusvalo template, as the data export writes it or as a person fills it in."""
 
+import re
 from collections.abc import Mapping
 from dataclasses import replace
 from typing import TypeVar
@@ -8,10 +9,16 @@ from plusvalo.domain.values import ZERO
 from plusvalo.statements import template_columns
 from plusvalo.statements.amounts import is_close, remove_sign
 from plusvalo.statements.assets import build_asset_reference, is_isin
-from plusvalo.statements.errors import RowErrorCode
-from plusvalo.statements.formats import TableFormat
+from plusvalo.statements.errors import (
+    MAX_PARAM_LENGTH,
+    RowErrorCode,
+    StatementError,
+    StatementErrorCode,
+)
+from plusvalo.statements.formats import SheetFormat
 from plusvalo.statements.labels import normalize_label
 from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import AssetReference, StatementRow
 from plusvalo.statements.tables import Record, Table
 from plusvalo.statements.template_columns import COLUMNS, DECIMAL_KEYS, Term, unescape_text
@@ -27,6 +34,9 @@ _LAYOUT = TableLayout(
         "withholding": "Retención|Retenciones|Withholding",
     },
     numeric_keys=DECIMAL_KEYS,
+)
+_TAX_RELEVANT_PATTERN = re.compile(
+    r"\b(com+is|fees?\b|gasto|canon|tax|impuesto|reten|withh|cambio|rate\b)"
 )
 _GROSS_AMOUNT_LABELS = ("importe bruto", "gross amount")
 # People write these types' amounts with a minus sign, as money that leaves the account.
@@ -47,8 +57,26 @@ _FEE_KIND_BY_LABEL = _index_terms(template_columns.FEE_KINDS)
 _BOOLEAN_BY_LABEL = _index_terms(template_columns.BOOLEANS)
 
 
-def _parse_template(table: Table) -> list[StatementRow]:
-    return [_parse_record(record) for record in table.records]
+def _is_template(sheet: Sheet) -> bool:
+    """Other brokers' files share the required headers, but most of their columns are unknown."""
+    headers = _find_headers(sheet)
+    return 2 * sum(1 for header in headers if _LAYOUT.find_key(header)) > len(headers)
+
+
+def _find_headers(sheet: Sheet) -> list[str]:
+    header_index = _LAYOUT.find_header_index(sheet)
+    return [] if header_index is None else list(filter(None, sheet[header_index].cells))
+
+
+def _parse_template(sheet: Sheet) -> list[StatementRow]:
+    for header in _find_headers(sheet):
+        if not _LAYOUT.find_key(header) and _TAX_RELEVANT_PATTERN.search(normalize_label(header)):
+            raise StatementError(
+                StatementErrorCode.UNKNOWN_COLUMN,
+                "An unknown column seems to hold fees, taxes or rates, so it cannot be ignored",
+                {"column": header[:MAX_PARAM_LENGTH]},
+            )
+    return [_parse_record(record) for record in Table(_LAYOUT, [sheet]).records]
 
 
 def _parse_record(record: Record) -> StatementRow:
@@ -147,4 +175,8 @@ def _read_integer(record: Record, key: str) -> int | None:
     return int(value)
 
 
-FORMATS = (TableFormat(kind="template", layout=_LAYOUT, parse_table=_parse_template),)
+FORMATS = (
+    SheetFormat(
+        kind="template", layout=_LAYOUT, matches_sheet=_is_template, parse_sheet=_parse_template
+    ),
+)

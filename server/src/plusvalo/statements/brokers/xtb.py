@@ -5,11 +5,12 @@ account's currency.
 """
 
 import re
+from collections import defaultdict, deque
 from decimal import Decimal
 from itertools import pairwise
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import is_close, set_figures
+from plusvalo.statements.amounts import is_close, set_figures, sum_amounts
 from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.formats import TableFormat
@@ -44,6 +45,7 @@ _TRADE_PATTERN = re.compile(
 _EURO_MARKET_SUFFIXES = (".ES", ".DE", ".FR", ".NL", ".IT", ".PT", ".BE", ".FI")
 _ASSET_TYPE_BY_CATEGORY = {"stock": AssetType.SHARE, "etf": AssetType.ETF}
 _PREAMBLE_ROW_COUNT = 15
+_PRICE_TOLERANCE = Decimal("0.0005")
 
 _KINDS_BY_COMMENT = LabelClassifier[CashKind | SkipReason](
     {
@@ -73,25 +75,22 @@ _KINDS_BY_TYPE = LabelClassifier[CashKind | SkipReason](
 def _parse_cash_operations(table: Table) -> list[StatementRow]:
     cash_rows = CashRows()
     currency = _find_stated_currency(table) or _infer_currency(table)
-    profit_keys = {
-        _get_position_key(record)
-        for record in table.records
-        if record.get_text("comment").lower().startswith("profit of position")
-    }
+    trades: list[tuple[Record, re.Match[str]]] = []
+    profits_by_position: defaultdict[object, deque[Record]] = defaultdict(deque)
     for record in table.records:
         row = record.row
         row.description = record.get_text("type")
         row.asset = record.read_asset(_ASSET_TYPE_BY_CATEGORY.get(record.get_label("category")))
-        match = _match_trade(record)
-        if match and record.get_label("category") != "cfd":
-            _read_trade(record, match, currency, _get_position_key(record) in profit_keys)
-        else:
-            cash_rows.add_row(
-                row, _classify_record(record), record.read_decimal("amount"), currency
-            )
-        # Rows of different types can share an id.
-        if identifier := record.get_identifier("id"):
-            row.row_id = f"{identifier}:{row.type}"
+        row.row_id = record.get_identifier("id")
+        is_cfd = record.get_label("category") == "cfd"
+        if not is_cfd and (match := _match_trade(record)):
+            trades.append((record, match))
+            continue
+        cash_rows.add_row(row, _classify_record(record), record.read_decimal("amount"), currency)
+        if not is_cfd and record.get_text("comment").lower().startswith("profit of position"):
+            profits_by_position[_get_position_key(record)].append(record)
+    for record, match in trades:
+        _read_trade(record, match, currency, profits_by_position[_get_position_key(record)])
     return cash_rows.merge_rows([record.row for record in table.records])
 
 
@@ -115,18 +114,26 @@ def _classify_record(record: Record) -> CashKind | SkipReason | None:
 
 
 def _read_trade(
-    record: Record, match: re.Match[str], currency: str | None, has_profit_row: bool
+    record: Record, match: re.Match[str], currency: str | None, profit_records: deque[Record]
 ) -> None:
     row = record.row
     row.type = "buy" if match[1].lower() == "open" else "sell"
+    # A purchase and a sale can share an id.
+    row.row_id = row.derive_row_id(row.type)
     amount = record.read_decimal("amount")
-    set_figures(row, quantity=Decimal(match[2]), amount=amount, currency=currency)
-    if amount and (amount > 0) == (row.type == "buy"):
-        row.set_error(RowErrorCode.AMOUNT_MISMATCH)
-    elif _is_priced_in_account_currency(record, match):
-        row.unit_price = Decimal(match[3])
-    elif (currency == "EUR" and _is_euro_market(record)) or (has_profit_row and row.type == "sell"):
+    must_match_price = currency == "EUR" and _is_euro_market(record)
+    if row.type == "sell" and profit_records and not _matches_price(amount, match):
         # Some exports book a sale as its original cost plus a separate row for the profit.
+        profit_record = profit_records.popleft()
+        profit_record.row.skip_reason = SkipReason.MERGED
+        amount = sum_amounts(amount, profit_record.read_decimal("amount"))
+        must_match_price = True
+    set_figures(row, quantity=Decimal(match[2]), amount=amount, currency=currency)
+    if _matches_price(amount, match):
+        row.unit_price = Decimal(match[3])
+    elif must_match_price:
+        row.set_error(RowErrorCode.AMOUNT_MISMATCH)
+    if amount and (amount > 0) == (row.type == "buy"):
         row.set_error(RowErrorCode.AMOUNT_MISMATCH)
 
 
@@ -134,10 +141,10 @@ def _is_euro_market(record: Record) -> bool:
     return record.get_text("ticker").upper().endswith(_EURO_MARKET_SUFFIXES)
 
 
-def _is_priced_in_account_currency(record: Record, match: re.Match[str]) -> bool:
-    amount = record.read_decimal("amount")
+def _matches_price(amount: Decimal | None, match: re.Match[str]) -> bool:
+    """Return whether `amount` is the comment's quantity × price, with no currency conversion."""
     gross_amount = Decimal(match[2]) * Decimal(match[3])
-    return amount is not None and is_close(abs(amount), gross_amount, Decimal("0.0005"))
+    return amount is not None and is_close(abs(amount), gross_amount, _PRICE_TOLERANCE)
 
 
 def _find_stated_currency(table: Table) -> str | None:
@@ -157,9 +164,9 @@ def _infer_currency(table: Table) -> str | None:
     for record in table.records:
         match = _match_trade(record)
         if match and _is_euro_market(record):
-            euro_results.append(_is_priced_in_account_currency(record, match))
+            euro_results.append(_matches_price(record.read_decimal("amount"), match))
         elif match and record.get_text("ticker").upper().endswith(".US"):
-            dollar_results.append(_is_priced_in_account_currency(record, match))
+            dollar_results.append(_matches_price(record.read_decimal("amount"), match))
     if not any(euro_results) and sum(dollar_results) * 2 > len(dollar_results):
         return "USD"
     return None if euro_results and not any(euro_results) else "EUR"

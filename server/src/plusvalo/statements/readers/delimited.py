@@ -17,7 +17,7 @@ def read_delimited_text(text: str) -> Sheet:
         io.StringIO(text, newline=""), delimiter=_choose_delimiter(text), skipinitialspace=True
     )
     try:
-        sheet = build_sheet([cell.strip() for cell in cells] for cells in reader)
+        sheet = build_sheet(list(map(str.strip, cells)) for cells in reader)
     except csv.Error as error:
         raise StatementError(
             StatementErrorCode.CORRUPT_FILE, f"Malformed CSV at line {reader.line_num}"

@@ -14,6 +14,7 @@ from plusvalo.statements.readers.delimited import read_delimited_text, split_sin
 from plusvalo.statements.readers.document import Document, Sheet
 
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+# In order of preference: UTF-8 text is also valid Windows-1252.
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _HTML_TABLE_PATTERN = re.compile(r"<table[\s>]", re.IGNORECASE)
 
@@ -55,9 +56,10 @@ def _read_sheets(content: bytes) -> list[Sheet]:
 
 def _decode_text(content: bytes) -> str:
     # The default `threshold` rejects tables, which are mostly digits and punctuation, as noise.
-    match = charset_normalizer.from_bytes(
+    matches = charset_normalizer.from_bytes(
         content, cp_isolation=_ENCODINGS, threshold=10, preemptive_behaviour=False
-    ).best()
+    )
+    match = min(matches, key=lambda match: _ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise StatementError(
             StatementErrorCode.UNSUPPORTED_FILE_TYPE, "The file is not CSV, Excel or PDF"

@@ -117,8 +117,8 @@ def _read_trade_figures(
     try:
         set_figures(
             row,
-            quantity=parse_decimal(match["quantity"], mark),
-            unit_price=parse_decimal(match["price"], mark),
+            quantity=parse_decimal(match["quantity"], lambda: mark),
+            unit_price=parse_decimal(match["price"], lambda: mark),
             currency="GBX" if "GBX" in match["suffix"].upper() else currency,
         )
     except InvalidRowError as exception:

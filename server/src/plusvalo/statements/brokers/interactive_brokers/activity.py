@@ -95,9 +95,9 @@ class _Sections:
     def __init__(self, sheet: Sheet) -> None:
         self._rows_by_section: defaultdict[str, Sheet] = defaultdict(list)
         for row in sheet:
-            role = "".join(row.cells[1:2]).lower()
+            role = normalize_label("".join(row.cells[1:2]))
             is_total = "".join(row.cells[2:3]).lower().startswith("total")
-            if role == "header" or (role == "data" and not is_total):
+            if role not in ("subtotal", "total", "notes", "") and not is_total:
                 self._rows_by_section[normalize_label(row.cells[0])].append(row)
         # A short section may hold no evidence of its own.
         marks = find_decimal_marks(cell for row in sheet[:_SAMPLE_ROW_COUNT] for cell in row.cells)

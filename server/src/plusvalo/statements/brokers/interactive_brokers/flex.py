@@ -15,7 +15,7 @@ from plusvalo.statements.brokers.interactive_brokers.records import (
 from plusvalo.statements.cancellations import apply_cancellations
 from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier
+from plusvalo.statements.labels import LabelClassifier, normalize_header
 from plusvalo.statements.layouts import TableLayout, build_missing_columns_error
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import Broker, StatementRow
@@ -50,11 +50,15 @@ _TRADES_LAYOUT = TableLayout(
     numeric_keys=("quantity", "price", "amount", "commission"),
 )
 _CASH_LAYOUT = TableLayout(
-    required={"type": "Type", "amount": "Amount", "currency": "CurrencyPrimary"},
+    required={
+        "type": "Type",
+        "description": "Description",
+        "amount": "Amount",
+        "currency": "CurrencyPrimary",
+    },
     optional={
         **_COMMON_COLUMNS,
         "date": "SettleDate",
-        "description": "Description",
         "id": "TransactionID",
     },
     numeric_keys=("amount",),
@@ -106,7 +110,7 @@ def parse_flex_query(sheet: Sheet) -> list[StatementRow]:
 
 def _is_header(cells: list[str]) -> bool:
     return not {"currencyprimary", "tradeprice", "clientaccountid"}.isdisjoint(
-        map(str.lower, cells)
+        map(normalize_header, cells)
     )
 
 

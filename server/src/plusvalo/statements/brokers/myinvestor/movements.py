@@ -84,7 +84,7 @@ def _read_amount(record: Record) -> Decimal | None:
 
 def _parse_units(row: StatementRow, text: str) -> Decimal | None:
     try:
-        return parse_decimal(text, ".") if text else None
+        return parse_decimal(text, lambda: ".") if text else None
     except InvalidRowError:
         row.set_error(RowErrorCode.QUANTITY_TRUNCATED)
         return None

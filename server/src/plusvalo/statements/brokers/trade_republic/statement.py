@@ -22,13 +22,15 @@ _AMOUNTS_PATTERN = re.compile(
 _TRADE_REGEX = r"((?:Buy|Sell) trade|Savings plan execution|Ejecución .*?(?:Compra|Venta))"
 _QUANTITY_REGEX = r"quantity: ?(\d{1,15}(?:\.\d{1,18})?)"
 _TRADE_TYPE_PATTERN = re.compile(r"^(?:Comercio|Operar)\b")
+_CREDIT_PATTERN = re.compile(r"Incoming|Ingreso|intereses|Recompensa|Dividend|Rendimientos")
 _KINDS = LabelClassifier(
     {
         r"\btransaccion\b.*\btarjeta\b": (CashKind.TRANSFER, "Transacción con tarjeta"),
         r"\btransferencia\b": (CashKind.TRANSFER, "Transferencia"),
         r"\bintereses\b|\binterest payment\b": (CashKind.INTEREST, "Pago de intereses"),
-        r"\bcash dividend\b": (CashKind.DIVIDEND, "Cash Dividend"),
-        r"\brecompensa\b": (CashKind.REWARD, "Recompensa"),
+        r"\bcash dividend\b|\brendimientos\b": (CashKind.DIVIDEND, "Rendimientos"),
+        r"\brecompensa\b|\brecomendacion\b": (CashKind.REWARD, "Recompensa"),
+        r"\bcomision\b": (CashKind.OTHER_FEE, "Comisión"),
     }
 )
 
@@ -75,28 +77,28 @@ def _read_entry(
     for index, match in matches.items():
         balance = parse_spanish_decimal(match["balance"])
         change = None if previous_balance is None else balance - previous_balance
-        # A quantity that touches the amount reads as one number; the balance tells them apart.
-        if change is not None and _is_amount_suffix(_format_amount(change), match):
-            amount = change
-            lines[index] = (match["text"] + match["amount"]).removesuffix(_format_amount(change))
-        else:
-            notice.row.set_error(RowErrorCode.AMOUNT_MISMATCH)
-            lines[index] = match["text"]
-            if re.fullmatch(NUMBER_REGEX, match["amount"]):
-                amount = parse_spanish_decimal(match["amount"]).copy_sign(change or 1)
+        lines[index], amount = _separate_amount(notice.row, match, change)
+        if amount and amount != change and not _CREDIT_PATTERN.search(" ".join(lines)):
+            amount = -amount
     notice.text = " ".join(" ".join(lines).split())
     return notice, amount, balance
 
 
-def _format_amount(amount: Decimal) -> str:
-    return f"{abs(amount):,.2f}".translate(str.maketrans(",.", ".,"))
-
-
-def _is_amount_suffix(amount_text: str, match: re.Match[str]) -> bool:
-    follows_quantity = match["text"].rstrip().endswith("quantity:")
-    return match["amount"] == amount_text or (
-        follows_quantity and match["amount"].endswith(amount_text)
-    )
+def _separate_amount(
+    row: StatementRow, match: re.Match[str], balance_change: Decimal | None
+) -> tuple[str, Decimal | None]:
+    """Return a line's text and its amount, which is signed only if `balance_change` confirms it."""
+    follows_quantity_label = match["text"].rstrip().endswith("quantity:")
+    if balance_change is not None:
+        expected_text = f"{abs(balance_change):,.2f}".translate(str.maketrans(",.", ".,"))
+        # A quantity that touches the amount reads as one number; the balance tells them apart.
+        quantity_text = match["amount"].removesuffix(expected_text)
+        if not quantity_text or (follows_quantity_label and quantity_text != match["amount"]):
+            return match["text"] + quantity_text, balance_change
+    if balance_change is not None or follows_quantity_label:
+        row.set_error(RowErrorCode.AMOUNT_MISMATCH)
+    is_number = re.fullmatch(NUMBER_REGEX, match["amount"])
+    return match["text"], parse_spanish_decimal(match["amount"]) if is_number else None
 
 
 def _read_trade(notice: Notice, isin: str, amount: Decimal | None) -> None:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from plusvalo.statements.dates import MONTH_BY_NAME
 from plusvalo.statements.readers.document import PdfLine
 
-DESCRIPTION_START_REGEX = r"(?:Buy|Sell) trade|Savings plan execution|Ejecución |Cash Dividend"
+_DESCRIPTION_START_REGEX = r"(?:Buy|Sell) trade|Savings plan execution|Ejecución |Cash Dividend"
 
 _HEADER_PATTERN = re.compile(r"FECHA TIPO DESCRIPCIÓN")
 _WRAPPED_HEADER_PATTERN = re.compile(r"(?:(?:ENTRADA|SALIDA|DE|DINERO) ?)+")
@@ -62,23 +62,28 @@ def _find_table_lines(pdf_lines: list[PdfLine]) -> list[_TableLine]:
     """Return the lines between each page's table header and its footer."""
     lines: list[_TableLine] = []
     header_left: float | None = None
+    is_in_table = False
     for line in pdf_lines:
         if line.text.startswith(_SECTION_END):
             break
         if _HEADER_PATTERN.match(line.text):
-            header_left = line.left
+            header_left, is_in_table = line.left, True
         elif _FOOTER_PATTERN.match(line.text):
-            header_left = None
+            is_in_table = False
         elif header_left is not None and not _WRAPPED_HEADER_PATTERN.fullmatch(line.text):
             starts_in_date_column = line.left < header_left + _DATE_COLUMN_WIDTH
-            lines.append(_TableLine(line.line_number, starts_in_date_column, line.text.split()))
+            table_line = _TableLine(line.line_number, starts_in_date_column, line.text.split())
+            # A page that does not repeat the header resumes the table at its first date.
+            is_in_table = is_in_table or _is_day(table_line.get_date_word())
+            if is_in_table:
+                lines.append(table_line)
     return lines
 
 
 def _remove_date(lines: list[_TableLine]) -> str | None:
     """Remove and return the date that starts in the first of `lines`, if one does."""
     day_line = lines[0]
-    if not _DAY_PATTERN.fullmatch(day_line.get_date_word()):
+    if not _is_day(day_line.get_date_word()):
         return None
     month_line = day_line if _is_month(day_line.get_date_word(1)) else None
     if month_line and _YEAR_PATTERN.fullmatch(day_line.get_date_word(2)):
@@ -87,13 +92,26 @@ def _remove_date(lines: list[_TableLine]) -> str | None:
         word = line.get_date_word()
         if month_line and _YEAR_PATTERN.fullmatch(word):
             return _remove_first_words(day_line, month_line, line)
-        if month_line is None and _DAY_PATTERN.fullmatch(word):
-            return None
+        if _is_day(word) and (month_line is None or _is_month(line.get_date_word(1))):
+            break
         if month_line is None and _is_month(word):
             month_line = line
             if _YEAR_PATTERN.fullmatch(line.get_date_word(1)):
                 return _remove_first_words(day_line, line, line)
-    return None
+    return _remove_interleaved_date(day_line) if month_line is day_line else None
+
+
+def _remove_interleaved_date(line: _TableLine) -> str | None:
+    """Handle a row whose lines were joined, which leaves its year inside the description."""
+    year = next(filter(_YEAR_PATTERN.fullmatch, line.words), None)
+    if year is None:
+        return None
+    line.words.remove(year)
+    return f"{_remove_first_words(line, line)} {year}"
+
+
+def _is_day(word: str) -> bool:
+    return _DAY_PATTERN.fullmatch(word) is not None
 
 
 def _is_month(word: str) -> bool:
@@ -109,6 +127,6 @@ def _find_start_index(texts: list[str], date_index: int) -> int:
     for index in range(date_index - 1, max(date_index - 3, -1), -1):
         if "€" in texts[index]:
             break
-        if re.match(DESCRIPTION_START_REGEX, texts[index]):
+        if re.match(_DESCRIPTION_START_REGEX, texts[index]):
             return index
     return date_index
