@@ -11,6 +11,7 @@ from dev.market_data.provider import FakeMarketDataProvider
 from dev.passkeys import create_development_relying_party
 from dev.receipts import FakeReceiptValidator
 from dev.settings import create_development_settings
+from dev.statement_extractor import RuleBasedExtractor
 from plusvalo.context import AppContext, Providers, create_context
 from plusvalo.core.clock import Clock
 from plusvalo.providers.ecb import EcbRateProvider, EcbSettings, FxRateProvider
@@ -31,6 +32,7 @@ def create_development_environment(database_url: str, clock: Clock) -> Developme
         fx_rate_provider=_create_rate_provider(clock),
         receipt_validator=FakeReceiptValidator(),
         relying_party=create_development_relying_party(),
+        statement_extractor=RuleBasedExtractor(),
         market_data_provider=market_data_provider,
     )
     context = create_context(create_development_settings(database_url), providers, clock)

@@ -13,6 +13,7 @@ from plusvalo.features.auth.codes import delete_expired_codes
 from plusvalo.features.auth.sessions import delete_expired_sessions
 from plusvalo.features.billing.jobs import delete_unclaimed_subscriptions, poll_subscriptions
 from plusvalo.features.fx_rates.service import refresh_fx_rates
+from plusvalo.features.imports.batches import delete_expired_batches
 from plusvalo.features.market_data.jobs import refresh_market_data
 from plusvalo.features.passkeys.challenges import delete_expired_challenges
 from plusvalo.features.rate_limits.service import delete_expired_rate_limits
@@ -32,6 +33,7 @@ JOBS = [
     Job(delete_unclaimed_subscriptions, IntervalTrigger(days=1)),
     Job(evict_deleted_ledgers, IntervalTrigger(minutes=5)),
     Job(delete_expired_challenges, IntervalTrigger(hours=1)),
+    Job(delete_expired_batches, IntervalTrigger(hours=6)),
     Job(delete_expired_codes, IntervalTrigger(hours=1)),
     Job(delete_expired_sessions, IntervalTrigger(hours=1)),
     Job(delete_expired_rate_limits, IntervalTrigger(hours=1)),

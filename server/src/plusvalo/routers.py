@@ -5,6 +5,7 @@ from plusvalo.features.billing.router import router as billing_router
 from plusvalo.features.fire.router import router as fire_router
 from plusvalo.features.fx_rates.router import router as fx_rates_router
 from plusvalo.features.health.router import router as health_router
+from plusvalo.features.imports.router import router as imports_router
 from plusvalo.features.market_data.router import router as market_data_router
 from plusvalo.features.passkeys.router import router as passkeys_router
 from plusvalo.features.passkeys.well_known_router import router as well_known_router
@@ -32,4 +33,5 @@ ROUTERS = [
     billing_router,
     passkeys_router,
     well_known_router,
+    imports_router,
 ]
