@@ -5,9 +5,10 @@ Unlike a tax figure, a valuation uses the nearest known rate whatever its age.
 
 from bisect import bisect_right
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import date
 from decimal import Decimal
+from weakref import WeakKeyDictionary
 
 import numpy as np
 
@@ -18,11 +19,26 @@ from plusvalo.domain.values import ONE
 
 
 class _RateHistory:
-    def __init__(self, rate_by_date: dict[date, Decimal]) -> None:
+    def __init__(self, rate_by_date: Mapping[date, Decimal]) -> None:
         self.dates = sorted(rate_by_date)
         self.rates = [rate_by_date[day] for day in self.dates]
         self.ordinals = np.array([day.toordinal() for day in self.dates], dtype=np.int64)
         self.float_rates = np.array(self.rates, dtype=np.float64)
+
+
+# All users share the histories of one table, for as long as that table is in use.
+_ECB_HISTORIES = WeakKeyDictionary[FxRateTable, dict[str, _RateHistory]]()
+
+
+def _get_ecb_history(fx_rates: FxRateTable, currency: str) -> _RateHistory:
+    histories = _ECB_HISTORIES.setdefault(fx_rates, {})
+    if currency not in histories:
+        major_currency = MAJOR_CURRENCY_BY_MINOR_UNIT.get(currency)
+        fixings = fx_rates.fixings.get(major_currency or currency, {})
+        if major_currency:
+            fixings = {day: rate * 100 for day, rate in fixings.items()}
+        histories[currency] = _RateHistory(fixings)
+    return histories[currency]
 
 
 class ValuationRates:
@@ -79,9 +95,9 @@ class ValuationRates:
 
     def _get_history(self, currency: str) -> _RateHistory:
         if currency not in self._histories:
-            major_currency = MAJOR_CURRENCY_BY_MINOR_UNIT.get(currency)
-            fixings = self._fx_rates.fixings.get(major_currency or currency, {})
-            if major_currency:
-                fixings = {day: rate * 100 for day, rate in fixings.items()}
-            self._histories[currency] = _RateHistory({**self._manual_rates[currency], **fixings})
+            history = _get_ecb_history(self._fx_rates, currency)
+            if manual_rates := self._manual_rates.get(currency):
+                fixings = dict(zip(history.dates, history.rates, strict=True))
+                history = _RateHistory(manual_rates | fixings)
+            self._histories[currency] = history
         return self._histories[currency]

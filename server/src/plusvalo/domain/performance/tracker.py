@@ -79,9 +79,22 @@ class Tracker:
         valuations = map(self.get_valuation, self.ledger.portfolios)
         return {holding.asset.id for valuation in valuations for holding in valuation.holdings}
 
+    def get_price_history(self, asset_id: UUID, portfolio_id: UUID | None = None) -> PriceHistory:
+        """Without `portfolio_id`, prefer a taxed portfolio's trades and a simulated one's last."""
+        if portfolio_id is not None:
+            return self._get_scope(portfolio_id).prices[asset_id]
+        portfolios = sorted(
+            self.ledger.portfolios.values(),
+            key=lambda item: (not item.include_in_tax, item.kind == PortfolioKind.SIMULATED),
+        )
+        for portfolio in portfolios:
+            if asset_id in self._get_history(portfolio.id).positions:
+                return self._get_scope(portfolio.id).prices[asset_id]
+        return self.market_prices.build_price_history(asset_id)
+
     def find_quote(self, asset_id: UUID, portfolio_id: UUID | None = None) -> Quote | None:
         """Return the asset's current price, using the trades of the portfolio's tax scope."""
-        prices = self._get_price_history(asset_id, portfolio_id)
+        prices = self.get_price_history(asset_id, portfolio_id)
         return find_quote(prices, self.ledger.assets[asset_id].currency, self.rates, self.today)
 
     def build_price_chart(
@@ -94,7 +107,7 @@ class Tracker:
         )
         quote = self.find_quote(asset_id)
         return build_price_chart(
-            self._get_price_history(asset_id, None),
+            self.get_price_history(asset_id),
             trades,
             quote.price.currency if quote else self.ledger.assets[asset_id].currency,
             self.rates,
@@ -153,16 +166,3 @@ class Tracker:
             for asset_id, position in self._get_history(portfolio_id).positions.items()
             if position.quantity > 0
         ]
-
-    def _get_price_history(self, asset_id: UUID, portfolio_id: UUID | None) -> PriceHistory:
-        """Without `portfolio_id`, prefer a taxed portfolio's trades and a simulated one's last."""
-        if portfolio_id is not None:
-            return self._get_scope(portfolio_id).prices[asset_id]
-        portfolios = sorted(
-            self.ledger.portfolios.values(),
-            key=lambda item: (not item.include_in_tax, item.kind == PortfolioKind.SIMULATED),
-        )
-        for portfolio in portfolios:
-            if asset_id in self._get_history(portfolio.id).positions:
-                return self._get_scope(portfolio.id).prices[asset_id]
-        return self.market_prices.build_price_history(asset_id)

@@ -1,8 +1,10 @@
 """Builds the valuation responses from a Tracker."""
 
+from datetime import date
 from uuid import UUID
 
 from plusvalo.domain.performance.periods import YearAnalysis, analyse_years
+from plusvalo.domain.performance.prices import Price
 from plusvalo.domain.performance.quotes import Quote
 from plusvalo.domain.performance.tracker import Tracker
 from plusvalo.domain.performance.valuation import Holding, sum_positions
@@ -38,20 +40,24 @@ def build_portfolio_summary(
     )
 
 
+def build_price_response(price: Price, today: date) -> PriceResponse:
+    return PriceResponse(
+        value=price.value,
+        currency=price.currency,
+        date=price.price_date,
+        origin=price.origin,
+        is_stale=price.is_stale(today),
+    )
+
+
 def build_quoted_asset(
     tracker: Tracker, asset_id: UUID, quote: Quote | None
 ) -> QuotedAssetResponse:
-    asset = AssetResponse.model_validate(tracker.ledger.assets[asset_id])
-    if quote is None:
-        return QuotedAssetResponse(asset=asset, price=None, day_change_rate=None)
-    price = PriceResponse(
-        value=quote.price.value,
-        currency=quote.price.currency,
-        date=quote.price.price_date,
-        origin=quote.price.origin,
-        is_stale=quote.price.is_stale(tracker.today),
+    return QuotedAssetResponse(
+        asset=AssetResponse.model_validate(tracker.ledger.assets[asset_id]),
+        price=build_price_response(quote.price, tracker.today) if quote else None,
+        day_change_rate=quote.day_change_rate if quote else None,
     )
-    return QuotedAssetResponse(asset=asset, price=price, day_change_rate=quote.day_change_rate)
 
 
 def build_holding_list(tracker: Tracker, portfolio_id: UUID) -> HoldingListResponse:
