@@ -1,7 +1,12 @@
-from datetime import timedelta
+from datetime import date, timedelta
+from decimal import Decimal
 
+from plusvalo.domain.assets import AssetType
 from plusvalo.providers.errors import ProviderError
-from plusvalo.providers.market_data.protocol import NewsFeed
+from plusvalo.providers.market_data.protocol import Listing, NewsFeed
+
+LISTED_ISIN = "ES0148396007"
+LISTED_SOURCE_ID = "test:ITX"
 
 
 class ScriptedMarketDataProvider:
@@ -15,6 +20,25 @@ class ScriptedMarketDataProvider:
         self.news = {}
         self.is_failing = False
         self.calls = []
+
+    def add_listing(self, close_by_date, **fields):
+        """Add a listing, by default a share in euros with LISTED_ISIN, and return it."""
+        defaults = {
+            "quote_source_id": LISTED_SOURCE_ID,
+            "name": "Inditex",
+            "currency": "EUR",
+            "type": AssetType.SHARE,
+            "isin": LISTED_ISIN,
+        }
+        listing = Listing(**defaults | fields)
+        self.listings.append(listing)
+        self.set_closes(close_by_date, listing.quote_source_id)
+        return listing
+
+    def set_closes(self, close_by_date, quote_source_id=LISTED_SOURCE_ID):
+        self.closes[quote_source_id] = {
+            date.fromisoformat(day): Decimal(close) for day, close in close_by_date.items()
+        }
 
     def search_listings(self, query):
         self._record_call("search_listings", query)
