@@ -37,3 +37,4 @@ export { Switch } from './Switch';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useDebouncedValue } from './useDebouncedValue';
+export { useErrorToast } from './useErrorToast';

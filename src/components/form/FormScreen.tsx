@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
+import type { GuardedAction } from '@/api/useWriteGuard';
 import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { playHaptic } from '@/theme';
@@ -12,12 +12,7 @@ import { Screen } from '../screen/Screen';
 import type { ScreenFrameProps } from '../screen/ScreenFrame';
 import { Text } from '../Text';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
-
-/**
- * Saves or deletes, and may then navigate. A rejection is shown above the button and keeps the
- * input. Resolving with `false` means that nothing was written, as after a cancelled confirmation.
- */
-type FormActionResult = Promise<unknown>;
+import { useFormAction, type FormActionResult } from './useFormAction';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   ScreenFrameProps,
@@ -33,6 +28,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   deleteAction?: { label: string; onPress: () => FormActionResult };
   /** Pass false where typed text is not worth a question, such as a sign-in code. */
   confirmDiscard?: boolean;
+  /** Selects the offline message. Pass null for a form that also works offline and in the demo. */
+  guardedAction?: GuardedAction | null;
 }
 
 export function FormScreen<Values extends FieldValues, Output>({
@@ -43,13 +40,17 @@ export function FormScreen<Values extends FieldValues, Output>({
   isSubmitDisabled,
   deleteAction,
   confirmDiscard = true,
+  guardedAction = 'save',
   children,
   ...frameProps
 }: FormScreenProps<Values, Output>): ReactElement {
   const { t } = useTranslation('ui');
   const getErrorMessage = useErrorMessage();
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
-  const { pendingAction, error, runAction } = useFormAction(() => form.reset(form.getValues()));
+  const { pendingAction, error, offlineMessage, isBlocked, runAction } = useFormAction(
+    guardedAction,
+    () => form.reset(form.getValues()),
+  );
   useDiscardConfirmation(confirmDiscard && isDirty && pendingAction === null);
 
   const submitForm = form.handleSubmit(
@@ -59,7 +60,12 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   const footer = (
     <>
-      {error !== null && <Notice kind="error" message={getErrorMessage(error)} />}
+      {offlineMessage !== null && (
+        <Notice kind="warning" icon="cloud-off-outline" message={offlineMessage} />
+      )}
+      {offlineMessage === null && error !== null && (
+        <Notice kind="error" message={getErrorMessage(error)} />
+      )}
       {isSubmitted && Object.keys(errors).length > 0 && (
         <Text variant="captionMedium" tone="negative" align="center">
           {t('form.checkFields')}
@@ -69,7 +75,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         label={submitLabel ?? t('actions.save')}
         variant={submitVariant}
         isLoading={pendingAction === 'submit'}
-        disabled={isSubmitDisabled || pendingAction !== null}
+        disabled={isSubmitDisabled || isBlocked}
         onPress={() => void submitForm()}
       />
     </>
@@ -84,39 +90,10 @@ export function FormScreen<Values extends FieldValues, Output>({
           icon="trash-can-outline"
           variant="destructiveText"
           isLoading={pendingAction === 'delete'}
-          disabled={pendingAction !== null}
+          disabled={isBlocked}
           onPress={() => void runAction('delete', deleteAction.onPress)}
         />
       )}
     </Screen>
   );
-}
-
-type ActionName = 'submit' | 'delete';
-
-interface FormActionState {
-  pendingAction: ActionName | null;
-  error: unknown;
-  runAction: (name: ActionName, action: () => FormActionResult) => Promise<void>;
-}
-
-function useFormAction(onWritten: () => void): FormActionState {
-  const [pendingAction, setPendingAction] = useState<ActionName | null>(null);
-  const [error, setError] = useState<unknown>(null);
-
-  async function runAction(name: ActionName, action: () => FormActionResult): Promise<void> {
-    Keyboard.dismiss();
-    setError(null);
-    setPendingAction(name);
-    try {
-      if ((await action()) !== false) onWritten();
-    } catch (actionError) {
-      playHaptic('warning');
-      setError(actionError);
-    } finally {
-      setPendingAction(null);
-    }
-  }
-
-  return { pendingAction, error, runAction };
 }

@@ -26,6 +26,8 @@ export interface ScreenFrameProps extends HeaderProps {
   kind?: ScreenKind;
   /** Replaces the title row of a `tab` screen. */
   customHeader?: ReactNode;
+  /** Pinned below the header of a `sub` screen. */
+  toolbar?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   onBack?: () => void;
@@ -44,6 +46,7 @@ const sharedScrollProps = {
 export function ScreenFrame({
   kind = 'sub',
   customHeader,
+  toolbar,
   footer,
   onBack,
   children,
@@ -92,6 +95,7 @@ export function ScreenFrame({
               backAction={kind === 'form' ? 'close' : 'back'}
               onBack={onBack}
             />
+            {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
             <Animated.View style={[styles.headerBorder, fadeStyle]} />
           </>
         )}
@@ -111,6 +115,7 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
   headerBorder: {
     height: StyleSheet.hairlineWidth,
     opacity: 0,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLastUpdatedAt } from '@/api/useLastUpdatedAt';
+import { DEMO_DATE } from '@/demo/recording';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 import { useIsOffline } from '@/state/connectivity';
@@ -11,7 +12,7 @@ import { radii, sizes, spacing, tones, type Tone } from '@/theme';
 
 import { Button, type ButtonAction } from '../Button';
 import { Icon, type IconName } from '../Icon';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 /** Says that the screen shows the demo sample or cached data. Renders nothing otherwise. */
@@ -23,13 +24,15 @@ export function StatusBanner(): ReactElement | null {
 }
 
 function DemoBanner(): ReactElement {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation(['ui', 'common']);
+  const { formatDate } = useFormat();
   const { signOut } = useSessionActions();
   return (
     <Banner
       icon="flask-outline"
       tone="info"
       message={t('banners.demo')}
+      detail={t('common:demoPrices', { date: formatDate(DEMO_DATE) })}
       action={{ label: t('banners.leaveDemo'), onPress: () => void signOut() }}
     />
   );
@@ -50,10 +53,11 @@ interface BannerProps {
   icon: IconName;
   tone: Tone;
   message: string;
+  detail?: string;
   action?: ButtonAction;
 }
 
-function Banner({ icon, tone, message, action }: BannerProps): ReactElement {
+function Banner({ icon, tone, message, detail, action }: BannerProps): ReactElement {
   const { tint, fill } = tones[tone];
   return (
     <Row
@@ -62,9 +66,12 @@ function Banner({ icon, tone, message, action }: BannerProps): ReactElement {
       style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}33` }]}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="label" tone={tone} style={styles.message}>
-        {message}
-      </Text>
+      <Column gap="none" style={styles.message}>
+        <Text variant="label" tone={tone}>
+          {message}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </Column>
       {action && <Button {...action} variant="text" size="small" style={styles.action} />}
     </Row>
   );

@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import type { PortfolioSummaryResponse } from '@/api/generated';
+import { usePortfolio } from '@/api/portfolios';
+import { ChipTrack, PrivacyButton, QueryState, Screen, ScreenFrame } from '@/components';
+import { TransactionList } from '@/components/ledger/TransactionList';
+import { DividendsView } from '@/components/tracker/dividends/DividendsView';
+import { HoldingsView } from '@/components/tracker/portfolio/HoldingsView';
+import { PerformanceView } from '@/components/tracker/portfolio/PerformanceView';
+import { PortfolioMenuButton } from '@/components/tracker/portfolio/PortfolioMenuButton';
+import { ReadOnlyNotice } from '@/components/tracker/portfolio/ReadOnlyNotice';
+import { useTranslation } from '@/i18n';
+
+const TABS = ['holdings', 'performance', 'dividends', 'transactions'] as const;
+
+type Tab = (typeof TABS)[number];
+
+export default function PortfolioScreen(): ReactElement {
+  const { t } = useTranslation('tracker');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = usePortfolio(id);
+  const [tab, setTab] = useState<Tab>('holdings');
+  const portfolio = query.data;
+
+  if (!portfolio) {
+    return (
+      <Screen>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame
+      title={portfolio.name}
+      actions={
+        <>
+          <PrivacyButton />
+          <PortfolioMenuButton portfolio={portfolio} />
+        </>
+      }
+      toolbar={
+        <ChipTrack
+          label={t('sections')}
+          options={TABS.map((value) => ({ value, label: t(`portfolio.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      <TabContent
+        tab={tab}
+        portfolio={portfolio}
+        header={portfolio.isReadOnly && <ReadOnlyNotice />}
+      />
+    </ScreenFrame>
+  );
+}
+
+interface TabContentProps {
+  tab: Tab;
+  portfolio: PortfolioSummaryResponse;
+  header: ReactNode;
+}
+
+function TabContent({ tab, portfolio, header }: TabContentProps): ReactElement {
+  switch (tab) {
+    case 'holdings':
+      return <HoldingsView portfolio={portfolio} header={header} />;
+    case 'performance':
+      return <PerformanceView portfolio={portfolio} header={header} />;
+    case 'dividends':
+      return <DividendsView portfolioId={portfolio.id} header={header} />;
+    case 'transactions':
+      return <TransactionList portfolioId={portfolio.id} header={header} />;
+  }
+}

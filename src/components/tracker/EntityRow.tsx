@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row, Text } from '@/components';
+
+interface EntityRowProps {
+  leading?: ReactNode;
+  title: string;
+  subtitle: string;
+  /** The figures at the right. */
+  children?: ReactNode;
+}
+
+/** The first line of a card for a portfolio, holding, lot or payment. */
+export function EntityRow({ leading, title, subtitle, children }: EntityRowProps): ReactElement {
+  return (
+    <Row>
+      {leading}
+      <Column fill gap="xxs">
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </Column>
+      <Column gap="xxs" align="flex-end" style={styles.figures}>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { maxWidth: '50%' },
+});

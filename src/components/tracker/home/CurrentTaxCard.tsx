@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useCurrentTaxReport } from '@/api/taxOverview';
+import {
+  Amount,
+  Card,
+  Chevron,
+  Column,
+  Divider,
+  LabelValue,
+  Pill,
+  PillRow,
+  Row,
+  SectionTitle,
+  Text,
+} from '@/components';
+import { useFormat } from '@/format';
+import { useTranslation } from '@/i18n';
+
+/** This year's estimated tax. Renders nothing until the report has loaded. */
+export function CurrentTaxCard(): ReactElement | null {
+  const { t } = useTranslation('tracker');
+  const { formatPercent } = useFormat();
+  const report = useCurrentTaxReport();
+  if (!report) return null;
+
+  const { year, currentBand, isIncomplete } = report;
+  return (
+    <>
+      <SectionTitle title={t('home.taxTitle', { year })} />
+      <Card onPress={() => router.navigate({ pathname: '/tax', params: { year } })}>
+        <Row gap="sm">
+          <Column fill gap="none">
+            <Text variant="label">{t('home.estimatedTax')}</Text>
+            <Amount
+              value={report.estimatedTaxEur}
+              kind="estimate"
+              tone="tax"
+              variant="figureLarge"
+            />
+          </Column>
+          <Chevron />
+        </Row>
+        {(currentBand !== null || isIncomplete) && (
+          <PillRow>
+            {currentBand && (
+              <Pill
+                tone="tax"
+                label={t('home.taxBand', { rate: formatPercent(currentBand.rate) })}
+              />
+            )}
+            {isIncomplete && (
+              <Pill tone="warning" icon="alert-outline" label={t('home.taxIncomplete')} />
+            )}
+          </PillRow>
+        )}
+        <Divider />
+        <LabelValue label={t('home.savingsBase')}>
+          <Amount value={report.savingsBaseEur} />
+        </LabelValue>
+      </Card>
+    </>
+  );
+}
