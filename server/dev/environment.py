@@ -9,9 +9,11 @@ from dev.emails import InMemoryEmailSender
 from dev.fx_rates import PackagedRateProvider
 from dev.market_data.provider import FakeMarketDataProvider
 from dev.passkeys import create_development_relying_party
+from dev.push import LoggingPushSender
 from dev.receipts import FakeReceiptValidator
 from dev.settings import create_development_settings
 from dev.statement_extractor import RuleBasedExtractor
+from dev.summarizer import RuleBasedSummarizer
 from plusvalo.context import AppContext, Providers, create_context
 from plusvalo.core.clock import Clock
 from plusvalo.providers.ecb import EcbRateProvider, EcbSettings, FxRateProvider
@@ -33,6 +35,8 @@ def create_development_environment(database_url: str, clock: Clock) -> Developme
         receipt_validator=FakeReceiptValidator(),
         relying_party=create_development_relying_party(),
         statement_extractor=RuleBasedExtractor(),
+        summarizer=RuleBasedSummarizer(),
+        push_sender=LoggingPushSender(),
         market_data_provider=market_data_provider,
     )
     context = create_context(create_development_settings(database_url), providers, clock)

@@ -19,7 +19,9 @@ from plusvalo.domain.fx_rates import FxRate
 from plusvalo.features.fx_rates.service import store_fx_rates
 from tests.support.api_user import ApiUser
 from tests.support.fake_market_data_provider import ScriptedMarketDataProvider
+from tests.support.fake_push_sender import FakePushSender
 from tests.support.fake_rate_provider import FakeRateProvider
+from tests.support.fake_summarizer import ScriptedSummarizer
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -68,6 +70,8 @@ def providers(market_data):
         fx_rate_provider=FakeRateProvider(),
         receipt_validator=FakeReceiptValidator(),
         relying_party=create_development_relying_party(),
+        summarizer=ScriptedSummarizer(),
+        push_sender=FakePushSender(),
         market_data_provider=market_data,
     )
 

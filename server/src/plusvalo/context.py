@@ -15,8 +15,10 @@ from plusvalo.features.passkeys.relying_party import RelyingParty
 from plusvalo.providers.ecb import FxRateProvider
 from plusvalo.providers.email import EmailSender
 from plusvalo.providers.market_data.protocol import MarketDataProvider
+from plusvalo.providers.push import PushSender
 from plusvalo.providers.receipts.protocol import ReceiptValidator
 from plusvalo.providers.statement_extractor import StatementExtractor
+from plusvalo.providers.summarizer import Summarizer
 
 _SHARED_CACHE_ENTRY_COUNT = 1000
 
@@ -31,6 +33,8 @@ class Providers:
     relying_party: RelyingParty | None = None
     market_data_provider: MarketDataProvider | None = None
     statement_extractor: StatementExtractor | None = None
+    summarizer: Summarizer | None = None
+    push_sender: PushSender | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -12,8 +12,10 @@ from plusvalo.providers.email import SmtpEmailSender, SmtpSettings
 from plusvalo.providers.language_model import LanguageModelSettings, create_language_model
 from plusvalo.providers.market_data.adapter import create_market_data_provider
 from plusvalo.providers.market_data.config import MarketDataSettings
+from plusvalo.providers.push import ExpoPushSettings, create_push_sender
 from plusvalo.providers.receipts.validator import ReceiptSettings, StoreReceiptValidator
 from plusvalo.providers.statement_extractor import LanguageModelExtractor
+from plusvalo.providers.summarizer import LanguageModelSummarizer
 
 
 def create_production_context() -> AppContext:
@@ -27,5 +29,7 @@ def create_production_context() -> AppContext:
         relying_party=create_relying_party(PasskeySettings()),
         market_data_provider=create_market_data_provider(client, MarketDataSettings()),
         statement_extractor=LanguageModelExtractor(language_model) if language_model else None,
+        summarizer=LanguageModelSummarizer(language_model) if language_model else None,
+        push_sender=create_push_sender(client, ExpoPushSettings()),
     )
     return create_context(Settings(), providers, Clock())

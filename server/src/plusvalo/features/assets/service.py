@@ -6,6 +6,7 @@ from plusvalo.core.errors import ApiError, ConflictError
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import Transaction, get_asset_ids, replace_asset_ids
+from plusvalo.features.alerts.rules import move_asset_alerts
 from plusvalo.features.assets.schemas import AssetInput
 from plusvalo.features.ledger.reader import get_asset
 from plusvalo.features.ledger.validation import validate_ledger
@@ -106,6 +107,7 @@ def merge_assets(writer: LedgerWriter, source_id: UUID, target_id: UUID) -> Asse
     )
     merged = _add_aliases(merged, source)
     move_user_market_data(writer, source_id, target_id)
+    move_asset_alerts(writer, source_id, target_id)
     writer.delete_asset(source_id)
     writer.save_assets([merged])
     return merged
