@@ -28,6 +28,7 @@ from plusvalo.features.imports.values import (
 from plusvalo.features.ledger.reader import load_ledger
 from plusvalo.statements.errors import StatementErrorCode
 from plusvalo.statements.limits import MAX_ROW_COUNT
+from plusvalo.statements.rows import Broker
 
 logger = logging.getLogger(__name__)
 
