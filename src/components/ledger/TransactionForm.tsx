@@ -6,13 +6,19 @@ import type { AssetResponse, PortfolioResponse, TransactionResponse } from '@/ap
 import { useDeleteTransaction } from '@/api/transactions';
 import { Column, confirmAction, ExpandableCard, navigateBack, showToast, Text } from '@/components';
 import { useProGate } from '@/components/account/useProGate';
-import { DateField, FormScreen, FormSection, SelectField } from '@/components/form';
+import { DateField, FieldRow, FormScreen, FormSection, SelectField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
 import { TransactionField } from './TransactionField';
 import { transactionSchema, type TransactionValues } from './transactionSchema';
 import { TransactionTypeField } from './TransactionTypeField';
-import { type FieldName, formTypes, transactionTypes, typeDefinitions } from './transactionTypes';
+import {
+  type FieldName,
+  type FormLine,
+  formTypes,
+  transactionTypes,
+  typeDefinitions,
+} from './transactionTypes';
 import { useDependentFieldReset } from './useDependentFieldReset';
 import { useSaveTransaction } from './useSaveTransaction';
 
@@ -64,6 +70,11 @@ export function TransactionForm({
     );
   }
 
+  function renderLine(line: FormLine): ReactElement {
+    if (typeof line === 'string') return renderField(line);
+    return <FieldRow key={line.join()}>{line.map(renderField)}</FieldRow>;
+  }
+
   async function submitForm(values: TransactionValues): Promise<boolean> {
     const transaction = await runLimitedAction('portfolios', () => saveTransaction(values));
     if (transaction === undefined) return false;
@@ -110,7 +121,7 @@ export function TransactionForm({
           />
         )}
         <DateField control={control} name="tradeDate" label={t('fields.tradeDate')} />
-        {mainFields.map(renderField)}
+        {mainFields.map(renderLine)}
       </FormSection>
       {visibleDetailFields.length > 0 && (
         <ExpandableCard

@@ -32,11 +32,14 @@ export type FieldName =
   | 'kind'
   | 'executionTime';
 
+/** One field, or two short ones side by side. */
+export type FormLine = FieldName | [FieldName, FieldName];
+
 interface TypeDefinition {
   icon: IconName;
   tone: Tone;
   /** The fields that the form shows, in order. */
-  mainFields: FieldName[];
+  mainFields: FormLine[];
   /** Optional fields under "More details". */
   detailFields: FieldName[];
   isAssetOptional?: boolean;
@@ -44,11 +47,10 @@ interface TypeDefinition {
   assetType?: AssetType;
 }
 
-const TRADE_FIELDS: FieldName[] = ['assetId', 'quantity', 'unitPrice', 'currency', 'fees'];
+const TRADE_FIELDS: FormLine[] = ['assetId', ['quantity', 'unitPrice'], ['currency', 'fees']];
 const TRADE_DETAIL_FIELDS: FieldName[] = ['eurRate', 'feeCurrency', 'grossAmount', 'executionTime'];
-const INCOME_FIELDS: FieldName[] = [
-  'amount',
-  'currency',
+const INCOME_FIELDS: FormLine[] = [
+  ['amount', 'currency'],
   'spanishWithholding',
   'foreignWithholding',
 ];
@@ -79,19 +81,19 @@ export const typeDefinitions: Record<FormType, TypeDefinition> = {
   deposit: {
     icon: 'tray-arrow-down',
     tone: 'accent',
-    mainFields: ['amount', 'currency'],
+    mainFields: [['amount', 'currency']],
     detailFields: ['eurRate'],
   },
   withdrawal: {
     icon: 'tray-arrow-up',
     tone: 'accent',
-    mainFields: ['amount', 'currency'],
+    mainFields: [['amount', 'currency']],
     detailFields: ['eurRate'],
   },
   fee: {
     icon: 'receipt-text-outline',
     tone: 'neutral',
-    mainFields: ['kind', 'amount', 'currency', 'assetId'],
+    mainFields: ['kind', ['amount', 'currency'], 'assetId'],
     detailFields: ['eurRate'],
     isAssetOptional: true,
   },
@@ -136,13 +138,13 @@ export const typeDefinitions: Record<FormType, TypeDefinition> = {
   rights_sale: {
     icon: 'ticket-outline',
     tone: 'tax',
-    mainFields: ['assetId', 'amount', 'currency', 'fees', 'spanishWithholding'],
+    mainFields: ['assetId', ['amount', 'currency'], 'fees', 'spanishWithholding'],
     detailFields: ['eurRate'],
   },
   capital_return: {
     icon: 'cash-refund',
     tone: 'accent',
-    mainFields: ['assetId', 'amount', 'currency'],
+    mainFields: ['assetId', ['amount', 'currency']],
     detailFields: ['eurRate'],
   },
   asset_exchange: {
@@ -171,5 +173,5 @@ export const transactionTypes = formTypes.filter((type) => type !== 'crypto_swap
 
 export function getFieldNames(type: FormType): FieldName[] {
   const { mainFields, detailFields } = typeDefinitions[type];
-  return [...mainFields, ...detailFields];
+  return [...mainFields.flat(), ...detailFields];
 }
