@@ -16,9 +16,10 @@ export function useDependentFieldReset(form: UseFormReturn<TransactionValues>): 
         const previous = latest;
         latest = { ...values };
         if (values.currency !== previous.currency) form.setValue('eurRate', '');
-        if (values.quantity !== previous.quantity || values.unitPrice !== previous.unitPrice) {
-          form.setValue('grossAmount', '');
-        }
+        const hasNewTotal =
+          values.quantity !== previous.quantity || values.unitPrice !== previous.unitPrice;
+        // A row in import review can have a total and no price.
+        if (hasNewTotal && values.unitPrice !== '') form.setValue('grossAmount', '');
       },
     });
   }, [form]);
