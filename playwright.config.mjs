@@ -54,7 +54,7 @@ export default defineConfig({
       name: 'API',
       command: `"${process.env.E2E_PYTHON}" -m dev.main --temporary-database`,
       cwd: serverDirectory,
-      env: { HOST: '127.0.0.1', PORT: apiPort },
+      env: { HOST: '127.0.0.1', PORT: apiPort, DEV_WEB_ORIGIN: `http://localhost:${webPort}` },
       url: `http://127.0.0.1:${apiPort}/health`,
       timeout: 180_000,
       // Lets the server drop its database.

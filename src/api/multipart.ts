@@ -8,8 +8,10 @@ export const multipartOptions = {
   timeout: UPLOAD_TIMEOUT_MS,
   bodySerializer: (body: unknown): FormData => {
     const form = new FormData();
-    for (const [name, value] of Object.entries(body as Record<string, Blob | string | null>)) {
-      if (value != null) form.append(name, value);
+    for (const [name, value] of Object.entries(
+      body as Record<string, Blob[] | Blob | string | null>,
+    )) {
+      for (const part of [value ?? []].flat()) form.append(name, part);
     }
     return form;
   },
