@@ -10,28 +10,30 @@ from plusvalo.domain.assets import Asset
 from plusvalo.domain.holdings import remove_repeated_splits
 from plusvalo.domain.ledger import TaxScope, select_related_transactions
 from plusvalo.domain.ordering import merge_transactions
-from plusvalo.domain.tax.arithmetic import use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.currencies import RateResolver
 from plusvalo.domain.tax.engine import replay_scope
-from plusvalo.domain.tax.results import ZERO_EUR, Sale
+from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.totals import sum_lines_by_year
 from plusvalo.domain.transactions import Transaction, get_asset_ids
 
 
 @dataclass(frozen=True, slots=True)
 class AffectedSale:
-    """The purchase is a replacement for `sale`, which defers more and releases less."""
+    """The purchase makes `sale` defer more of its loss, or release less."""
 
     sale: Sale
     block_until: date
-    deferred_loss_eur: Decimal
-    cancelled_release_eur: Decimal
 
 
 @dataclass(frozen=True, slots=True)
 class AffectedYear:
+    """The two losses are net of each other's effects and add up to the rise in taxable gains."""
+
     year: int
+    deferred_loss_eur: Decimal
+    cancelled_release_eur: Decimal
     tax_change_eur: Decimal
     carry_forward_change_eur: Decimal
 
@@ -58,14 +60,21 @@ def check_purchase(calculation: TaxCalculation, purchase: Transaction) -> Purcha
     scope = _build_related_scope(calculation.scope, [purchase])
     before = _recalculate_assets(calculation, scope, exempt_purchase=purchase)
     after = _recalculate_assets(calculation, scope, exempt_purchase=None)
-    sales = _list_affected_sales(before.replay.sales, after.replay.sales, purchase)
-    sale_years = sorted({affected.sale.sale_date.year for affected in sales})
-    years = [_compare_year(before, after, year) for year in sale_years]
+    years: list[AffectedYear] = []
+    sales: list[AffectedSale] = []
+    for year, pairs in _pair_sales_by_year(before, after, purchase.details.trade_date).items():
+        if affected_year := _compare_year(before, after, year, pairs):
+            years.append(affected_year)
+            sales += [
+                AffectedSale(new, new.wash.window.block_until)
+                for old, new in pairs
+                if new.wash and new.taxable_gain_eur > old.taxable_gain_eur
+            ]
     return PurchaseEffect(
         sales=sales,
         years=years,
-        deferred_loss_eur=sum((sale.deferred_loss_eur for sale in sales), ZERO_EUR),
-        cancelled_release_eur=sum((sale.cancelled_release_eur for sale in sales), ZERO_EUR),
+        deferred_loss_eur=sum((year.deferred_loss_eur for year in years), ZERO_EUR),
+        cancelled_release_eur=sum((year.cancelled_release_eur for year in years), ZERO_EUR),
         tax_change_eur=sum((year.tax_change_eur for year in years), ZERO_EUR),
         first_safe_date=_find_first_safe_date(before.replay.sales, sales) if sales else None,
     )
@@ -113,42 +122,47 @@ def _recalculate_assets(
     return replace(calculation, scope=scope, replay=replay, totals_by_year=totals_by_year)
 
 
-def _list_affected_sales(
-    sales_before: Sequence[Sale], sales_after: Sequence[Sale], purchase: Transaction
-) -> list[AffectedSale]:
-    """Return the sales whose window holds the purchase and whose deductible loss it lowers."""
-    purchase_date = purchase.details.trade_date
-    return [
-        AffectedSale(
-            sale=after,
-            block_until=after.wash.window.block_until,
-            deferred_loss_eur=max(ZERO_EUR, after.deferred_loss_eur - before.deferred_loss_eur),
-            cancelled_release_eur=max(ZERO_EUR, before.released_loss_eur - after.released_loss_eur),
-        )
-        for before, after in zip(sales_before, sales_after, strict=True)
-        if after.wash is not None
-        and after.wash.replacements
-        and _is_inside_window(after, purchase_date)
-        and after.taxable_gain_eur > before.taxable_gain_eur
-    ]
+def _pair_sales_by_year(
+    before: TaxCalculation, after: TaxCalculation, purchase_date: date
+) -> dict[int, list[tuple[Sale, Sale]]]:
+    """Pair both versions of each sale, up to the last whose window can hold the purchase."""
+    pairs_by_year: dict[int, list[tuple[Sale, Sale]]] = {}
+    for old, new in zip(before.replay.sales, after.replay.sales, strict=True):
+        wash = new.wash or old.wash
+        if wash is not None and (wash.window.start or new.sale_date) <= purchase_date:
+            pairs_by_year.setdefault(new.sale_date.year, []).append((old, new))
+    return pairs_by_year
 
 
-def _is_inside_window(sale: Sale, day: date) -> bool:
-    if sale.wash is None:
-        return False
-    return (sale.wash.window.start or sale.sale_date) <= day <= sale.wash.window.block_until
-
-
-def _compare_year(before: TaxCalculation, after: TaxCalculation, year: int) -> AffectedYear:
-    old, new = before.assess_year(year), after.assess_year(year)
-    carry_forward_change = new.savings_base.carry_forward_eur - old.savings_base.carry_forward_eur
-    return AffectedYear(year, new.tax_eur - old.tax_eur, carry_forward_change)
+def _compare_year(
+    before: TaxCalculation, after: TaxCalculation, year: int, pairs: list[tuple[Sale, Sale]]
+) -> AffectedYear | None:
+    """Return None if the year's other sales release as much as the purchase defers."""
+    gain_increase = sum(
+        (new.taxable_gain_eur - old.taxable_gain_eur for old, new in pairs), ZERO_EUR
+    )
+    if gain_increase <= 0:
+        return None
+    deferral = sum((new.deferred_loss_eur - old.deferred_loss_eur for old, new in pairs), ZERO_EUR)
+    deferred_loss_eur = min(max(ZERO_EUR, deferral), gain_increase)
+    old_year, new_year = before.assess_year(year), after.assess_year(year)
+    return AffectedYear(
+        year=year,
+        deferred_loss_eur=deferred_loss_eur,
+        cancelled_release_eur=gain_increase - deferred_loss_eur,
+        tax_change_eur=new_year.tax_eur - old_year.tax_eur,
+        carry_forward_change_eur=(
+            new_year.savings_base.carry_forward_eur - old_year.savings_base.carry_forward_eur
+        ),
+    )
 
 
 def _find_first_safe_date(sales: Sequence[Sale], affected_sales: Sequence[AffectedSale]) -> date:
     """Return the day after the affected windows and after any other window that continues them."""
     safe_date = max(affected.block_until for affected in affected_sales) + timedelta(days=1)
     for sale in sales:
-        if sale.wash and sale.wash.unmatched_quantity and _is_inside_window(sale, safe_date):
-            safe_date = sale.wash.window.block_until + timedelta(days=1)
+        if sale.wash and sale.wash.unmatched_quantity:
+            start, block_until = sale.wash.window
+            if (start or sale.sale_date) <= safe_date <= block_until:
+                safe_date = block_until + timedelta(days=1)
     return safe_date

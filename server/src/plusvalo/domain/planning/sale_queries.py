@@ -23,7 +23,7 @@ def find_quantity_for_cash(
 ) -> Decimal:
     """Return the quantity that leaves `cash_after_tax_eur`, or that of `whole_holding` if less."""
     portfolio_id, trade = whole_holding
-    step = _get_quantity_step(simulator.calculation.assets[trade.asset_id], trade.quantity)
+    step = get_quantity_step(simulator.calculation.assets[trade.asset_id], trade.quantity)
 
     def get_quantity(step_count: int) -> Decimal:
         return min(step_count * step, trade.quantity)
@@ -71,7 +71,7 @@ def find_first_deductible_date(simulator: SaleSimulator, sale: HypotheticalSale)
     return trade.trade_date + timedelta(days=day_count)
 
 
-def _get_quantity_step(asset: Asset, held_quantity: Decimal) -> Decimal:
+def get_quantity_step(asset: Asset, held_quantity: Decimal) -> Decimal:
     """Shares and ETFs sell in whole units, unless the holding itself is fractional."""
     if asset.type == AssetType.CRYPTO:
         return Decimal("1e-8")

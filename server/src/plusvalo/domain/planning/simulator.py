@@ -10,11 +10,11 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from plusvalo.domain.tax.arithmetic import use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
 from plusvalo.domain.tax.assessment import Assessment, assess_totals
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.orders import build_order
-from plusvalo.domain.tax.results import ZERO_EUR, Sale
+from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.totals import Totals, sum_lines, sum_totals
 from plusvalo.domain.transactions import Trade, Transaction
 

@@ -3,25 +3,21 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import accumulate
 from uuid import UUID
 
-import numpy as np
-
 from plusvalo.domain.performance.prices import Price
+from plusvalo.domain.planning.loss_estimates import list_promising_quantities
+from plusvalo.domain.planning.sale_queries import get_quantity_step
 from plusvalo.domain.planning.search import find_first_integer
 from plusvalo.domain.planning.simulator import HypotheticalSale, SaleSimulator
-from plusvalo.domain.tax.arithmetic import use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
 from plusvalo.domain.tax.assessment import Assessment
 from plusvalo.domain.tax.offsets import CarriedLoss, LossGroup, compute_savings_base
-from plusvalo.domain.tax.position import Position
-from plusvalo.domain.tax.results import ZERO_EUR, Sale
+from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.totals import sum_lines
+from plusvalo.domain.tax.wash_rule import compute_window, get_window_rule
 from plusvalo.domain.transactions import Trade
 from plusvalo.domain.values import CENT, ZERO, round_quantity
-
-# Each simulation visits every open lot, so their number per asset is bounded.
-_MAX_SIMULATION_COUNT = 12
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,13 +57,12 @@ class ExpiringLoss:
 def find_best_loss_sale(simulator: SaleSimulator, holding: PricedHolding) -> LossSale | None:
     """Return the sale of `holding` with the largest deductible loss, or None if none has a loss."""
     position = simulator.calculation.replay.positions[holding.asset_id]
+    window = compute_window(get_window_rule(position.asset), simulator.calculation.today)
+    step = get_quantity_step(position.asset, sum(holding.quantities.values(), ZERO))
+    price_eur = holding.price.value / holding.eur_rate
     best_sale = None
     best_loss_eur = ZERO_EUR
-    for quantity, max_loss_eur in _rank_quantities(
-        position, holding.price.value / holding.eur_rate
-    ):
-        if max_loss_eur <= float(best_loss_eur):
-            break
+    for quantity in list_promising_quantities(position, price_eur, window, step):
         orders = _divide_among_portfolios(simulator, holding, quantity)
         sales = simulator.execute_sales(holding.asset_id, orders)
         loss_eur = -sum_lines(sales).taxable_gain_eur
@@ -84,35 +79,6 @@ def list_expiring_losses(assessment: Assessment) -> list[ExpiringLoss]:
         )
         for loss in assessment.savings_base.expired_losses
     ]
-
-
-def _rank_quantities(position: Position, price_eur: Decimal) -> list[tuple[Decimal, float]]:
-    """Return the most promising quantities, each with its loss if no purchase deferred any of it.
-
-    That loss is linear between the ends of lots and of pending losses, so its maximum lies on one
-    of them. It only ranks the candidates, for which floats suffice. The whole position is always
-    a candidate, because no earlier purchase can defer its loss.
-    """
-    lots, pending = position.queue.lots, position.pending.losses
-    lot_ends = list(accumulate((lot.quantity for lot in lots), initial=ZERO))
-    pending_ends = list(accumulate((loss.quantity for loss in pending), initial=ZERO))
-    lot_losses = accumulate((lot.cost_eur - lot.quantity * price_eur for lot in lots), initial=ZERO)
-    releases = accumulate((loss.loss_eur for loss in pending), initial=ZERO)
-
-    quantities = sorted(end for end in {*lot_ends, *pending_ends} if 0 < end <= lot_ends[-1])
-    if not quantities:
-        return []
-    points = np.array(quantities, float)
-    released = np.interp(points, np.array(pending_ends, float), np.array(list(releases), float))
-    released[-1] = sum(loss.loss_eur for loss in pending)
-    realised = np.interp(points, np.array(lot_ends, float), np.array(list(lot_losses), float))
-
-    *partial_sales, whole_sale = zip(
-        quantities, (realised + released).round(2).tolist(), strict=True
-    )
-    partial_sales.sort(key=lambda candidate: -candidate[1])
-    candidates = [*partial_sales[: _MAX_SIMULATION_COUNT - 1], whole_sale]
-    return sorted(candidates, key=lambda candidate: -candidate[1])
 
 
 def _divide_among_portfolios(

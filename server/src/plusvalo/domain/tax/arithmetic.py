@@ -5,10 +5,13 @@ from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal, localcontext
 from functools import wraps
 from typing import ParamSpec, TypeVar
 
-from plusvalo.domain.values import ZERO, round_quantity, round_to_cents
+from plusvalo.domain.values import CENT, ZERO, round_quantity
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
+
+# `rounded or ZERO_EUR` turns -0.00 into 0.00.
+ZERO_EUR = Decimal("0.00")
 
 # Divisions and 18-place quantities leave errors below this size: absolute for euro amounts,
 # relative for quantities.
@@ -16,7 +19,7 @@ EPSILON = Decimal("1e-12")
 
 # The largest valid amount is 10^15 units × 10^15 per unit / a rate of 10^-18: 50 digits with cents.
 _CALCULATION_CONTEXT = Context(prec=57)
-_UNBOUNDED_CONTEXT = Context(prec=MAX_PREC)
+_quantize_half_up = Context(prec=MAX_PREC, rounding=ROUND_HALF_UP).quantize
 
 
 def use_high_precision(function: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
@@ -32,7 +35,7 @@ def use_high_precision(function: Callable[Parameters, Result]) -> Callable[Param
 
 def round_amount(amount: Decimal) -> Decimal:
     """Round half-up to cents. An exact 0.005 that a division left as 0.00499… still rounds up."""
-    return round_to_cents(amount.quantize(EPSILON, ROUND_HALF_UP, _UNBOUNDED_CONTEXT))
+    return _quantize_half_up(_quantize_half_up(amount, EPSILON), CENT) or ZERO_EUR
 
 
 def allocate_cents(total: Decimal, exact_parts: Sequence[Decimal]) -> list[Decimal]:
@@ -48,8 +51,8 @@ def allocate_cents(total: Decimal, exact_parts: Sequence[Decimal]) -> list[Decim
     remainder_index = -1
     for index, exact_part in enumerate(exact_parts):
         exact_sum += exact_part
-        part = round_to_cents(exact_sum) - rounded_sum
-        rounded_sum += part
+        previous_sum, rounded_sum = rounded_sum, _quantize_half_up(exact_sum, CENT) or ZERO_EUR
+        part = rounded_sum - previous_sum
         parts.append(part)
         if part:
             remainder_index = index

@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.arithmetic import use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
 from plusvalo.domain.tax.bands import TaxEstimate, estimate_tax
 from plusvalo.domain.tax.foreign_credit import CountryIncome, compute_country_income
 from plusvalo.domain.tax.offsets import (
@@ -16,7 +16,6 @@ from plusvalo.domain.tax.offsets import (
     SavingsBase,
     compute_savings_base,
 )
-from plusvalo.domain.tax.results import ZERO_EUR
 from plusvalo.domain.tax.totals import Totals, TotalsByAsset, sum_totals
 from plusvalo.domain.values import ZERO, round_to_cents
 

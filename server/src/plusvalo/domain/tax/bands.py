@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from plusvalo.domain.tax.results import ZERO_EUR
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.values import round_to_cents
 
 FIRST_YEAR_WITH_BANDS = 2015

@@ -11,11 +11,12 @@ from uuid import UUID
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import TaxScope
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.tax.assessment import Assessment, assess_totals, carry_losses_into_year
 from plusvalo.domain.tax.currencies import RateResolver
 from plusvalo.domain.tax.engine import ReplayResult, replay_scope
 from plusvalo.domain.tax.offsets import FiledLosses
-from plusvalo.domain.tax.results import ZERO_EUR, Payment, Sale
+from plusvalo.domain.tax.results import Payment, Sale
 from plusvalo.domain.tax.totals import TotalsByAsset, sum_lines_by_year
 
 Line = TypeVar("Line")

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from plusvalo.domain.tax.arithmetic import use_high_precision
-from plusvalo.domain.tax.results import ZERO_EUR, Sale, WashResult
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
+from plusvalo.domain.tax.results import Sale, WashResult
 from plusvalo.domain.values import ZERO
 
 

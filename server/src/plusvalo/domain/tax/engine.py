@@ -1,5 +1,6 @@
 """Replays a tax scope's transactions, in order, into sales, payments and open positions."""
 
+from collections import deque
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
@@ -8,15 +9,14 @@ from uuid import UUID
 
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.ledger import TaxScope
-from plusvalo.domain.tax.arithmetic import round_amount, use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount, use_high_precision
 from plusvalo.domain.tax.corporate_actions import compute_rescalings, sum_spin_off_quantities
 from plusvalo.domain.tax.currencies import RateResolver, list_rate_issues
 from plusvalo.domain.tax.income import list_payments
-from plusvalo.domain.tax.lots import Lot, create_lot
+from plusvalo.domain.tax.lots import Lot, LotQueue, create_lot
 from plusvalo.domain.tax.orders import Order, add_transaction_taxes, build_orders
 from plusvalo.domain.tax.position import Position
 from plusvalo.domain.tax.results import (
-    ZERO_EUR,
     GainAmounts,
     Issue,
     Payment,
@@ -69,7 +69,7 @@ class _Replay:
         self._rates = rates
         self._positions = {asset_id: Position(asset) for asset_id, asset in assets.items()}
         self._orders = build_orders(scope, rates)
-        self._issues = add_transaction_taxes(self._orders.values(), scope, rates)
+        self._issues = add_transaction_taxes(filter(None, self._orders), scope, rates)
         self._rescalings = compute_rescalings(scope)
         self._spin_off_quantities = sum_spin_off_quantities(scope)
         self._payments = list_payments(scope, rates)
@@ -77,37 +77,38 @@ class _Replay:
 
     def apply_transactions(self, exempt_purchase: Transaction | None) -> ReplayResult:
         purchases = self._schedule_purchases(exempt_purchase)
-        for index, transaction in enumerate(self._scope.transactions):
-            if index in purchases:
-                position, lot = purchases.pop(index)
-                position.queue.append_lot(lot)
-            elif order := self._orders.get(index):
+        for index, order in enumerate(self._orders):
+            if order is None:
+                self._apply_other_transaction(index, self._scope.transactions[index])
+            elif order.is_sale:
                 self._sales.append(self._positions[order.asset_id].sell_units(order))
-            elif rescaling := self._rescalings.get(index):
-                self._positions[rescaling.asset_id].rescale_units(rescaling)
             else:
-                self._apply_other_transaction(index, transaction)
+                queue, lot = purchases.popleft()
+                queue.append_lot(lot)
         self._payments.sort(key=attrgetter("transaction.details.trade_date"))
         return ReplayResult(self._sales, self._payments, self._issues, self._positions)
 
     def _schedule_purchases(
         self, exempt_purchase: Transaction | None
-    ) -> dict[int, tuple[Position, Lot]]:
+    ) -> deque[tuple[LotQueue, Lot]]:
         """Create every purchase's lot in advance, because a sale looks ahead for replacements."""
-        purchases: dict[int, tuple[Position, Lot]] = {}
-        unit_scales = dict.fromkeys(self._positions.values(), ONE)
-        for index in range(len(self._scope.transactions)):
-            if (order := self._orders.get(index)) and not order.is_sale:
-                position = self._positions[order.asset_id]
+        purchases: deque[tuple[LotQueue, Lot]] = deque()
+        unit_scales = {position.queue: ONE for position in self._positions.values()}
+        for index, order in enumerate(self._orders):
+            if order is not None and not order.is_sale:
+                queue = self._positions[order.asset_id].queue
                 lot = create_lot(order, is_purchase=order.fills[0] is not exempt_purchase)
-                purchases[index] = (position, lot)
+                purchases.append((queue, lot))
                 if lot.is_purchase:
-                    position.queue.schedule_purchase(lot, unit_scales[position])
+                    queue.schedule_purchase(lot, unit_scales[queue])
             elif rescaling := self._rescalings.get(index):
-                unit_scales[self._positions[rescaling.asset_id]] *= rescaling.ratio
+                unit_scales[self._positions[rescaling.asset_id].queue] *= rescaling.ratio
         return purchases
 
     def _apply_other_transaction(self, index: int, transaction: Transaction) -> None:
+        if rescaling := self._rescalings.get(index):
+            self._positions[rescaling.asset_id].rescale_units(rescaling)
+            return
         match details := transaction.details:
             case AssetConversion():
                 ownership = self._get_ownership(transaction.portfolio_id)
@@ -177,7 +178,8 @@ class _Replay:
                 fees=details.fees * ownership,
                 spanish_withholding_eur=withholding_eur,
                 amounts=amounts,
-                lots=(),
+                first_purchase=None,
+                list_lots=list,
                 wash=None,
                 issues=issues,
             )

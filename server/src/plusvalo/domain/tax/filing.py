@@ -7,11 +7,11 @@ from enum import StrEnum
 from typing import NamedTuple
 
 from plusvalo.domain.assets import Asset, AssetType
-from plusvalo.domain.tax.arithmetic import EPSILON, round_amount, use_high_precision
+from plusvalo.domain.tax.arithmetic import EPSILON, ZERO_EUR, round_amount, use_high_precision
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.deferrals import Deferral, list_deferrals
 from plusvalo.domain.tax.gains import includes_fx_diff_in_gain
-from plusvalo.domain.tax.results import ZERO_EUR, GainAmounts, Sale, SaleKind
+from plusvalo.domain.tax.results import GainAmounts, Sale, SaleKind
 
 
 class FormSection(StrEnum):

@@ -7,7 +7,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.results import ZERO_EUR
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.tax.totals import Totals, TotalsByAsset, sum_totals
 from plusvalo.domain.values import round_to_cents
 

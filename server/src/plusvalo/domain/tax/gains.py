@@ -1,32 +1,17 @@
 """The gain and the exchange difference of a sale (arts. 34 and 35), and their division by lot."""
 
 from decimal import Decimal
-from typing import NamedTuple
 
 from plusvalo.domain.assets import Asset, AssetType
-from plusvalo.domain.tax.arithmetic import EPSILON, allocate_cents, round_amount
+from plusvalo.domain.tax.arithmetic import EPSILON, allocate_cents, round_amount, use_high_precision
 from plusvalo.domain.tax.currencies import convert_denomination
 from plusvalo.domain.tax.lots import Lot
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import LotLoss
-from plusvalo.domain.tax.results import ZERO_EUR, GainAmounts, SoldLot
+from plusvalo.domain.tax.results import GainAmounts, SoldLot
 from plusvalo.domain.values import ZERO
 
-
-class SaleGains(NamedTuple):
-    """`losses` are the losing lots as the two-month rule tests them."""
-
-    amounts: GainAmounts | None
-    lots: tuple[SoldLot, ...]
-    losses: list[LotLoss]
-
-
-class _Gains(NamedTuple):
-    """Gains against one measure of cost. `lot_gains` are in cents and add up to `total`."""
-
-    total: Decimal
-    lot_gains: list[Decimal]
-    exact_lot_gains: list[Decimal]
+_LOSS_THRESHOLD = -EPSILON
 
 
 def includes_fx_diff_in_gain(asset: Asset) -> bool:
@@ -34,40 +19,72 @@ def includes_fx_diff_in_gain(asset: Asset) -> bool:
     return asset.type in (AssetType.FUND, AssetType.CRYPTO)
 
 
-def compute_gains(
-    sale: Order, eur_rate: Decimal, lots: list[Lot], *, includes_fx_diff: bool
-) -> SaleGains:
-    """Round the proceeds and each measure of cost once, then subtract, as the form does."""
-    exact_proceeds = (sale.gross_amount - sale.fees) / eur_rate
-    proceeds = round_amount(exact_proceeds)
-    unit_proceeds = exact_proceeds / sale.quantity
+class SaleGains:
+    """The euro amounts of `sale`, which consumed `lots`.
 
-    exact_costs = [lot.cost_eur for lot in lots]
-    with_fx = without_fx = _subtract_costs(proceeds, unit_proceeds, lots, exact_costs)
-    if sale.rate.currency != "EUR":
-        costs_at_sale_rate = [_convert_cost(lot, sale.rate.currency, eur_rate) for lot in lots]
-        without_fx = _subtract_costs(proceeds, unit_proceeds, lots, costs_at_sale_rate)
+    The proceeds and each measure of cost are rounded once and then subtracted, as the form does.
+    """
 
-    cost = proceeds - with_fx.total
-    sold_lots = [
-        _build_sold_lot(lot, GainAmounts(lot_cost + total_gain, lot_cost, gain, total_gain - gain))
-        for lot, lot_cost, total_gain, gain in zip(
-            lots,
-            allocate_cents(cost, exact_costs),
-            with_fx.lot_gains,
-            without_fx.lot_gains,
-            strict=True,
+    __slots__ = ("_costs", "_costs_at_sale_rate", "_lots", "_proceeds", "_sale", "amounts")
+
+    def __init__(self, sale: Order, eur_rate: Decimal, lots: list[Lot]) -> None:
+        self._sale = sale
+        self._lots = lots
+        self._proceeds = (sale.gross_amount - sale.fees) / eur_rate
+        self._costs = self._costs_at_sale_rate = [lot.cost_eur for lot in lots]
+        proceeds = round_amount(self._proceeds)
+        cost = cost_at_sale_rate = round_amount(sum(self._costs, ZERO))
+        if (currency := sale.rate.currency) != "EUR":
+            self._costs_at_sale_rate = [_convert_cost(lot, currency, eur_rate) for lot in lots]
+            cost_at_sale_rate = round_amount(sum(self._costs_at_sale_rate, ZERO))
+        gain, fx_diff = proceeds - cost_at_sale_rate, cost_at_sale_rate - cost
+        self.amounts = GainAmounts(proceeds, cost, gain, fx_diff)
+
+    def list_losses(self, *, includes_fx_diff: bool) -> list[LotLoss]:
+        """The unrounded gain decides whether a lot loses; the amount is that of its lot line."""
+        total = self._get_total_gain(includes_fx_diff)
+        if len(self._lots) == 1:
+            quantity = self._lots[0].quantity
+            return [LotLoss(self._sale, quantity, quantity, -total)] if total < ZERO else []
+        exact_gains = self._compute_lot_gains(includes_fx_diff)
+        if min(exact_gains) >= _LOSS_THRESHOLD:
+            return []
+        gains = allocate_cents(total, exact_gains)
+        if min(gains) >= ZERO:
+            return []
+        return [
+            LotLoss(self._sale, lot.quantity, lot.quantity, -gains[index])
+            for index, lot in enumerate(self._lots)
+            if exact_gains[index] < _LOSS_THRESHOLD and lot.quantity
+        ]
+
+    @use_high_precision
+    def list_lots(self) -> list[SoldLot]:
+        """Return the lot lines, each of whose amounts adds up to that of the sale."""
+        costs = allocate_cents(self.amounts.cost_eur, self._costs)
+        gains, total_gains = (
+            allocate_cents(self._get_total_gain(with_fx), self._compute_lot_gains(with_fx))
+            for with_fx in (False, True)
         )
-    ]
-    return SaleGains(
-        GainAmounts(proceeds, cost, without_fx.total, with_fx.total - without_fx.total),
-        tuple(sold_lots),
-        _list_losses(sale, lots, with_fx if includes_fx_diff else without_fx),
-    )
+        return [
+            _build_sold_lot(lot, GainAmounts(cost + total_gain, cost, gain, total_gain - gain))
+            for lot, cost, gain, total_gain in zip(
+                self._lots, costs, gains, total_gains, strict=True
+            )
+        ]
+
+    def _get_total_gain(self, includes_fx_diff: bool) -> Decimal:
+        amounts = self.amounts
+        return amounts.gain_eur + amounts.fx_diff_eur if includes_fx_diff else amounts.gain_eur
+
+    def _compute_lot_gains(self, includes_fx_diff: bool) -> list[Decimal]:
+        costs = self._costs if includes_fx_diff else self._costs_at_sale_rate
+        unit_proceeds = self._proceeds / self._sale.quantity
+        return [unit_proceeds * lot.quantity - costs[index] for index, lot in enumerate(self._lots)]
 
 
-def build_unknown_gains(lots: list[Lot]) -> SaleGains:
-    return SaleGains(None, tuple(_build_sold_lot(lot, None) for lot in lots), [])
+def list_lots_without_amounts(lots: list[Lot]) -> list[SoldLot]:
+    return [_build_sold_lot(lot, None) for lot in lots]
 
 
 def _build_sold_lot(lot: Lot, amounts: GainAmounts | None) -> SoldLot:
@@ -78,22 +95,3 @@ def _convert_cost(lot: Lot, sale_currency: str, eur_rate: Decimal) -> Decimal:
     """A lot bought in another currency keeps its own rate, and so has no exchange difference."""
     cost = convert_denomination(lot.cost, lot.order.rate.currency, sale_currency)
     return lot.cost_eur if cost is None else cost / eur_rate
-
-
-def _subtract_costs(
-    proceeds: Decimal, unit_proceeds: Decimal, lots: list[Lot], costs: list[Decimal]
-) -> _Gains:
-    total = proceeds - round_amount(sum(costs, ZERO))
-    exact_gains = [unit_proceeds * lot.quantity - costs[index] for index, lot in enumerate(lots)]
-    return _Gains(total, allocate_cents(total, exact_gains), exact_gains)
-
-
-def _list_losses(sale: Order, lots: list[Lot], gains: _Gains) -> list[LotLoss]:
-    """The unrounded gain decides whether a lot loses; the amount is that of its printed line."""
-    if min(gains.lot_gains) >= 0:
-        return []
-    return [
-        LotLoss(sale, lot.quantity, lot.quantity, ZERO_EUR - gain)
-        for lot, gain, exact_gain in zip(lots, gains.lot_gains, gains.exact_lot_gains, strict=True)
-        if exact_gain < -EPSILON and lot.quantity
-    ]

@@ -45,27 +45,25 @@ class Lot:
 
     def remove_units(self, quantity: Decimal) -> "Lot":
         """Remove and return `quantity` units, fewer than the lot has. Matched units go first."""
-        part = Lot(
-            self.order,
-            self.is_purchase,
-            quantity,
-            self.cost * quantity / self.quantity,
-            self.cost_eur * quantity / self.quantity,
-            min(self.matched_quantity, quantity),
-            self.issues,
-        )
+        cost = self.cost * quantity / self.quantity
+        cost_eur = cost if self.cost_eur == self.cost else self.cost_eur * quantity / self.quantity
+        matched_quantity = self.matched_quantity
+        if matched_quantity:
+            matched_quantity = min(matched_quantity, quantity)
+            self.matched_quantity -= matched_quantity
         self.quantity -= quantity
-        self.cost -= part.cost
-        self.cost_eur -= part.cost_eur
-        self.matched_quantity -= part.matched_quantity
-        return part
+        self.cost -= cost
+        self.cost_eur -= cost_eur
+        return Lot(
+            self.order, self.is_purchase, quantity, cost, cost_eur, matched_quantity, self.issues
+        )
 
 
 def create_lot(order: Order, *, is_purchase: bool) -> Lot:
     """Cost includes the fees and taxes of the purchase (art. 35.1)."""
-    cost = order.gross_amount + order.fees
-    eur_rate = order.rate.eur_rate
-    cost_eur = ZERO if eur_rate is None else cost / eur_rate
+    cost = cost_eur = order.gross_amount + order.fees
+    if (eur_rate := order.rate.eur_rate) != ONE:
+        cost_eur = ZERO if eur_rate is None else cost / eur_rate
     return Lot(order, is_purchase, order.quantity, cost, cost_eur, ZERO, order.issues)
 
 
@@ -148,7 +146,8 @@ class LotQueue:
                     self._candidates.popleft()
             removed_lots.append(lot)
             remaining -= lot.quantity
-            self.matched_quantity -= lot.matched_quantity
+            if lot.matched_quantity:
+                self.matched_quantity -= lot.matched_quantity
         self.quantity = self.quantity - quantity if lots else ZERO
         return removed_lots
 
@@ -159,24 +158,43 @@ class LotQueue:
         self.matched_quantity *= ratio
         self._unit_scale *= ratio
 
-    def match_replacements(self, quantity: Decimal, window: Window) -> list[Replacement]:
-        """Match up to `quantity` units of the sale that `remove_oldest` has just served."""
+    def list_available_quantities(self, window: Window) -> list[Decimal]:
+        """Return, for each open lot, the units that a sale with `window` could match."""
+        if window.start is None or self._is_single_purchase(window.start):
+            return [ZERO] * len(self.lots)
+        return [
+            lot.quantity - lot.matched_quantity
+            if lot.is_purchase and lot.order.trade_date >= window.start
+            else ZERO
+            for lot in self.lots
+        ]
+
+    def match_replacements(
+        self, quantity: Decimal, window: Window
+    ) -> tuple[tuple[Replacement, ...], Decimal]:
+        """Match `quantity` units of the latest removal; also return how many are left unmatched."""
         replacements: list[Replacement] = []
         tolerance = quantity * EPSILON
         remaining = quantity
         for lot, units_per_sold_unit in self._iterate_replacement_lots(window):
-            available = (lot.quantity - lot.matched_quantity) / units_per_sold_unit
+            available = lot.quantity - lot.matched_quantity
+            if units_per_sold_unit != ONE:
+                available /= units_per_sold_unit
             if available <= tolerance:
                 continue
-            matched = remaining if available >= remaining - tolerance else available
-            lot_quantity = matched * units_per_sold_unit
-            lot.matched_quantity = min(lot.quantity, lot.matched_quantity + lot_quantity)
-            replacements.append(Replacement(lot.order.fills, matched))
-            remaining -= matched
-            if not remaining:
+            shortfall = remaining - available
+            if shortfall < ZERO:
+                lot.matched_quantity += remaining * units_per_sold_unit
+            else:
+                lot.matched_quantity = lot.quantity
+            if shortfall <= tolerance:
+                replacements.append(Replacement(lot.order.fills, remaining))
+                remaining = ZERO
                 break
+            replacements.append(Replacement(lot.order.fills, available))
+            remaining = shortfall
         self.matched_quantity += quantity - remaining
-        return replacements
+        return tuple(replacements), remaining
 
     def _iterate_replacement_lots(self, window: Window) -> Iterator[tuple[Lot, Decimal]]:
         """Yield earlier purchases, later purchases, then the remainder of the partly sold lot.

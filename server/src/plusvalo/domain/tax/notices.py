@@ -116,8 +116,8 @@ def _iterate_sale_notices(
             yield TaxNotice(TaxNoticeKind.OPEN_WINDOW, asset.id, until_date=last_day)
         if is_window_length_unconfirmed(sale, asset):
             yield TaxNotice(TaxNoticeKind.UNCONFIRMED_WINDOW_LENGTH, asset.id)
-        if sale.lots and may_qualify_for_reduction(sale.lots[0].purchase):
-            yield TaxNotice(TaxNoticeKind.PRE_1995_LOT, asset.id, sale.lots[0].purchase)
+        if sale.first_purchase and may_qualify_for_reduction(sale.first_purchase):
+            yield TaxNotice(TaxNoticeKind.PRE_1995_LOT, asset.id, sale.first_purchase)
         if sale.wash is not None and asset.type == AssetType.CRYPTO:
             yield TaxNotice(TaxNoticeKind.CRYPTO_WINDOW)
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from enum import StrEnum
 
-from plusvalo.domain.tax.results import ZERO_EUR
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.values import ZERO, round_to_cents
 
 CARRY_FORWARD_YEAR_COUNT = 4

@@ -11,7 +11,7 @@ from plusvalo.domain.ledger import TaxScope
 from plusvalo.domain.tax.currencies import RateResolver, convert_denomination, list_rate_issues
 from plusvalo.domain.tax.results import AppliedRate, Issue, IssueKind
 from plusvalo.domain.transactions import Fee, FeeKind, Trade, Transaction
-from plusvalo.domain.values import ZERO
+from plusvalo.domain.values import ONE, ZERO
 
 
 @dataclass(slots=True)
@@ -46,22 +46,26 @@ def build_order(
         trade.asset_id,
         trade.trade_date,
         rate,
-        trade.quantity * ownership,
-        trade.get_gross_amount() * ownership,
+        trade.quantity,
+        trade.get_gross_amount(),
+        trade.fees if trade.fee_currency is None else ZERO,
+        trade.spanish_withholding,
+        list_rate_issues(rate, transaction),
     )
-    order.issues = list_rate_issues(rate, transaction)
-    if trade.spanish_withholding:
-        order.spanish_withholding = trade.spanish_withholding * ownership
-    if trade.fees:
-        fee_currency = trade.fee_currency
-        fee_rate = rates.resolve_rate(fee_currency, trade.trade_date) if fee_currency else rate
+    if ownership != ONE:
+        order.quantity *= ownership
+        order.gross_amount *= ownership
+        order.fees *= ownership
+        order.spanish_withholding *= ownership
+    if trade.fee_currency is not None and trade.fees:
+        fee_rate = rates.resolve_rate(trade.fee_currency, trade.trade_date)
         _add_fee(order, trade.fees * ownership, fee_rate, transaction)
     return order
 
 
-def build_orders(scope: TaxScope, rates: RateResolver) -> dict[int, Order]:
-    """Return the orders of `scope` by index."""
-    orders: dict[int, Order] = {}
+def build_orders(scope: TaxScope, rates: RateResolver) -> list[Order | None]:
+    """Return, for each transaction of `scope`, the order that takes effect there, if any."""
+    orders: list[Order | None] = [None] * len(scope.transactions)
     fills_by_key: defaultdict[Hashable, list[Order]] = defaultdict(list)
     for index, transaction in enumerate(scope.transactions):
         trade = transaction.details

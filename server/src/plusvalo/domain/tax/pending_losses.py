@@ -62,11 +62,10 @@ class PendingLossQueue:
         self.losses = deque(losses)
         self.quantity = sum((loss.quantity for loss in self.losses), ZERO)
 
-    def append_losses(self, losses: Iterable[LotLoss]) -> None:
+    def append_losses(self, losses: Iterable[LotLoss], total_quantity: Decimal) -> None:
         """Add the losses of the newest sale."""
-        for loss in losses:
-            self.losses.append(loss)
-            self.quantity += loss.quantity
+        self.losses += losses
+        self.quantity += total_quantity
 
     def insert_losses(self, losses: Iterable[LotLoss]) -> None:
         """Add losses that come from another asset and keep their age."""

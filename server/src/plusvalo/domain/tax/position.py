@@ -3,17 +3,17 @@
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
+from functools import partial
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.arithmetic import EPSILON, round_amount
+from plusvalo.domain.tax.arithmetic import EPSILON, ZERO_EUR, round_amount
 from plusvalo.domain.tax.corporate_actions import Rescaling
 from plusvalo.domain.tax.currencies import convert_denomination
-from plusvalo.domain.tax.gains import build_unknown_gains, compute_gains, includes_fx_diff_in_gain
+from plusvalo.domain.tax.gains import SaleGains, includes_fx_diff_in_gain, list_lots_without_amounts
 from plusvalo.domain.tax.lots import Lot, LotQueue, rescale_lots
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import PendingLossQueue
 from plusvalo.domain.tax.results import (
-    ZERO_EUR,
     AppliedRate,
     Issue,
     IssueKind,
@@ -24,6 +24,8 @@ from plusvalo.domain.tax.results import (
 )
 from plusvalo.domain.tax.wash_rule import apply_wash_rule, get_window_rule
 from plusvalo.domain.values import ZERO, round_quantity
+
+_QUANTITY_TOLERANCE_FACTOR = 1 + EPSILON
 
 
 class Position:
@@ -60,33 +62,33 @@ class Position:
     def sell_units(self, order: Order) -> Sale:
         """Sell the oldest units (art. 37.2) and apply the two-month rule."""
         issues = order.issues
-        if order.quantity - self.queue.quantity > order.quantity * EPSILON:
+        if order.quantity > self.queue.quantity * _QUANTITY_TOLERANCE_FACTOR:
             issues += (Issue(IssueKind.MISSING_PURCHASE, order.fills[0]),)
         lots = self.queue.remove_oldest(order.quantity, order.trade_date)
         issues += tuple([issue for lot in lots for issue in lot.issues])
 
         eur_rate = order.rate.eur_rate
-        if eur_rate is None or (issues and has_unknown_amount(issues)):
-            gains = build_unknown_gains(lots)
-        else:
-            gains = compute_gains(order, eur_rate, lots, includes_fx_diff=self._includes_fx_diff)
-        withholding_eur = ZERO_EUR
-        if order.spanish_withholding and eur_rate is not None:
+        gains, losses, withholding_eur = None, [], ZERO_EUR
+        if eur_rate is not None and not (issues and has_unknown_amount(issues)):
+            gains = SaleGains(order, eur_rate, lots)
+            losses = gains.list_losses(includes_fx_diff=self._includes_fx_diff)
+        if eur_rate is not None and order.spanish_withholding:
             withholding_eur = round_amount(order.spanish_withholding / eur_rate)
         return Sale(
-            kind=SaleKind.UNITS,
-            fills=order.fills,
-            asset_id=order.asset_id,
-            sale_date=order.trade_date,
-            rate=order.rate,
-            quantity=order.quantity,
-            proceeds=order.gross_amount - order.fees,
-            fees=order.fees,
-            spanish_withholding_eur=withholding_eur,
-            amounts=gains.amounts,
-            lots=gains.lots,
-            wash=apply_wash_rule(order, gains.losses, self._window_rule, self.queue, self.pending),
-            issues=issues,
+            SaleKind.UNITS,
+            order.fills,
+            order.asset_id,
+            order.trade_date,
+            order.rate,
+            order.quantity,
+            order.gross_amount - order.fees,
+            order.fees,
+            withholding_eur,
+            gains.amounts if gains else None,
+            lots[0].order.fills[0] if lots else None,
+            gains.list_lots if gains else partial(list_lots_without_amounts, lots),
+            apply_wash_rule(order, losses, self._window_rule, self.queue, self.pending),
+            issues,
         )
 
     def rescale_units(self, rescaling: Rescaling) -> None:

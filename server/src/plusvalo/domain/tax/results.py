@@ -4,15 +4,15 @@ Every `_eur` amount is in cents precision. A replay creates these by the ten tho
 named tuples, which are immutable and several times cheaper to create than frozen dataclasses.
 """
 
+from collections.abc import Callable
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.transactions import Transaction
-
-ZERO_EUR = Decimal("0.00")
 
 
 class RateSource(StrEnum):
@@ -119,7 +119,8 @@ class Sale(NamedTuple):
     """One sale order. `proceeds`, net of `fees`, is in `rate.currency`.
 
     `amounts` is None when `issues` leave a figure unknown; the sale then adds no gain to any total.
-    `wash` is None when the two-month rule had no unit to test.
+    `wash` is None when the two-month rule had no unit to test. `list_lots` computes the lot lines
+    on demand, because no total needs them.
     """
 
     kind: SaleKind
@@ -132,7 +133,8 @@ class Sale(NamedTuple):
     fees: Decimal
     spanish_withholding_eur: Decimal
     amounts: GainAmounts | None
-    lots: tuple[SoldLot, ...]
+    first_purchase: Transaction | None
+    list_lots: Callable[[], list[SoldLot]]
     wash: WashResult | None
     issues: tuple[Issue, ...]
 

@@ -6,8 +6,8 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from plusvalo.domain.tax.arithmetic import use_high_precision
-from plusvalo.domain.tax.results import ZERO_EUR, Payment, PaymentKind, Sale
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
+from plusvalo.domain.tax.results import Payment, PaymentKind, Sale
 
 
 class Totals(NamedTuple):

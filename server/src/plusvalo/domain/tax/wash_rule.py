@@ -2,16 +2,18 @@
 
 from collections import deque
 from datetime import date
+from decimal import Decimal
 from enum import StrEnum
 from functools import lru_cache
 
 from dateutil.relativedelta import relativedelta
 
 from plusvalo.domain.assets import Asset, AssetType
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.tax.lots import LotQueue
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import LotLoss, PendingLossQueue, remove_first_units
-from plusvalo.domain.tax.results import ZERO_EUR, Release, WashResult, Window
+from plusvalo.domain.tax.results import Release, WashResult, Window
 from plusvalo.domain.values import ZERO
 
 
@@ -42,31 +44,43 @@ def apply_wash_rule(
     if not losses and not pending.losses:
         return None
     window = compute_window(rule, sale.trade_date)
-    loss_quantity = sum([loss.quantity for loss in losses], ZERO)
+    loss_quantity, loss_eur = _sum_losses(losses)
     tested_quantity = sale.quantity if pending.losses else loss_quantity
 
-    replacements = lots.match_replacements(tested_quantity, window)
-    unmatched_quantity = tested_quantity
-    for replacement in replacements:
-        unmatched_quantity -= replacement.quantity
+    replacements, unmatched_quantity = lots.match_replacements(tested_quantity, window)
 
-    is_definitive_exit = not replacements and not lots.quantity
-    released = pending.remove_oldest(pending.quantity if is_definitive_exit else unmatched_quantity)
+    releases: tuple[Release, ...] = ()
+    if unmatched_quantity and pending.losses:
+        is_definitive_exit = not replacements and not lots.quantity
+        released_quantity = pending.quantity if is_definitive_exit else unmatched_quantity
+        releases = _group_by_sale(pending.remove_oldest(released_quantity))
 
-    deferred_quantity = min(tested_quantity - unmatched_quantity, loss_quantity)
-    deferred = remove_first_units(deque(reversed(losses)), deferred_quantity)
-    pending.append_losses(reversed(deferred))
+    matched_quantity = tested_quantity - unmatched_quantity
+    deferred_quantity, deferred_loss_eur = loss_quantity, loss_eur
+    if matched_quantity < loss_quantity:
+        losses = remove_first_units(deque(reversed(losses)), matched_quantity)[::-1]
+        deferred_quantity, deferred_loss_eur = _sum_losses(losses)
+    pending.append_losses(losses, deferred_quantity)
 
     return WashResult(
-        window=window,
-        loss_quantity=loss_quantity,
-        loss_eur=sum([loss.loss_eur for loss in losses], ZERO_EUR),
-        unmatched_quantity=unmatched_quantity,
-        replacements=tuple(replacements),
-        deferred_quantity=deferred_quantity,
-        deferred_loss_eur=sum([loss.loss_eur for loss in deferred], ZERO_EUR),
-        releases=_group_by_sale(released),
+        window,
+        loss_quantity,
+        loss_eur,
+        unmatched_quantity,
+        replacements,
+        deferred_quantity,
+        deferred_loss_eur,
+        releases,
     )
+
+
+def _sum_losses(losses: list[LotLoss]) -> tuple[Decimal, Decimal]:
+    """Return the total quantity and the total loss."""
+    quantity, loss_eur = ZERO, ZERO_EUR
+    for loss in losses:
+        quantity += loss.quantity
+        loss_eur += loss.loss_eur
+    return quantity, loss_eur
 
 
 def _group_by_sale(losses: list[LotLoss]) -> tuple[Release, ...]:

@@ -8,7 +8,8 @@ from enum import StrEnum
 from operator import attrgetter
 
 from plusvalo.domain.assets import Asset, AssetType
-from plusvalo.domain.tax.results import ZERO_EUR, Sale, WashResult
+from plusvalo.domain.tax.arithmetic import ZERO_EUR
+from plusvalo.domain.tax.results import Sale, WashResult
 
 
 class WindowStatus(StrEnum):

@@ -29,8 +29,6 @@ def check_purchase(data: PlanningData, request: PurchaseCheckInput) -> PurchaseC
             AffectedSaleResponse(
                 **get_sale_fields(calculation, affected.sale),
                 block_until=affected.block_until,
-                deferred_loss_eur=affected.deferred_loss_eur,
-                cancelled_release_eur=affected.cancelled_release_eur,
             )
             for affected in effect.sales
         ],

@@ -1,20 +1,6 @@
-from datetime import date
-
-from plusvalo.domain.performance.prices import Price
 from plusvalo.domain.planning.simulator import TaxEffect
-from plusvalo.features.performance.schemas import PriceResponse
 from plusvalo.features.tax.line_responses import Fields
 from plusvalo.features.tax.report_responses import build_summary_response
-
-
-def build_price_response(price: Price, today: date) -> PriceResponse:
-    return PriceResponse(
-        value=price.value,
-        currency=price.currency,
-        date=price.price_date,
-        origin=price.origin,
-        is_stale=price.is_stale(today),
-    )
 
 
 def get_effect_fields(effect: TaxEffect) -> Fields:

@@ -12,8 +12,9 @@ from plusvalo.domain.tax.windows import find_last_sensitive_day, is_window_lengt
 from plusvalo.domain.transactions import Trade
 from plusvalo.domain.values import ZERO, format_decimal
 from plusvalo.features.ledger.reader import get_asset
+from plusvalo.features.performance.responses import build_price_response
 from plusvalo.features.planning.dependencies import PlanningData
-from plusvalo.features.planning.responses import build_price_response, get_effect_fields
+from plusvalo.features.planning.responses import get_effect_fields
 from plusvalo.features.planning.schemas import SaleSimulationInput, SaleSimulationResponse
 from plusvalo.features.tax.line_responses import build_purchase_references, build_sale_response
 

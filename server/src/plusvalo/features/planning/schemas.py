@@ -101,12 +101,12 @@ class PurchaseCheckInput(_TradeTerms):
 
 class AffectedSaleResponse(SaleReference):
     block_until: date
-    deferred_loss_eur: DecimalString
-    cancelled_release_eur: DecimalString
 
 
 class AffectedYearResponse(ApiModel):
     year: int
+    deferred_loss_eur: DecimalString
+    cancelled_release_eur: DecimalString
     tax_change_eur: DecimalString
     carry_forward_change_eur: DecimalString
 

@@ -14,8 +14,9 @@ from plusvalo.domain.tax.wash_rule import compute_window, get_window_rule
 from plusvalo.domain.tax.windows import is_window_length_unconfirmed
 from plusvalo.domain.values import ZERO
 from plusvalo.features.ledger.reader import get_asset
+from plusvalo.features.performance.responses import build_price_response
 from plusvalo.features.planning.dependencies import PlanningData
-from plusvalo.features.planning.responses import build_price_response, get_effect_fields
+from plusvalo.features.planning.responses import get_effect_fields
 from plusvalo.features.planning.schemas import (
     ExpiringLossResponse,
     LossSaleResponse,

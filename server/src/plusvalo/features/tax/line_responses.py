@@ -47,7 +47,7 @@ def build_sale_response(calculation: TaxCalculation, sale: Sale) -> SaleResponse
         spanish_withholding_eur=sale.spanish_withholding_eur,
         lots=[
             SoldLotResponse(**_get_lot_fields(calculation, lot), **_get_gain_fields(lot.amounts))
-            for lot in sale.lots
+            for lot in sale.list_lots()
         ],
     )
 
@@ -106,11 +106,11 @@ def build_deferral_response(
 
 @use_high_precision
 def build_form_row_response(calculation: TaxCalculation, row: FormRow) -> FormRowResponse:
-    lots = row.sale.lots
+    first_purchase = row.sale.first_purchase
     return FormRowResponse(
         **get_sale_fields(calculation, row.sale),
         section=row.section,
-        first_purchase_date=lots[0].purchase.details.trade_date if lots else None,
+        first_purchase_date=first_purchase.details.trade_date if first_purchase else None,
         quantity=row.quantity,
         proceeds_eur=row.proceeds_eur,
         cost_eur=row.cost_eur,

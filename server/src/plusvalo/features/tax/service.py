@@ -48,17 +48,26 @@ def load_tax_calculation(
     return snapshot.results.get_or_compute(("tax", scope_id), calculate_scope, version)
 
 
+def load_real_calculations(
+    session: Session, context: AppContext, snapshot: LedgerSnapshot
+) -> list[TaxCalculation]:
+    """Return the calculation of every scope, except simulated portfolios outside the tax."""
+    ledger = snapshot.ledger
+    return [
+        load_tax_calculation(session, context, snapshot, scope_id)
+        for scope_id in ledger.list_scope_ids()
+        if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED
+    ]
+
+
 def load_wash_windows(
     session: Session, context: AppContext, snapshot: LedgerSnapshot
 ) -> list[WashWindow]:
-    """Return the windows of every scope, except those of simulated portfolios outside the tax."""
-    ledger = snapshot.ledger
-    windows: list[WashWindow] = []
-    for scope_id in ledger.list_scope_ids():
-        if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED:
-            calculation = load_tax_calculation(session, context, snapshot, scope_id)
-            windows += list_wash_windows(calculation.replay.sales, calculation.today)
-    return windows
+    return [
+        window
+        for calculation in load_real_calculations(session, context, snapshot)
+        for window in list_wash_windows(calculation.replay.sales, calculation.today)
+    ]
 
 
 def find_deferring_purchases(
