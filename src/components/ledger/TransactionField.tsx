@@ -16,7 +16,7 @@ interface TransactionFieldProps {
   control: Control<TransactionValues>;
   name: FieldName;
   portfolios: PortfolioResponse[];
-  onAssetSelect: (asset: AssetResponse) => void;
+  onAssetSelect?: (asset: AssetResponse) => void;
 }
 
 export function TransactionField({
