@@ -58,7 +58,7 @@ def verify_signed_payload(
 
 def _verify_chain(
     encoded_certificates: list[str], root_certificate: x509.Certificate, signed_date: datetime
-) -> EllipticCurvePublicKey:
+) -> jwt.Key:
     """Return the leaf's key. The third certificate, the sender's own root, is ignored."""
     leaf, intermediate = (
         x509.load_der_x509_certificate(base64.b64decode(encoded, validate=True))
@@ -83,4 +83,4 @@ def _verify_chain(
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise InvalidReceiptError("x5c[0] has no elliptic curve key")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")
