@@ -21,8 +21,10 @@ _PLAIN_PATTERN = re.compile(r"[+-]?(?![1-9]\d{0,2}[.,]\d{3}$)\d{1,15}(?:[.,]\d{1
 # An exponent above 9 is not accepted: Excel writes one when it drops digits.
 _EXPONENT_REGEX = r"(?:[eE](?:-\d\d?|\+?0?\d))?"
 _PATTERN_BY_MARK: dict[DecimalMark, re.Pattern[str]] = {
-    ".": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.\d+)?" + _EXPONENT_REGEX),
-    ",": re.compile(r"(?=.?\d)(?:\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,\d+)?" + _EXPONENT_REGEX),
+    ".": re.compile(
+        r"(?=[.,]?\d)(?:\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.\d+)?" + _EXPONENT_REGEX
+    ),
+    ",": re.compile(r"(?=[.,]?\d)(?:\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,\d+)?" + _EXPONENT_REGEX),
 }
 _NEGATIVE_PATTERN = re.compile(r"[-−–](.+)|(.+)-|\((.+)\)")
 

@@ -158,15 +158,18 @@ def _find_stated_currency(table: Table) -> str | None:
 
 
 def _infer_currency(table: Table) -> str | None:
-    """Return the currency whose market's trades needed no conversion; by default, the euro."""
+    """Return the currency whose market's purchases needed no conversion; by default, the euro."""
     euro_results: list[bool] = []
     dollar_results: list[bool] = []
     for record in table.records:
         match = _match_trade(record)
-        if match and _is_euro_market(record):
-            euro_results.append(_matches_price(record.read_decimal("amount"), match))
-        elif match and record.get_text("ticker").upper().endswith(".US"):
-            dollar_results.append(_matches_price(record.read_decimal("amount"), match))
+        if match is None or match[1].lower() != "open":
+            continue
+        is_unconverted = _matches_price(record.read_decimal("amount"), match)
+        if _is_euro_market(record):
+            euro_results.append(is_unconverted)
+        elif record.get_text("ticker").upper().endswith(".US"):
+            dollar_results.append(is_unconverted)
     if not any(euro_results) and sum(dollar_results) * 2 > len(dollar_results):
         return "USD"
     return None if euro_results and not any(euro_results) else "EUR"

@@ -13,11 +13,10 @@ _LABEL_PATTERN = re.compile(r"\W*[^\W\d]\D*")
 
 
 def read_delimited_text(text: str) -> Sheet:
-    reader = csv.reader(
-        io.StringIO(text, newline=""), delimiter=_choose_delimiter(text), skipinitialspace=True
-    )
+    delimiter = _choose_delimiter(text)
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
     try:
-        sheet = build_sheet(list(map(str.strip, cells)) for cells in reader)
+        sheet = build_sheet(_clean_cells(cells, delimiter) for cells in reader)
     except csv.Error as error:
         raise StatementError(
             StatementErrorCode.CORRUPT_FILE, f"Malformed CSV at line {reader.line_num}"
@@ -32,6 +31,13 @@ def split_single_column(sheet: Sheet) -> Sheet:
     if not sheet or any(any(row.cells[1:]) for row in sheet):
         return sheet
     return read_delimited_text("\n".join(row.cells[0] for row in sheet))
+
+
+def _clean_cells(cells: list[str], delimiter: str) -> list[str]:
+    # When Excel saves a line that it had left in column A, it quotes the line as one cell.
+    if len(cells) == 1 and delimiter in cells[0] and '"' in cells[0]:
+        cells = next(csv.reader(cells, delimiter=delimiter))
+    return list(map(str.strip, cells))
 
 
 def _choose_delimiter(text: str) -> str:

@@ -1,6 +1,11 @@
 """Trade Republic's transaction export, trade confirmations and account statement."""
 
-from plusvalo.statements.brokers.trade_republic import confirmation, statement, transactions
+from plusvalo.statements.brokers.trade_republic import (
+    cancellation,
+    confirmation,
+    statement,
+    transactions,
+)
 from plusvalo.statements.formats import PdfFormat, TableFormat
 
 _BANK_MARKER = r"(?i)trade republic bank"
@@ -18,6 +23,12 @@ FORMATS = (
         kind="statement",
         markers=(_BANK_MARKER, "TRANSACCIONES DE CUENTA"),
         parse_pdf=statement.parse_account_statement,
+        is_secondary=True,
+    ),
+    PdfFormat(
+        kind="cancellation",
+        markers=(_BANK_MARKER, cancellation.TITLE),
+        parse_pdf=cancellation.parse_cancellations,
         is_secondary=True,
     ),
     PdfFormat(kind="other", markers=(_BANK_MARKER,), parse_pdf=None),
