@@ -1,0 +1,22 @@
+import { useWriteGuard } from '@/api/useWriteGuard';
+import { useErrorToast } from '@/components';
+import { useProGate } from '@/components/account/useProGate';
+
+interface AlertWrite {
+  runWrite: (action: () => Promise<unknown>) => void;
+  /** Shows a free user the Paywall first. */
+  runProWrite: (action: () => unknown) => void;
+}
+
+/** Runs a write outside a form: refuses it offline and in the demo, and shows its failure. */
+export function useAlertWrite(): AlertWrite {
+  const { checkCanWrite } = useWriteGuard();
+  const { runProAction } = useProGate();
+  const showError = useErrorToast();
+
+  function runWrite(action: () => Promise<unknown>): void {
+    if (checkCanWrite()) action().catch(showError);
+  }
+
+  return { runWrite, runProWrite: (action) => runWrite(() => runProAction('alerts', action)) };
+}
