@@ -63,7 +63,7 @@ def get_current_threshold(rule: Rule, tracker: Tracker) -> Decimal:
     """Return `rule.threshold`, restated for the splits since it was set."""
     if rule.asset_id is None:
         return rule.threshold
-    prices = tracker.get_price_history(rule.asset_id, None)
+    prices = tracker.get_price_history(rule.asset_id)
     threshold = prices.adjust_price(rule.threshold, rule.start_date, tracker.today)
     return threshold if threshold == rule.threshold else round_price(threshold)
 

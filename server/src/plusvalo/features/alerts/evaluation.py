@@ -65,7 +65,7 @@ def _list_anomalies(tracker: Tracker, followed_ids: Collection[UUID]) -> list[Al
     for asset_id, closes in tracker.market_prices.closes.items():
         if asset_id in held_ids or asset_id in followed_ids:
             asset = tracker.ledger.assets[asset_id]
-            prices = tracker.get_price_history(asset_id, None)
+            prices = tracker.get_price_history(asset_id)
             alerts.append(find_missing_price(asset, closes, tracker.today))
             alerts += list_unusual_moves(asset, closes, prices, tracker.today)
     # Only a holder has a split to record.
