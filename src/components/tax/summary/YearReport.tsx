@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import type { TaxReportResponse } from '@/api/generated';
+import { type ReportScope, useTaxReport } from '@/api/taxReports';
+import { Button, EmptyState, QueryState } from '@/components';
+import { useEntryActions } from '@/components/tracker/useEntryActions';
+import { describeCoverage, useReportLocale } from '@/report/reportText';
+
+import { Footnote } from '../Footnote';
+import { openReportScreen } from '../navigation';
+import type { ReportProps } from '../ReportLoader';
+import { ReportNotices } from '../ReportNotices';
+import { ReportFigures } from './ReportFigures';
+import { ReportFooter } from './ReportFooter';
+import { DetailLinks, PlanningLinks } from './ReportLinks';
+import { SalesPreview } from './SalesPreview';
+
+function isEmptyReport(report: TaxReportResponse): boolean {
+  const { isIncomplete, saleCount, paymentCount, lossesBroughtForward, carryForwards } = report;
+  const lineCount = saleCount + paymentCount + lossesBroughtForward.length + carryForwards.length;
+  return !isIncomplete && lineCount === 0;
+}
+
+export function YearReport({ scope }: { scope: ReportScope }): ReactElement {
+  const query = useTaxReport(scope);
+  return (
+    <QueryState query={query}>
+      {(report) => (
+        <>
+          {isEmptyReport(report) ? (
+            <EmptyReport scope={scope} />
+          ) : (
+            <ReportBody report={report} scope={scope} />
+          )}
+          <DetailLinks report={report} scope={scope} />
+          <PlanningLinks portfolioId={scope.portfolioId} />
+          <ReportFooter report={report} />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+function ReportBody(props: ReportProps): ReactElement {
+  const locale = useReportLocale();
+  const { report, scope } = props;
+  return (
+    <>
+      <ReportNotices {...props} severity="incomplete" />
+      <ReportFigures {...props} />
+      <Footnote text={describeCoverage(report, locale)} />
+      <Button
+        label={locale.t('guide.open')}
+        icon="clipboard-text-outline"
+        onPress={() => openReportScreen('filing-guide', scope)}
+      />
+      <ReportNotices {...props} severity="provisional" />
+      <ReportNotices {...props} severity="info" />
+      {report.saleCount > 0 && <SalesPreview {...props} />}
+    </>
+  );
+}
+
+function EmptyReport({ scope }: { scope: ReportScope }): ReactElement {
+  const { t } = useReportLocale();
+  const { importStatement } = useEntryActions(scope.portfolioId);
+  return (
+    <EmptyState
+      icon="file-document-outline"
+      tone="tax"
+      title={t('report.emptyTitle', { year: scope.year })}
+      message={t('report.emptyMessage')}
+      action={importStatement}
+    />
+  );
+}

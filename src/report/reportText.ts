@@ -1,0 +1,101 @@
+import type { TFunction } from 'i18next';
+
+import type { AppliedRateResponse, TaxNoticeResponse, TaxReportResponse } from '@/api/generated';
+import { type Formatter, useFormat } from '@/format';
+import { useTranslation } from '@/i18n';
+
+/** The screens pass a formatter that applies privacy mode; the exports pass one that does not. */
+export interface ReportLocale {
+  t: TFunction<'tax'>;
+  format: Formatter;
+}
+
+export function useReportLocale(): ReportLocale {
+  const { t } = useTranslation('tax');
+  return { t, format: useFormat() };
+}
+
+/** Joins the non-empty `parts` into one caption. */
+export function joinCaption(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getCountryName(countryCode: string | null, { t }: ReportLocale): string {
+  if (countryCode === null) return t('income.unknownCountry');
+  const countryNames: Record<string, string> = t('countries', { returnObjects: true });
+  return countryNames[countryCode] ?? countryCode;
+}
+
+export function describeQuantity(quantity: string, { t, format }: ReportLocale): string {
+  return t('figures.units', { quantity: format.formatQuantity(quantity) });
+}
+
+/** Returns the empty string for an amount in euros. */
+export function describeRateSource(
+  { source, fixingDate }: AppliedRateResponse,
+  { t, format }: ReportLocale,
+): string {
+  if (source === 'euro') return '';
+  if (source !== 'previous_fixing') return t(`rates.${source}`);
+  return t('rates.previous_fixing', { date: format.formatDate(fixingDate, 'numeric') });
+}
+
+/** Returns the empty string for an amount in euros. */
+export function describeRate(rate: AppliedRateResponse, locale: ReportLocale): string {
+  const source = describeRateSource(rate, locale);
+  if (rate.source === 'euro' || rate.eurRate === null) return source;
+  return locale.t('rates.line', {
+    rate: locale.format.formatNumber(rate.eurRate, { minimumFractionDigits: 2 }),
+    currency: rate.currency,
+    source,
+  });
+}
+
+export function describeNotice(notice: TaxNoticeResponse, locale: ReportLocale): string {
+  const { t, format } = locale;
+  return t(`notices.${notice.kind}`, {
+    asset: notice.assetName ?? t('income.cash'),
+    date: format.formatDate(notice.tradeDate),
+    until: format.formatDate(notice.untilDate),
+    currency: notice.currency ?? '',
+    country: getCountryName(notice.country, locale),
+    count: notice.rowCount ?? 0,
+  });
+}
+
+export function describeProvisionalStatus(
+  { provisionalUntil }: TaxReportResponse,
+  { t, format }: ReportLocale,
+): string {
+  return provisionalUntil === null
+    ? t('status.provisional')
+    : t('status.provisionalUntil', { date: format.formatDate(provisionalUntil) });
+}
+
+/** Names the portfolios of the report, with the user's share of each joint account. */
+export function describeCoverage(
+  { portfolios }: TaxReportResponse,
+  { t, format }: ReportLocale,
+): string {
+  const names = portfolios.map(({ name, ownershipFraction }) =>
+    Number(ownershipFraction) === 1 ? name : `${name} (${format.formatPercent(ownershipFraction)})`,
+  );
+  return t('report.covers', { names: names.join(', ') });
+}
+
+export function listMethodParagraphs(
+  { crossOffsetRate }: TaxReportResponse,
+  { t, format }: ReportLocale,
+): string[] {
+  return [
+    t('about.method.fifo'),
+    t('about.method.currency'),
+    t('about.method.repurchase'),
+    t('about.method.offsets', { rate: format.formatPercent(crossOffsetRate) }),
+    t('about.method.credit'),
+  ];
+}
+
+export function listExclusions({ t }: ReportLocale): string[] {
+  return Object.values(t('about.exclusions', { returnObjects: true }));
+}
