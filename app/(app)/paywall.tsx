@@ -24,6 +24,7 @@ import { useTranslation } from '@/i18n';
 import type { PlanId } from '@/services/billing';
 import { useIsOffline } from '@/state/connectivity';
 import { useIsDemo } from '@/state/session';
+import { useIsCompact } from '@/theme';
 
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -31,6 +32,7 @@ export default function PaywallScreen(): ReactElement {
   const { isPro } = useProGate();
   const isDemo = useIsDemo();
   const isOffline = useIsOffline();
+  const isCompact = useIsCompact();
   const plansQuery = useStorePlans();
   const [planId, setPlanId] = useState<PlanId>('annual');
   const checkout = useCheckout(() => {
@@ -62,7 +64,7 @@ export default function PaywallScreen(): ReactElement {
     >
       <Column gap="xl">
         <Column align="center">
-          <BrandMark size={64} />
+          {!isCompact && <BrandMark size={64} />}
           <Text role="heading" variant="title" align="center">
             {t(`paywall.headlines.${feature ?? 'general'}`)}
           </Text>
@@ -76,6 +78,9 @@ export default function PaywallScreen(): ReactElement {
       {plan && (
         <>
           <PlanPicker plans={plans} value={plan.id} onChange={setPlanId} />
+          <Text variant="caption" align="center">
+            {t('paywall.ecbNotice')}
+          </Text>
           <PaywallTerms plan={plan} />
           <Button
             label={t('paywall.restore')}
@@ -86,9 +91,6 @@ export default function PaywallScreen(): ReactElement {
           />
         </>
       )}
-      <Text variant="caption" align="center">
-        {t('paywall.ecbNotice')}
-      </Text>
       <LegalLinks />
     </Screen>
   );

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow, Screen } from '@/components';
+import { ListGroup, ListRow, Screen, SwitchRow } from '@/components';
 import { AccountGroup } from '@/components/account/AccountGroup';
 import { LegalLinks } from '@/components/account/LegalLinks';
 import { SecurityGroup } from '@/components/account/SecurityGroup';
@@ -11,11 +11,13 @@ import { pickLanguage } from '@/components/auth/pickLanguage';
 import { languageNames, useTranslation } from '@/i18n';
 import { useIsSignedIn } from '@/state/session';
 import { useSettings } from '@/state/settings';
+import { usePushSetting } from '@/state/usePushSetting';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const language = useSettings((settings) => settings.language);
   const isSignedIn = useIsSignedIn();
+  const push = usePushSetting();
 
   return (
     <Screen kind="tab" title={t('common:tabs.settings')}>
@@ -32,6 +34,15 @@ export default function SettingsScreen(): ReactElement {
           label={t('settings.baseCurrency')}
           description={t('settings.baseCurrencyDescription')}
           value="EUR"
+        />
+        <SwitchRow
+          icon="bell-outline"
+          label={t('settings.notifications')}
+          description={t(
+            push.isBlocked ? 'settings.notificationsBlocked' : 'settings.notificationsDescription',
+          )}
+          value={push.isOn}
+          onChange={(isOn) => void push.setIsOn(isOn)}
         />
       </ListGroup>
       <SecurityGroup />

@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { router } from 'expo-router';
 
 import { useDeleteAccount } from '@/api/account';
 import { useSubscription } from '@/api/billing';
@@ -51,6 +51,7 @@ export default function DeleteAccountScreen(): ReactElement {
       submitVariant="destructive"
       isSubmitDisabled={isOffline || confirmation.trim().toUpperCase() !== word.toUpperCase()}
       confirmDiscard={false}
+      guardedAction={null}
     >
       {isOffline && <Notice kind="warning" message={t('deletion.needsConnection')} />}
       <Card>

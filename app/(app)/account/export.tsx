@@ -13,18 +13,17 @@ import {
   Notice,
   QueryState,
   Screen,
-  showToast,
   Text,
+  useErrorToast,
 } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { colors } from '@/theme';
 
 export default function DataExportScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { formatNumber } = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { offlineMessage } = useWriteGuard('export');
   const portfoliosQuery = usePortfolios();
   const sharing = useShareExport();
@@ -33,7 +32,7 @@ export default function DataExportScreen(): ReactElement {
   const isDisabled = offlineMessage !== null || sharing.isPending;
 
   function shareExport(target: ExportTarget): void {
-    sharing.mutate(target, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+    sharing.mutate(target, { onError: showErrorToast });
   }
 
   return (

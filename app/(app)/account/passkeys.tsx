@@ -16,6 +16,7 @@ import {
   Screen,
   showToast,
   Text,
+  useErrorToast,
 } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -27,7 +28,7 @@ const MAX_NAME_LENGTH = 60;
 function PasskeyRow({ passkey }: { passkey: PasskeyResponse }): ReactElement {
   const { t } = useTranslation(['account', 'ui']);
   const { formatDate } = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { checkCanWrite } = useWriteGuard();
   const deletion = useDeletePasskey();
   const { id, name, createdAt, lastUsedAt } = passkey;
@@ -41,7 +42,7 @@ function PasskeyRow({ passkey }: { passkey: PasskeyResponse }): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(id, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+    deletion.mutate(id, { onError: showErrorToast });
   }
 
   return (

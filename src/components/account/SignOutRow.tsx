@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useRevokeAllSessions } from '@/api/account';
-import { ListRow, showDialog, showToast } from '@/components';
+import { ListRow, showDialog, useErrorToast } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useIsDemo } from '@/state/session';
 import { useSessionActions } from '@/state/useSessionActions';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation(['account', 'ui']);
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isDemo = useIsDemo();
   const { signOut } = useSessionActions();
   const revocation = useRevokeAllSessions();
@@ -25,11 +24,7 @@ export function SignOutRow(): ReactElement {
       ],
     });
     if (scope === 'thisDevice') await signOut();
-    if (scope === 'allDevices') {
-      revocation.mutate(undefined, {
-        onError: (error) => showToast(getErrorMessage(error), 'error'),
-      });
-    }
+    if (scope === 'allDevices') revocation.mutate(undefined, { onError: showErrorToast });
   }
 
   return (

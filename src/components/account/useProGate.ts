@@ -23,7 +23,7 @@ export interface ProGate {
 const runAfterPurchase: RunAction = async (feature, action) =>
   (await openPaywall(feature)) ? action() : undefined;
 
-const runLimitedAction: RunAction = async (feature, action) => {
+export const runLimitedAction: RunAction = async (feature, action) => {
   try {
     return await action();
   } catch (error) {
@@ -34,7 +34,7 @@ const runLimitedAction: RunAction = async (feature, action) => {
   }
 };
 
-const runProAction: RunAction = async (feature, action) => {
+export const runProAction: RunAction = async (feature, action) => {
   // If the plan cannot be loaded, the server decides.
   const account = await queryClient.ensureQueryData(getAccountOptions()).catch(() => null);
   const runAction = account?.plan === 'free' ? runAfterPurchase : runLimitedAction;

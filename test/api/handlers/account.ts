@@ -1,6 +1,7 @@
 import type { PasskeyResponse, SubscriptionResponse } from '@/api/generated';
 
 import type { Handlers } from '../types';
+import { createLedgerState } from './ledger';
 
 const passkeyOptions = { challengeId: 'challenge-1', options: { challenge: 'Y2hhbGxlbmdl' } };
 
@@ -49,5 +50,8 @@ export const accountHandlers: Handlers = {
     fileName: `plusvalo-${path.portfolio_id}.csv`,
     content: '\uFEFFFecha;Tipo\r\n',
   }),
-  deleteAccount: () => undefined,
+  deleteAccount(_request, state) {
+    state.account = createAccountState();
+    state.ledger = createLedgerState();
+  },
 };
