@@ -168,7 +168,7 @@ def test_options_list_the_most_recent_broker_first(importer, user):
     importer.upload_files(STATEMENT)
     importer.upload_files(build_template(build_row("Buy", "2025-03-03", 1, 1)))
 
-    assert user.get_json("/import-options")["recentBrokers"] == ["plusvalo", "degiro"]
+    assert user.get_json("/upload-settings")["recentBrokers"] == ["plusvalo", "degiro"]
 
 
 def test_template_has_headers_in_the_requested_language(user):

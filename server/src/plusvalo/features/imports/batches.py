@@ -1,6 +1,7 @@
 """Reading batches and their rows, and ending a batch without a commit."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -104,6 +105,7 @@ def discard_batch(session: Session, batch: ImportBatchRecord) -> None:
     """Delete the rows of `batch`. Its entry stays in the history."""
     session.execute(delete(ImportRowRecord).filter_by(batch_id=batch.id))
     batch.status = ImportStatus.DISCARDED
+    batch.summary = replace(batch.summary, count_by_resolution={}, pending_error_count=0)
     batch.asset_choices, batch.asset_matches, batch.commit_log = {}, {}, CommitLog()
     publish_event(session, EventTopic.IMPORTS, batch.user_id, batch.id)
 

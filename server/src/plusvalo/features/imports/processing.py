@@ -108,7 +108,7 @@ def _read_upload(
     if broker == "ai":
         extractor = context.providers.statement_extractor
         if extractor is None:
-            raise UnreadableFileError("ai_unavailable", "No language model is configured")
+            raise UnreadableFileError("ai_import_unavailable", "No language model is configured")
         lines = PARSER_POOL.extract_text_lines(upload.content)
         return _AI_REPORT, extract_rows(extractor, lines, report_progress)
     statement = PARSER_POOL.parse_statement(upload.content, Broker(broker) if broker else None)

@@ -18,7 +18,6 @@ from plusvalo.features.imports.values import (
     ImportFile,
     ImportRowResolution,
     ImportRowStatus,
-    ImportStatus,
     RowFindings,
 )
 from plusvalo.statements.errors import TAXABLE_OUTSIDE_REPORT
@@ -40,8 +39,6 @@ def build_batch_response(batch: ImportBatchRecord, ledger_revision: int) -> Impo
     summary, error = batch.summary, batch.error
     count_by_status = dict.fromkeys(ImportRowStatus, 0) | summary.count_by_status
     pending_count = summary.count_by_resolution.get(ImportRowResolution.PENDING, 0)
-    if batch.status == ImportStatus.DISCARDED:
-        pending_count = 0
     return ImportResponse(
         id=batch.id,
         portfolio_id=batch.portfolio_id,
@@ -60,6 +57,8 @@ def build_batch_response(batch: ImportBatchRecord, ledger_revision: int) -> Impo
         skipped_count=count_by_status[ImportRowStatus.SKIPPED],
         imported_count=summary.count_by_resolution.get(ImportRowResolution.IMPORTED, 0),
         pending_count=pending_count,
+        pending_error_count=summary.pending_error_count,
+        attention_count=summary.attention_count,
         flagged_count=summary.flagged_count,
         repurchase_count=summary.repurchase_count,
         completion_count=summary.completion_count,

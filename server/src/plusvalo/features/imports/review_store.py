@@ -96,11 +96,8 @@ def store_review(
         for item in review.items
         if stored_rows.get(item.index) != (item.content, item.status, item.build_findings())
     ]
-    asset_matches = review.matcher.list_matches()
-    if batch.status == ImportStatus.COMMITTED:
-        batch.asset_matches = batch.asset_matches | asset_matches
-    else:
-        batch.asset_matches = asset_matches
+    batch.asset_matches = review.matcher.list_matches()
+    if batch.status == ImportStatus.REVIEW:
         batch.summary = _summarize_review(batch.summary, review.items)
     if changed_items:
         changed_indexes = [item.index for item in changed_items if item.index in stored_rows]
@@ -132,6 +129,7 @@ def publish_row_counts(session: Session, batch: ImportBatchRecord) -> None:
     """Update the counts of `batch` from its stored rows, and notify the user's devices."""
     count_by_status: Counter[ImportRowStatus] = Counter()
     count_by_resolution: Counter[ImportRowResolution] = Counter()
+    pending_error_count = 0
     for status, resolution, row_count in session.execute(
         select(ImportRowRecord.status, ImportRowRecord.resolution, func.count())
         .filter_by(batch_id=batch.id)
@@ -139,10 +137,13 @@ def publish_row_counts(session: Session, batch: ImportBatchRecord) -> None:
     ):
         count_by_status[status] += row_count
         count_by_resolution[resolution] += row_count
+        if (status, resolution) == (ImportRowStatus.ERROR, ImportRowResolution.PENDING):
+            pending_error_count = row_count
     batch.summary = replace(
         batch.summary,
         count_by_status=dict(count_by_status),
         count_by_resolution=dict(count_by_resolution),
+        pending_error_count=pending_error_count,
     )
     publish_event(session, EventTopic.IMPORTS, batch.user_id, batch.id)
 
@@ -158,7 +159,8 @@ def _summarize_review(summary: BatchSummary, all_items: list[ReviewedRow]) -> Ba
         first_date=min(trade_dates, default=None),
         last_date=max(trade_dates, default=None),
         count_by_skip_reason=summary.count_by_skip_reason or dict(skip_counts),
-        flagged_count=sum(item.is_flagged and item.status is ImportRowStatus.NEW for item in items),
+        attention_count=sum(item.needs_attention for item in items),
+        flagged_count=sum(item.is_flagged and item.needs_attention for item in items),
         repurchase_count=sum(item.is_repurchase for item in items),
         completion_count=sum(item.completes_existing for item in items),
     )
@@ -177,8 +179,7 @@ def _build_record(batch_id: UUID, item: ReviewedRow, review: Review) -> dict[str
             ImportRowResolution.EXCLUDED if is_skipped else ImportRowResolution.PENDING
         ).value,
         "is_selected": item.is_selected,
-        "needs_attention": status is ImportRowStatus.NEW
-        and (item.is_flagged or item.is_repurchase),
+        "needs_attention": item.needs_attention,
         "first_tax_year": first_tax_year,
         "last_tax_year": last_tax_year,
         "content": item.content,

@@ -57,6 +57,10 @@ class ReviewedRow:
     def is_selected(self) -> bool:
         return self.status is ImportRowStatus.NEW and not self.is_flagged
 
+    @property
+    def needs_attention(self) -> bool:
+        return (self.is_flagged or self.is_repurchase) and self.status is ImportRowStatus.NEW
+
     def build_findings(self) -> RowFindings | None:
         values = (self.error, self.priced_amount_eur, self.is_repurchase, self.completes_existing)
         return RowFindings(*values) if any(values) else None

@@ -21,9 +21,9 @@ from plusvalo.features.imports.responses import build_batch_response, get_broker
 from plusvalo.features.imports.review_router import router as review_router
 from plusvalo.features.imports.schemas import (
     ImportCommitInput,
-    ImportOptionsResponse,
     ImportResponse,
     ImportTemplateResponse,
+    UploadSettingsResponse,
 )
 from plusvalo.features.imports.undo import undo_batch
 from plusvalo.features.imports.values import ImportBroker, ImportStatus
@@ -39,13 +39,13 @@ router = APIRouter(tags=["imports"], lifespan=run_import_worker)
 router.include_router(review_router)
 
 
-@router.get("/import-options")
-def get_import_options(
+@router.get("/upload-settings")
+def get_upload_settings(
     user: UserDependency, session: SessionDependency, context: ContextDependency
-) -> ImportOptionsResponse:
+) -> UploadSettingsResponse:
     recent_batches = batches.list_batches(session, user.id, None, _RECENT_BATCHES)
     brokers = (get_broker(batch) for batch in recent_batches if batch.status != ImportStatus.FAILED)
-    return ImportOptionsResponse(
+    return UploadSettingsResponse(
         is_ai_available=context.providers.statement_extractor is not None,
         recent_brokers=[broker for broker in dict.fromkeys(brokers) if broker],
         max_file_bytes=MAX_FILE_BYTES,

@@ -96,7 +96,7 @@ class ImportAssetInput(ApiModel):
     isin: Isin | None = None
 
 
-class ImportOptionsResponse(ApiModel):
+class UploadSettingsResponse(ApiModel):
     is_ai_available: bool
     recent_brokers: list[ImportBroker]
     max_file_bytes: int
@@ -146,6 +146,8 @@ class ImportResponse(ApiModel):
     skipped_count: int
     imported_count: int
     pending_count: int
+    pending_error_count: int
+    attention_count: int
     flagged_count: int
     repurchase_count: int
     completion_count: int

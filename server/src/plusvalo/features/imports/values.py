@@ -149,6 +149,8 @@ class BatchSummary:
     count_by_skip_reason: dict[SkipReason, int] = field(default_factory=dict)
     count_by_status: dict[ImportRowStatus, int] = field(default_factory=dict)
     count_by_resolution: dict[ImportRowResolution, int] = field(default_factory=dict)
+    pending_error_count: int = 0
+    attention_count: int = 0
     flagged_count: int = 0
     repurchase_count: int = 0
     completion_count: int = 0
