@@ -1,0 +1,46 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+
+import type { ImportStatus } from '@/api/generated';
+import { useImport, useRefreshImport } from '@/api/imports';
+import { QueryState, Screen } from '@/components';
+import { CommittedScreen } from '@/components/imports/CommittedScreen';
+import {
+  type BatchProps,
+  DiscardedScreen,
+  FailedScreen,
+  ParsingScreen,
+} from '@/components/imports/ImportStatusScreens';
+import { ReviewScreen } from '@/components/imports/ReviewScreen';
+import { useTranslation } from '@/i18n';
+
+const SCREENS: Record<ImportStatus, ComponentType<BatchProps>> = {
+  parsing: ParsingScreen,
+  review: ReviewScreen,
+  committed: CommittedScreen,
+  failed: FailedScreen,
+  discarded: DiscardedScreen,
+};
+
+export default function ImportScreen(): ReactElement {
+  const { t } = useTranslation('imports');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useImport(id);
+  const { mutate: refreshReview } = useRefreshImport(id);
+  const needsRefresh = useIsFocused() && query.data?.isOutdated === true;
+
+  useEffect(() => {
+    // A failure needs no message: the commit checks the review again.
+    if (needsRefresh) refreshReview();
+  }, [needsRefresh, refreshReview]);
+
+  if (query.data === undefined) {
+    return (
+      <Screen title={t('result.title')}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  const StatusScreen = SCREENS[query.data.status];
+  return <StatusScreen batch={query.data} />;
+}

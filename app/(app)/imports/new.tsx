@@ -1,0 +1,104 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { useUploadSettings } from '@/api/imports';
+import { useWriteGuard } from '@/api/useWriteGuard';
+import {
+  Button,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Screen,
+  Text,
+} from '@/components';
+import { describeSource, parseSource, pickSource } from '@/components/imports/brokers';
+import { ExportGuide } from '@/components/imports/ExportGuide';
+import { TemplateRow } from '@/components/imports/TemplateRow';
+import { usePortfolioName } from '@/components/imports/usePortfolioName';
+import { useUpload } from '@/components/imports/useUpload';
+import { useTranslation } from '@/i18n';
+import { useErrorMessage } from '@/i18n/useErrorMessage';
+
+export default function NewImportScreen(): ReactElement {
+  const { t } = useTranslation('imports');
+  const { portfolioId, broker } = useLocalSearchParams<{ portfolioId?: string; broker?: string }>();
+  const { offlineMessage, checkCanWrite } = useWriteGuard('import');
+  const { startUpload, progress, error } = useUpload(portfolioId);
+  const [source, setSource] = useState(parseSource(broker));
+  const getErrorMessage = useErrorMessage();
+  const portfolioName = usePortfolioName(portfolioId);
+  const settings = useUploadSettings().data;
+  const isAiBlocked = source === 'ai' && settings?.isAiAvailable === false;
+
+  async function changeSource(): Promise<void> {
+    setSource((await pickSource(source, settings?.recentBrokers ?? [])) ?? source);
+  }
+
+  function chooseFiles(): void {
+    if (checkCanWrite()) void startUpload(source);
+  }
+
+  const footer = (
+    <>
+      {offlineMessage !== null && <Notice kind="warning" message={offlineMessage} />}
+      {offlineMessage === null && error !== null && (
+        <Notice kind="error" message={getErrorMessage(error)} />
+      )}
+      {progress === null ? (
+        <Text variant="captionMedium" align="center">
+          {t('new.formats')}
+        </Text>
+      ) : (
+        <ProgressBar label={t('new.uploading')} fraction={progress} />
+      )}
+      <Button
+        label={t('new.chooseFiles')}
+        icon="file-upload-outline"
+        isLoading={progress !== null}
+        disabled={offlineMessage !== null || isAiBlocked}
+        onPress={chooseFiles}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('new.title')}
+      subtitle={portfolioName}
+      actions={
+        <IconButton
+          icon="history"
+          label={t('history.title')}
+          onPress={() => router.push('/imports')}
+        />
+      }
+      footer={footer}
+    >
+      <ListGroup title={t('new.broker')}>
+        <ListRow {...describeSource(source)} onPress={() => void changeSource()} />
+      </ListGroup>
+      {isAiBlocked && <Notice kind="warning" message={t('errors.ai_import_unavailable')} />}
+      {source === 'ai' && !isAiBlocked && (
+        <Notice kind="warning" title={t('new.aiTitle')} message={t('new.aiMessage')} />
+      )}
+      <ExportGuide source={source} onSourceChange={setSource} />
+      <ListGroup>
+        <TemplateRow />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="calendar-start-outline"
+          label={t('new.fullHistoryTitle')}
+          description={t('new.fullHistory')}
+        />
+        <ListRow
+          icon="shield-check-outline"
+          label={t('new.privacyTitle')}
+          description={t('new.privacy')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { ImportResponse, ImportRowInput, ImportRowResponse } from '@/api/generated';
+import { useCorrectImportRow, useDismissImportRows } from '@/api/imports';
+import { Button, Card, confirmAction, navigateBack, showToast, Text } from '@/components';
+import { FormScreen } from '@/components/form';
+import { useTranslation } from '@/i18n';
+
+import { ImportRowSummary } from './ImportRowSummary';
+import { useImportTexts } from './useImportTexts';
+
+export interface CorrectionProps {
+  batch: ImportResponse;
+  row: ImportRowResponse;
+  /** Switches from a form that asks one question to the form with every field. */
+  onEditAll?: () => void;
+}
+
+interface CorrectionFormScreenProps<Values extends FieldValues> extends CorrectionProps {
+  title: string;
+  form: UseFormReturn<Values, unknown, Values>;
+  buildInput: (values: Values) => ImportRowInput;
+  children: ReactNode;
+}
+
+/** What the correction forms share: the row as it stands, saving and dismissing. */
+export function CorrectionFormScreen<Values extends FieldValues>({
+  batch,
+  row,
+  onEditAll,
+  buildInput,
+  children,
+  ...formProps
+}: CorrectionFormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation('imports');
+  const { describeError } = useImportTexts();
+  const correctRow = useCorrectImportRow(batch.id, row.index);
+  const dismissRows = useDismissImportRows(batch.id);
+
+  async function saveCorrection(values: Values): Promise<void> {
+    const correctedRow = await correctRow.mutateAsync(buildInput(values));
+    if (correctedRow.status === 'error') showToast(describeError(correctedRow), 'error');
+    else navigateBack();
+  }
+
+  async function confirmDismissal(): Promise<boolean> {
+    const isConfirmed = await confirmAction({
+      title: t('correction.dismiss'),
+      message: t('correction.dismissMessage'),
+      confirmLabel: t('review.discardConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await dismissRows.mutateAsync({ rowIndexes: [row.index] });
+    navigateBack();
+    return true;
+  }
+
+  return (
+    <FormScreen
+      {...formProps}
+      guardedAction="import"
+      onSubmit={saveCorrection}
+      deleteAction={
+        row.status === 'error' || batch.status === 'committed'
+          ? { label: t('correction.dismiss'), onPress: confirmDismissal }
+          : undefined
+      }
+    >
+      <Card>
+        <ImportRowSummary row={row} />
+        <Text variant="caption">{`${row.fileName} · ${t('row.line', { line: row.lineNumber })}`}</Text>
+      </Card>
+      {children}
+      {onEditAll && <Button label={t('correction.editAll')} variant="text" onPress={onEditAll} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { ImportStatus } from '@/api/generated';
+import { Card, Pill, PillRow, Text } from '@/components';
+import { useFormat } from '@/format';
+import { useTranslation } from '@/i18n';
+import type { Tone } from '@/theme';
+
+import { BatchHeading } from './BatchHeading';
+import type { BatchProps } from './ImportStatusScreens';
+import { useImportTexts } from './useImportTexts';
+import { usePortfolioName } from './usePortfolioName';
+
+const STATUS_TONES: Record<ImportStatus, Tone> = {
+  parsing: 'accent',
+  review: 'warning',
+  committed: 'positive',
+  failed: 'negative',
+  discarded: 'neutral',
+};
+
+export function ImportHistoryCard({ batch }: BatchProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { formatDate } = useFormat();
+  const { buildCount } = useImportTexts();
+  const portfolioName = usePortfolioName(batch.portfolioId);
+  const { id, status } = batch;
+
+  function describeStatus(): string {
+    if (status === 'committed') return t('result.imported', buildCount(batch.importedCount));
+    return t(`statuses.${batch.committedAt ? 'undone' : status}`);
+  }
+
+  return (
+    <Card onPress={() => router.push({ pathname: '/imports/[id]', params: { id } })}>
+      <BatchHeading batch={batch} />
+      <PillRow>
+        <Pill label={describeStatus()} tone={STATUS_TONES[status]} />
+        {status === 'committed' && batch.pendingCount > 0 && (
+          <Pill label={t('history.pendingCount', buildCount(batch.pendingCount))} tone="warning" />
+        )}
+      </PillRow>
+      <Text variant="caption">
+        {[portfolioName, formatDate(batch.createdAt, 'dateTime')].filter(Boolean).join(' · ')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ImportRowResponse } from '@/api/generated';
+import { Card, Checkbox, Column, Icon, Touchable } from '@/components';
+import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { ImportRowSummary, useRowLabels } from './ImportRowSummary';
+import type { RowSelection } from './useRowSelection';
+
+interface ImportRowCardProps {
+  importId: string;
+  row: ImportRowResponse;
+  selection: RowSelection;
+}
+
+/** A row with its checkbox. Pressing a pending row opens its correction form. */
+export function ImportRowCard({ importId, row, selection }: ImportRowCardProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { title, subtitle } = useRowLabels(row);
+
+  if (row.resolution !== 'pending') {
+    return (
+      <Card>
+        <ImportRowSummary row={row} />
+      </Card>
+    );
+  }
+
+  function openCorrection(): void {
+    router.push({ pathname: '/imports/[id]/row', params: { id: importId, rowIndex: row.index } });
+  }
+
+  return (
+    <Card style={styles.card} testID={`import-row-${row.index}`}>
+      <View style={styles.control}>
+        {row.status === 'error' ? (
+          <Icon name="alert-circle-outline" size={24} tone="warning" />
+        ) : (
+          <Checkbox
+            label={t('row.select', { row: `${title}, ${subtitle}` })}
+            value={selection.selectedIndexes.has(row.index)}
+            disabled={!row.isSelectable}
+            onChange={(isSelected) => selection.selectRow(row, isSelected)}
+          />
+        )}
+      </View>
+      <Column fill>
+        <Touchable accessibilityHint={t('correction.title')} onPress={openCorrection}>
+          <ImportRowSummary row={row} />
+        </Touchable>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+  },
+  control: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+});

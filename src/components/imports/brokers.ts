@@ -1,0 +1,69 @@
+import type { ImportBroker } from '@/api/imports';
+import { type IconName, type PickerOption, pickOption } from '@/components';
+import { i18n } from '@/i18n';
+
+/** What the user says that the files are. */
+export type ImportSource = ImportBroker | 'automatic';
+
+type NamedBroker = Exclude<ImportBroker, 'plusvalo' | 'ai'>;
+
+const BROKERS: Record<NamedBroker, { label: string; description: string }> = {
+  bbva: { label: 'BBVA', description: 'PDF' },
+  degiro: { label: 'DEGIRO', description: 'CSV, Excel, PDF' },
+  indexa_capital: { label: 'Indexa Capital', description: 'CSV' },
+  ing: { label: 'ING', description: 'PDF' },
+  interactive_brokers: { label: 'Interactive Brokers', description: 'CSV' },
+  kraken: { label: 'Kraken', description: 'CSV' },
+  myinvestor: { label: 'MyInvestor', description: 'CSV, Excel' },
+  revolut: { label: 'Revolut', description: 'CSV, Excel' },
+  trade_republic: { label: 'Trade Republic', description: 'CSV, PDF' },
+  trading212: { label: 'Trading 212', description: 'CSV' },
+  xtb: { label: 'XTB', description: 'CSV, Excel' },
+};
+
+const OTHER_SOURCE_ICONS: Record<Exclude<ImportSource, NamedBroker>, IconName> = {
+  automatic: 'file-search-outline',
+  plusvalo: 'table-edit',
+  ai: 'creation-outline',
+};
+
+export const namedBrokers = Object.keys(BROKERS) as NamedBroker[];
+
+const ALL_SOURCES: ImportSource[] = ['automatic', ...namedBrokers, 'plusvalo', 'ai'];
+
+function isNamedBroker(source: ImportSource): source is NamedBroker {
+  return source in BROKERS;
+}
+
+export function parseSource(text: string | null | undefined): ImportSource {
+  return ALL_SOURCES.find((source) => source === text) ?? 'automatic';
+}
+
+export function describeSource(source: ImportSource): {
+  label: string;
+  description: string;
+  icon: IconName;
+} {
+  if (isNamedBroker(source)) return { ...BROKERS[source], icon: 'bank-outline' };
+  return {
+    label: i18n.t(`sources.${source}.label`, { ns: 'imports' }),
+    description: i18n.t(`sources.${source}.description`, { ns: 'imports' }),
+    icon: OTHER_SOURCE_ICONS[source],
+  };
+}
+
+/** Opens the broker picker, with `recentBrokers` first after automatic detection. */
+export function pickSource(
+  value: ImportSource,
+  recentBrokers: ImportSource[],
+): Promise<ImportSource | undefined> {
+  const sources = new Set<ImportSource>(['automatic', ...recentBrokers, ...ALL_SOURCES]);
+  const recentLabel = i18n.t('sources.recent', { ns: 'imports' });
+  const options = [...sources].map((source): PickerOption<ImportSource> => {
+    const option = { value: source, ...describeSource(source) };
+    return recentBrokers.includes(source)
+      ? { ...option, icon: 'history', description: `${recentLabel} · ${option.description}` }
+      : option;
+  });
+  return pickOption({ title: i18n.t('new.broker', { ns: 'imports' }), value, options });
+}
