@@ -6,6 +6,7 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { queryClient } from '@/api/queryClient';
+import { useLinkCapture } from '@/components/alerts/pendingLink';
 import { DialogHost } from '@/components/DialogHost';
 import { LockGate } from '@/components/lock/LockGate';
 import { RequestProgress } from '@/components/root/RequestProgress';
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactElement | null {
   const isSessionRestored = useSession(({ status }) => status !== 'restoring');
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
+  useLinkCapture();
   useEffect(() => startApp(services), [services]);
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

@@ -1,4 +1,4 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE } from './api/handlers/auth';
 
@@ -13,6 +13,6 @@ export async function requestSignInCode(user: User, email: string) {
 
 export async function signInWithCode(user: User, email: string) {
   await requestSignInCode(user, email);
-  await user.paste(await screen.findByLabelText('Código'), SIGN_IN_CODE);
+  fireEvent.changeText(await screen.findByLabelText('Código'), SIGN_IN_CODE);
   await screen.findByRole('tab', { name: 'Carteras' });
 }

@@ -17,11 +17,14 @@ import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Wraps `sendRequest` so that every request belongs to the session in which it started. */
-function bindToSession(sendRequest: AxiosAdapter): AxiosAdapter {
+/** Returns an adapter that binds each request to the session in which it started. */
+function createSessionAdapter({ baseUrl, adapter }: ApiConnection): AxiosAdapter {
+  // Expo's fetch cannot upload a file by URI.
+  const sendRequest = adapter ?? getAdapter('xhr');
   return async (config) => {
     const { status, token } = useSession.getState();
-    if (status === 'demo') return sendDemoRequest(config);
+    if (status === 'demo')
+      return sendDemoRequest({ ...config, url: config.url?.slice(baseUrl.length) });
     if (token !== null) config.headers.set('Authorization', `Bearer ${token}`, false);
 
     return trackRequest(sendRequest(config)).finally(() => {
@@ -42,8 +45,7 @@ export function configureHttpClient(
     baseURL: connection.baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
-    // Expo's fetch cannot upload a file by URI.
-    adapter: bindToSession(connection.adapter ?? getAdapter('xhr')),
+    adapter: createSessionAdapter(connection),
   });
   instance.interceptors.response.use(undefined, (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HttpError, InMemoryApi } from '../api';
 import { SIGN_IN_CODE } from '../api/handlers/auth';
@@ -7,7 +7,7 @@ import { requestSignInCode, signInWithCode } from '../signIn';
 
 describe('Welcome', () => {
   it('is where a signed-out user lands, also from a link', async () => {
-    const app = await renderApp({ isSignedIn: false, url: '/tax' });
+    const app = await renderApp({ isSignedIn: false, url: '/settings' });
 
     expect(app.getPathname()).toBe('/welcome');
     expect(screen.getByText(/no es un bróker ni un asesor/)).toBeVisible();
@@ -95,7 +95,8 @@ describe('Sign-in', () => {
     const app = await renderApp({ isSignedIn: false });
     await requestSignInCode(app.user, 'eva@example.com');
 
-    await app.user.paste(await screen.findByLabelText('Código'), ' 123 456 ');
+    fireEvent.changeText(await screen.findByLabelText('Código'), ' 123 456 ');
+    await screen.findByRole('tab', { name: 'Carteras' });
 
     expect(app.api.getRequests('verifyCode')[0].body.code).toBe(SIGN_IN_CODE);
   });

@@ -19,10 +19,10 @@ _PATHS_WITHOUT_PARAMETERS = [
     "/billing/subscription",
     "/fire-inputs",
     "/follows",
-    "/import-options",
     "/passkeys",
     "/portfolios",
     "/transactions",
+    "/upload-settings",
 ]
 
 
