@@ -14,7 +14,10 @@ from tests.support.statement_files import (
     parse_rows,
 )
 
-FIELDS = "type trade_date quantity unit_price amount currency fees spanish_withholding foreign_withholding error skip_reason"
+FIELDS = (
+    "type trade_date quantity unit_price amount currency fees "
+    "spanish_withholding foreign_withholding error skip_reason"
+)
 DECIMAL_PATTERN = re.compile(r"-?\d+[.,]\d+")
 
 

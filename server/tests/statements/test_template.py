@@ -187,3 +187,13 @@ def test_amount_that_may_include_the_fees_needs_review():
 def test_unknown_fee_column_is_not_ignored():
     error = get_rejection(build_text("Fecha;Tipo;Divisa;Comisión del bróker"))
     assert (error.code, error.params) == ("unknown_column", {"column": "Comisión del bróker"})
+
+
+def test_order_within_a_day_is_kept_when_the_newer_sheet_comes_first():
+    def build_sheet(year):
+        movements = (("03", "Ingreso"), ("03", "Retirada"), ("04", "Ingreso"))
+        rows = ([f"{year}-{month}-14", row_type, 5, "EUR"] for month, row_type in movements)
+        return [["Fecha", "Tipo", "Importe", "Divisa"], *rows]
+
+    content = build_workbook(build_sheet(2025), build_sheet(2024))
+    assert get_statuses(content) == ["deposit", "withdrawal", "deposit"] * 2

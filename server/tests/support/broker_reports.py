@@ -113,8 +113,10 @@ CSV_REPORTS = {
         "04/06/2025;05/06/2025;Fondo B;IE0000000022;SUSCRIPCIÓN POR TRASPASO;8;440,00 €;0,00 €;",
     ),
     "trading212_history": build_trading212_history(
-        "Market buy,2025-03-14 15:30:00,US0000000011,NUB,Nube,e1,2,55,USD,1.1,100.15,EUR,,,0.15,EUR",
-        "Dividend (Ordinary),2025-06-20 10:00:00,US0000000011,NUB,Nube,,2,4.25,USD,,7.7,EUR,1.5,USD",
+        "Market buy,2025-03-14 15:30:00,US0000000011,NUB,Nube,e1,2,55,USD,1.1,"
+        "100.15,EUR,,,0.15,EUR",
+        "Dividend (Ordinary),2025-06-20 10:00:00,US0000000011,NUB,Nube,,2,4.25,"
+        "USD,,7.7,EUR,1.5,USD",
     ),
     "revolut_stocks": build_revolut_stocks(
         "2025-03-14T15:30:00.5Z,NUB,BUY - MARKET,2,$55.00,$110.25,USD,1.1",
@@ -154,7 +156,8 @@ HTML_REPORTS = {
     "myinvestor_operations": build_myinvestor_operations(
         "2025-03-17|2025-03-19| 71|FONDOS EXTRANJEROS|SUSCRIPCION|IE0000000011|FONDO A"
         "|12.34500000|EUR|12.1700000|150.24",
-        "2025-04-15|2025-04-17| 72|NASDAQ|COMPRA|US0000000011|NUBE INC|20.00000000|USD|55.0|1100.00",
+        "2025-04-15|2025-04-17| 72|NASDAQ|COMPRA|US0000000011|NUBE INC|"
+        "20.00000000|USD|55.0|1100.00",
     ),
     "myinvestor_movements": build_myinvestor_movements(
         "17/03/2025|19/03/2025|SUSCRIPCION IIC|FONDO A CL P @ 12.345|EUR|-150,24",

@@ -27,8 +27,9 @@ class LabelClassifier(Generic[_Value]):
 
     def __init__(self, value_by_pattern: Mapping[str, _Value]) -> None:
         self._value_by_pattern = value_by_pattern
+        self.classify_text = lru_cache(maxsize=1024)(self._find_value)
 
-    def classify_text(self, text: str) -> _Value | None:
+    def _find_value(self, text: str) -> _Value | None:
         label = normalize_label(text)
         for pattern, value in self._value_by_pattern.items():
             if re.search(pattern, label):

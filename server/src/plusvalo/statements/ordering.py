@@ -9,13 +9,15 @@ def sort_oldest_first(rows: list[StatementRow], is_newest_first: bool) -> list[S
 
     The file's direction is that of most of its consecutive rows, else `is_newest_first`.
     """
-    rows = sorted(rows, key=lambda row: row.line_number)
-    direction = _measure_direction([(row.trade_date, time.min) for row in rows if row.trade_date])
-    if not direction and all(row.execution_time for row in rows):
-        direction = _measure_direction([(_get_date(row), _get_time(row)) for row in rows])
-    if direction < 0 or (direction == 0 and is_newest_first):
-        # Unlike `reverse`, this keeps the order of the rows derived from one line.
-        rows.sort(key=lambda row: -row.line_number)
+    # Parsers append derived rows at the end; each repeats the line and the date of its source.
+    source_rows = {
+        (row.line_number, row.trade_date): row for row in rows if row.trade_date
+    }.values()
+    direction = _measure_direction([(_get_date(row), time.min) for row in source_rows])
+    if not direction and all(row.execution_time for row in source_rows):
+        direction = _measure_direction([(_get_date(row), _get_time(row)) for row in source_rows])
+    is_reversed = direction < 0 or (direction == 0 and is_newest_first)
+    rows = sorted(rows, key=lambda row: row.line_number, reverse=is_reversed)
     sorted_rows: list[StatementRow] = []
     for _, group in groupby(sorted(rows, key=_get_date), key=_get_date):
         day_rows = list(group)

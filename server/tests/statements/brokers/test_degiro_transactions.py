@@ -1,4 +1,5 @@
 from decimal import Decimal
+from pathlib import Path
 
 import pytest
 
@@ -204,3 +205,8 @@ def test_pdf_header_and_footer_of_each_page_stay_out_of_product_names():
 def test_pdf_row_of_an_unknown_form_is_an_error():
     page = build_degiro_page("Transacciones", "04-03-2025 15:30 NUBE US0000000011 NDQ 5 ???")
     assert get_statuses(build_pdf(page)) == ["unreadable_row"]
+
+
+def test_example_statement_has_only_valid_trades():
+    content = (Path(__file__).parents[4] / "examples" / "degiro-transactions.csv").read_bytes()
+    assert sorted(get_statuses(content)) == ["buy"] * 7 + ["sell"] * 4

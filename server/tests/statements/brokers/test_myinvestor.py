@@ -17,7 +17,10 @@ from tests.support.statement_files import (
 
 
 def build_operation(number, label, isin, units, amount, price="1.0", currency="EUR"):
-    return f"2025-03-17|2025-03-19| {number}|FONDOS|{label}|{isin}|FONDO|{units}|{currency}|{price}|{amount}"
+    return (
+        f"2025-03-17|2025-03-19| {number}|FONDOS|{label}|{isin}|FONDO|{units}|"
+        f"{currency}|{price}|{amount}"
+    )
 
 
 def test_operations_list_is_read_from_html():

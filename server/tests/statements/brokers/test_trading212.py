@@ -42,7 +42,8 @@ def test_fees_in_two_currencies_are_added_at_the_rate_in_pence():
 
 def test_currency_in_the_header_and_a_time_with_an_offset():
     content = build_text(
-        "Action,Time (UTC),ISIN,No. of shares,Price / share,Currency (Price / share),Total (GBP),Transaction fee (GBP)",
+        "Action,Time (UTC),ISIN,No. of shares,Price / share,"
+        "Currency (Price / share),Total (GBP),Transaction fee (GBP)",
         "Market sell,2025-03-14T15:30:00+00:00,US0000000011,2,55,USD,84,0.5",
     )
     assert (

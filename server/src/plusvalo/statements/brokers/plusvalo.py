@@ -99,7 +99,7 @@ def _parse_record(record: Record) -> StatementRow:
 
 def _read_figures(record: Record) -> None:
     row = record.row
-    for key in DECIMAL_KEYS:
+    for key in filter(record.has_column, DECIMAL_KEYS):
         setattr(row, key, record.read_decimal(key))
     row.fees = remove_sign(row.fees)
     row.spanish_withholding = remove_sign(row.spanish_withholding)

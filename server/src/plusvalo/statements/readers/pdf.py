@@ -1,4 +1,5 @@
 import io
+import logging
 from contextlib import closing
 
 import pdfplumber
@@ -11,6 +12,9 @@ from plusvalo.statements.readers.document import PdfLine
 
 # A gap wider than this fraction of the font size separates two words.
 _WORD_GAP_RATIO = 0.15
+
+# pdfminer's warnings quote the content of a malformed file, which may include amounts.
+logging.getLogger("pdfminer").setLevel(logging.CRITICAL)
 
 
 def read_pdf_lines(content: bytes, page_limit: int | None = None) -> list[PdfLine]:
