@@ -1,6 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
+import recording from '../src/demo/responses.json';
 import { expect, test } from './fixtures';
+
+function getFirstId(path: string) {
+  return recording.bodies[recording.bodyIndexes[`GET ${path}`]].items[0].id;
+}
 
 /** Every signed-in screen, with the ids of the demo's sample. */
 export const screenUrls = [
@@ -13,8 +18,10 @@ export const screenUrls = [
   '/portfolios/long-term',
   '/portfolios/form?portfolioId=shares',
   '/transactions/form?portfolioId=shares',
+  `/transactions/form?transactionId=${getFirstId('/transactions')}`,
   '/asset/apple',
-  '/asset/cellnex',
+  '/asset/cellnex?portfolioId=shares',
+  '/asset/inditex',
   '/asset/form?assetId=apple',
   '/asset/manual-price?assetId=apple',
   '/asset/price-source?assetId=apple',
@@ -23,6 +30,14 @@ export const screenUrls = [
   '/news',
   '/imports',
   '/imports/new?portfolioId=shares',
+  '/imports/statement',
+  '/imports/statement/assets',
+  `/imports/statement/asset?referenceId=${getFirstId('/imports/statement/assets')}`,
+  '/imports/statement/row?rowIndex=0',
+  '/tax-report/sales?year=2026',
+  '/tax-report/income?year=2026',
+  '/tax-report/deferred-losses?year=2026',
+  '/tax-report/filed-loss?year=2025',
   '/tax-report/filing-guide?year=2026',
   '/tax-report/prior-losses',
   '/loss-sales',
@@ -94,7 +109,7 @@ export async function visitScreens(page: Page, inspect: Inspect, { includeChoice
     await test.step(url, async () => {
       await openScreen(page, url);
       // Pressing a form's controls would edit it.
-      if (/form|manual-price/.test(url)) return inspect(url);
+      if (await page.getByRole('button', { name: /^Guardar/ }).count()) return inspect(url);
       await visitSection(page, url, inspect, includeChoices);
       const otherSections = page
         .getByRole('tablist', { name: 'Secciones' })

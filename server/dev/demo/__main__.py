@@ -1,6 +1,7 @@
 """Writes the app's demo data: the real server's responses for the sample history."""
 
 import sys
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
@@ -12,9 +13,11 @@ from dev.demo.history import get_sample_id
 from dev.demo.recorder import Recorder
 from dev.demo.requests import record_screens
 from dev.demo.sample_login import seed_sample_login
+from dev.demo.summarizer import DemoSummarizer
 from dev.environment import create_development_environment
 from plusvalo.app import create_app
 from plusvalo.context import AppContext
+from plusvalo.domain.languages import Language
 from plusvalo.features.alerts.jobs import evaluate_alerts
 from plusvalo.features.auth.sessions import create_session_token
 from plusvalo.features.fx_rates.service import refresh_fx_rates
@@ -60,19 +63,21 @@ def _prepare_account(client: TestClient, context: AppContext, clock: FixedClock)
 
 def _record_texts(recorder: Recorder, context: AppContext, clock: FixedClock) -> None:
     """Record the responses that depend on the account's language."""
-    for language in ("es", "en"):
+    for language in Language:
         clock.advance_time(timedelta(minutes=10))
         recorder.client.patch("/account", json={"language": language}).raise_for_status()
-        refresh_market_data(context)
         recorder.client.post("/summaries").raise_for_status()
         recorder.record_get("/summaries/latest", language=[language])
-        recorder.record_get("/news", language=[language])
+        if language in (Language.SPANISH, Language.ENGLISH):
+            refresh_market_data(context)
+            recorder.record_get("/news", language=[language])
 
 
 def record_demo(database_url: str) -> str:
     databases.migrate_database(database_url)
     clock = FixedClock(RECORDING_TIME)
     context = create_development_environment(database_url, clock).context
+    context = replace(context, providers=replace(context.providers, summarizer=DemoSummarizer()))
     with _create_client(context) as client:
         _prepare_account(client, context, clock)
         recorder = Recorder(client)

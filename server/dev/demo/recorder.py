@@ -28,6 +28,9 @@ class Recorder:
         self._body_indexes: dict[str, int] = {}
         self._short_ids = {str(get_sample_id(slug)): slug for slug in [*PORTFOLIO_NAMES, *ASSETS]}
 
+    def set_short_id(self, resource_id: str, short_id: str) -> None:
+        self._short_ids[resource_id] = short_id
+
     def record_get(self, template: str, **values_by_name: Sequence[str | None]) -> None:
         """Record every combination of path and query values. None omits a query parameter."""
         for values in product(*values_by_name.values()):

@@ -1,9 +1,12 @@
 """The requests that the app's screens make. A new screen adds its reads here."""
 
+import time
 from itertools import combinations
+from pathlib import Path
 
 from dev.demo.history import ASSETS, PORTFOLIO_NAMES, get_sample_id
 from dev.demo.recorder import Recorder
+from plusvalo.features.imports.schemas import ImportRowFilter
 
 _PORTFOLIO_IDS = [str(get_sample_id(slug)) for slug in PORTFOLIO_NAMES]
 _ASSET_IDS = [str(get_sample_id(slug)) for slug in ASSETS]
@@ -29,11 +32,11 @@ _PATHS_WITHOUT_PARAMETERS = [
 def record_screens(recorder: Recorder) -> None:
     for path in _PATHS_WITHOUT_PARAMETERS:
         recorder.record_get(path)
-    recorder.record_get("/imports", portfolioId=_SCOPES)
     years = [str(year) for year in recorder.client.get("/tax-years").json()["years"]]
     _record_tracker(recorder, years)
     _record_tax(recorder, years)
     _record_planning(recorder)
+    _record_import_review(recorder)
 
 
 def _record_tracker(recorder: Recorder, years: list[str]) -> None:
@@ -80,3 +83,20 @@ def _record_planning(recorder: Recorder) -> None:
     for size in range(len(asset_ids) + 1):
         for selection in combinations(asset_ids, size):
             recorder.record_post("/year-end-plan/simulations", {"assetIds": list(selection)})
+
+
+def _record_import_review(recorder: Recorder) -> None:
+    """Record a statement left in review. It has a duplicate, a new asset and a repurchase."""
+    client = recorder.client
+    files = {"file": ("Transactions.csv", Path(__file__).with_name("degiro.csv").read_bytes())}
+    batch = client.post(f"/portfolios/{get_sample_id('shares')}/imports", files=files).json()
+    batch_path = f"/imports/{batch['id']}"
+    while client.get(batch_path).json()["status"] == "parsing":
+        time.sleep(0.1)
+
+    recorder.set_short_id(batch["id"], "statement")
+    for path in ("/imports", batch_path, f"{batch_path}/selection", f"{batch_path}/assets"):
+        recorder.record_get(path)
+    recorder.record_get(f"{batch_path}/rows", status=[None, *ImportRowFilter])
+    rows = client.get(f"{batch_path}/rows").json()["items"]
+    recorder.record_get(batch_path + "/rows/{index}", index=[str(row["index"]) for row in rows])
