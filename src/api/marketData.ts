@@ -29,8 +29,12 @@ import { cursorPaging, selectItems } from './paging';
 import { queryClient } from './queryClient';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
+/** The query is disabled while `assetId` is empty. */
 export function useAssetOverview(assetId: string): UseQueryResult<AssetOverviewResponse> {
-  return useQuery(getAssetOverviewOptions({ path: { asset_id: assetId } }));
+  return useQuery({
+    ...getAssetOverviewOptions({ path: { asset_id: assetId } }),
+    enabled: assetId !== '',
+  });
 }
 
 export function usePrices(assetId: string, range: ChartRange): UseQueryResult<PriceChartResponse> {

@@ -1,19 +1,12 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, playHaptic, radii, sizes, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
+import { ChoiceTrack, type ChoiceGroupProps } from './ChoiceTrack';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Keeps the previous chip visible beside the selected one. */
-const SELECTED_CHIP_INSET = 120;
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-}
 
 interface ChipProps {
   label: string;
@@ -22,7 +15,6 @@ interface ChipProps {
   /** `button` opens something, `checkbox` toggles a filter, `radio` is one of a group. */
   role?: 'button' | 'checkbox' | 'radio';
   trailingIcon?: IconName;
-  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function Chip({
@@ -31,7 +23,6 @@ export function Chip({
   isSelected = false,
   role = 'button',
   trailingIcon,
-  onLayout,
 }: ChipProps): ReactElement {
   const tone = isSelected ? 'inverse' : 'accent';
   return (
@@ -39,7 +30,6 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onLayout={onLayout}
       onPress={() => onPress()}
       style={styles.target}
     >
@@ -53,60 +43,17 @@ export function Chip({
   );
 }
 
-export interface ChoiceGroupProps<Value> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly Choice<Value>[];
-  value: NoInfer<Value>;
-  onChange: (value: NoInfer<Value>) => void;
-}
-
-/** One choice among any number, such as years or filters. Scrolls to the screen's edges. */
-export function ChipTrack<const Value extends string | number | null>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceGroupProps<Value>): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const chipOffsets = useRef(new Map<Value, number>());
-
-  function scrollToChip(chipValue: Value, animated: boolean): void {
-    const chipOffset = chipOffsets.current.get(chipValue) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, chipOffset - SELECTED_CHIP_INSET), animated });
-  }
-
-  function selectChip(chipValue: Value): void {
-    if (chipValue === value) return;
-    playHaptic('selection');
-    scrollToChip(chipValue, true);
-    onChange(chipValue);
-  }
-
+/** One choice among any number, such as years or filters. */
+export function ChipTrack<const Value extends string | number | null>(
+  props: ChoiceGroupProps<Value>,
+): ReactElement {
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-    >
-      <View role="radiogroup" aria-label={label} style={styles.track}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => selectChip(option.value)}
-            onLayout={(event) => {
-              chipOffsets.current.set(option.value, event.nativeEvent.layout.x);
-              if (option.value === value) scrollToChip(value, false);
-            }}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <ChoiceTrack
+      {...props}
+      role="radiogroup"
+      renderItem={(item) => <Chip {...item} role="radio" />}
+      style={styles.track}
+    />
   );
 }
 
@@ -127,6 +74,5 @@ const styles = StyleSheet.create({
   },
   selectedChip: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.screenMargin },
-  track: { flexDirection: 'row', gap: 6, paddingHorizontal: sizes.screenMargin },
+  track: { gap: 6 },
 });

@@ -36,7 +36,7 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },

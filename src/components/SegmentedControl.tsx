@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, durationsMs, playHaptic, radii, shadows, spacing } from '@/theme';
 
-import type { ChoiceGroupProps } from './Chip';
+import type { ChoiceGroupProps } from './ChoiceTrack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -32,6 +32,7 @@ export function ToastHost(): ReactElement | null {
   const content = (
     <View style={[styles.container, { top: insets.top + spacing.sm }]}>
       <Animated.View
+        accessible
         role="status"
         entering={FadeInUp.duration(durationsMs.fade)}
         style={[styles.toast, { backgroundColor }]}

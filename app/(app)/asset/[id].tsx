@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useAssetOverview } from '@/api/marketData';
-import { Button, ChipTrack, QueryState, Screen, ScreenFrame } from '@/components';
+import { Button, QueryState, Screen, ScreenFrame, SectionTabs } from '@/components';
 import { TransactionList } from '@/components/ledger/TransactionList';
 import { AssetHeaderActions } from '@/components/tracker/asset/AssetHeaderActions';
 import { AssetSummaryView } from '@/components/tracker/asset/AssetSummaryView';
@@ -34,12 +34,12 @@ export default function AssetScreen(): ReactElement {
   return (
     <ScreenFrame
       title={asset.name}
-      subtitle={[t(`ui:assetTypes.${asset.type}`), asset.ticker, asset.isin]
+      subtitle={[t(`ui:assetTypes.${asset.type}`), asset.ticker ?? asset.isin]
         .filter(Boolean)
         .join(' · ')}
       actions={<AssetHeaderActions overview={overview} portfolioId={portfolioId} />}
       toolbar={
-        <ChipTrack
+        <SectionTabs
           label={t('sections')}
           options={TABS.map((value) => ({ value, label: t(`asset.tabs.${value}`) }))}
           value={tab}

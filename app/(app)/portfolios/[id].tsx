@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { PortfolioSummaryResponse } from '@/api/generated';
 import { usePortfolio } from '@/api/portfolios';
-import { ChipTrack, PrivacyButton, QueryState, Screen, ScreenFrame } from '@/components';
+import { PrivacyButton, QueryState, Screen, ScreenFrame, SectionTabs } from '@/components';
 import { TransactionList } from '@/components/ledger/TransactionList';
 import { DividendsView } from '@/components/tracker/dividends/DividendsView';
 import { HoldingsView } from '@/components/tracker/portfolio/HoldingsView';
@@ -40,7 +40,7 @@ export default function PortfolioScreen(): ReactElement {
         </>
       }
       toolbar={
-        <ChipTrack
+        <SectionTabs
           label={t('sections')}
           options={TABS.map((value) => ({ value, label: t(`portfolio.tabs.${value}`) }))}
           value={tab}

@@ -1,14 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, radii, spacing, tones, useIsCompact } from '@/theme';
 
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { ChartScrubber } from './ChartScrubber';
-import { findNearestIndex } from './geometry';
+import { findNearestIndex, getTicks, type Range } from './geometry';
 import {
   CHART_HEIGHT,
+  getYRange,
   layoutLineChart,
   type LineChartData,
   type LineSeries,
@@ -28,6 +29,7 @@ interface LineChartProps {
 }
 
 const DOT_SIZE = 10;
+const TICK_CHARACTER_WIDTH = 6;
 
 export function LineChart({
   label,
@@ -38,13 +40,12 @@ export function LineChart({
   onSelect,
 }: LineChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const layout = useMemo(() => layoutLineChart(data, width), [data, width]);
+  const tickLabelLengths = getTicks(getYRange(data)).map((value) => formatY(value).length);
+  const axisWidth = Math.max(0, ...tickLabelLengths) * TICK_CHARACTER_WIDTH + spacing.xs;
+  const layout = useMemo(() => layoutLineChart(data, width - axisWidth), [data, width, axisWidth]);
   const { series, overlay, ticks, xRange } = layout;
   const index = selectedIndex ?? series.points.length - 1;
   const point = data.series.points[index];
-  const xLabels = new Set(
-    [xRange.min, (xRange.min + xRange.max) / 2, xRange.max].map((x) => formatX(x)),
-  );
 
   return (
     <Column gap="xs">
@@ -65,7 +66,7 @@ export function LineChart({
             key={value}
             variant="micro"
             allowFontScaling={false}
-            style={[styles.tickLabel, { bottom: CHART_HEIGHT - y + 2 }]}
+            style={[styles.tickLabel, { top: y }]}
           >
             {formatY(value)}
           </Text>
@@ -76,16 +77,30 @@ export function LineChart({
         {selectedIndex !== null && overlay && (
           <PointDot series={overlay} x={series.points[index]?.x} />
         )}
-        <PointDot series={series} x={series.points[index]?.x} />
+        {width > 0 && <PointDot series={series} x={series.points[index]?.x} />}
       </ChartScrubber>
-      <Row aria-hidden justify="space-between">
-        {[...xLabels].map((xLabel) => (
-          <Text key={xLabel} variant="caption" maxFontSizeMultiplier={1.2}>
-            {xLabel}
-          </Text>
-        ))}
-      </Row>
+      <XAxisLabels range={xRange} formatX={formatX} rightInset={axisWidth} />
     </Column>
+  );
+}
+
+interface XAxisLabelsProps {
+  range: Range;
+  formatX: (x: number) => string;
+  rightInset: number;
+}
+
+function XAxisLabels({ range: { min, max }, formatX, rightInset }: XAxisLabelsProps): ReactElement {
+  const values = useIsCompact() ? [min, max] : [min, (min + max) / 2, max];
+  const labels = new Set(values.map((x) => formatX(x)));
+  return (
+    <Row aria-hidden justify="space-between" style={{ paddingRight: rightInset }}>
+      {[...labels].map((label) => (
+        <Text key={label} variant="micro" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      ))}
+    </Row>
   );
 }
 
@@ -113,14 +128,7 @@ function PointDot({
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT },
-  tickLabel: {
-    position: 'absolute',
-    left: -spacing.xs,
-    paddingHorizontal: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.xs,
-    backgroundColor: colors.surfaceTranslucent,
-  },
+  tickLabel: { position: 'absolute', right: 0, marginTop: -7 },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
   dot: {
     position: 'absolute',

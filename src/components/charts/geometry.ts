@@ -10,7 +10,7 @@ export interface Range {
 
 /** Without a minimum span, a move of 0.1% would fill the chart's height. */
 const MIN_RELATIVE_SPAN = 0.04;
-const MAX_TICK_COUNT = 4;
+const MAX_TICK_COUNT = 5;
 
 export function getValueRange(values: readonly number[]): Range {
   const min = Math.min(...values);

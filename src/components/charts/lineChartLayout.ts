@@ -45,17 +45,19 @@ export interface LineChartLayout {
 
 export const CHART_HEIGHT = 200;
 
-/** Room for the top tick's label, the end dot and the markers. */
-const INSETS = { top: 20, right: 8, bottom: 12, left: 2 };
+/** Room for the end dot and the markers. */
+const INSETS = { top: 10, right: 8, bottom: 10, left: 6 };
 
-export function layoutLineChart(
-  { series, overlay, markers = [] }: LineChartData,
-  width: number,
-): LineChartLayout {
-  const xRange = { min: series.points[0]?.x ?? 0, max: series.points.at(-1)?.x ?? 0 };
-  const yRange = getValueRange(
+export function getYRange({ series, overlay, markers = [] }: LineChartData): Range {
+  return getValueRange(
     [...series.points, ...(overlay?.points ?? []), ...markers].map(({ y }) => y),
   );
+}
+
+export function layoutLineChart(data: LineChartData, width: number): LineChartLayout {
+  const { series, overlay, markers = [] } = data;
+  const xRange = { min: series.points[0]?.x ?? 0, max: series.points.at(-1)?.x ?? 0 };
+  const yRange = getYRange(data);
   const scaleX = createScale(xRange, INSETS.left, width - INSETS.right);
   const scaleY = createScale(yRange, CHART_HEIGHT - INSETS.bottom, INSETS.top);
 

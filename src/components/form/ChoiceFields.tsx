@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { useTranslation } from '@/i18n';
 
-import type { Choice } from '../Chip';
+import type { Choice } from '../ChoiceTrack';
 import { SwitchRow } from '../ListRow';
 import { SegmentedControl } from '../SegmentedControl';
 import { pickOption, type PickerOption } from '../sheets/OptionPicker';

@@ -69,7 +69,7 @@ export function ScreenFrame({
       </>
     ),
     contentPadding: {
-      paddingTop: hasFixedHeader ? spacing.sm : insets.top + spacing.lg,
+      paddingTop: hasFixedHeader ? spacing.md : insets.top + spacing.lg,
       paddingBottom: (footer ? 0 : bottomInset) + spacing.xxl,
       paddingHorizontal: sizes.screenMargin,
     },
@@ -115,8 +115,9 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+  toolbar: { paddingHorizontal: sizes.screenMargin },
   headerBorder: {
+    marginTop: -StyleSheet.hairlineWidth,
     height: StyleSheet.hairlineWidth,
     opacity: 0,
     backgroundColor: colors.inputBorder,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { playHaptic, spacing } from '@/theme';
 
-import type { Choice } from '../Chip';
+import type { Choice } from '../ChoiceTrack';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { matchesSearch } from '../matchesSearch';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useListingSearch } from '@/api/assets';
 import type { ListingResponse } from '@/api/generated';
@@ -48,12 +48,14 @@ export function ListingSearch({
     <ScreenFrame
       title={title}
       toolbar={
-        <SearchField
-          label={t('search.placeholder')}
-          value={searchText}
-          onChange={setSearchText}
-          autoFocus={initialText === ''}
-        />
+        <View style={styles.searchField}>
+          <SearchField
+            label={t('search.placeholder')}
+            value={searchText}
+            onChange={setSearchText}
+            autoFocus={initialText === ''}
+          />
+        </View>
       }
     >
       {query === '' && idleContent ? (
@@ -96,5 +98,6 @@ export function ListingCard(props: Parameters<typeof AssetListRow>[0]): ReactEle
 }
 
 const styles = StyleSheet.create({
+  searchField: { paddingBottom: spacing.sm },
   card: { paddingVertical: spacing.xxs },
 });

@@ -36,7 +36,7 @@ export function WashWindowCard({ assetId, portfolioId }: WashWindowCardProps): R
             </Text>
           )}
           <Text variant="bodyStrong">
-            {t('washWindow.title', { date: formatDate(blockUntil) })}
+            {t('washWindow.title', { date: formatDate(blockUntil).replaceAll(' ', '\u00a0') })}
           </Text>
           <Text variant="caption">{t('washWindow.message')}</Text>
         </Column>

@@ -32,6 +32,7 @@ export function DividendSummaryCard({
     amountEur: netEur,
   }));
   const selectedMonth = summary.months[selectedIndex];
+  const monthName = formatDate(bars[selectedIndex]?.month, 'monthYear');
   const kind = isForecast ? 'estimate' : 'change';
 
   function describeAmounts({ grossEur, withholdingEur }: Amounts): string {
@@ -59,7 +60,7 @@ export function DividendSummaryCard({
       {selectedMonth && (
         <LabelValue
           isTotal
-          label={formatDate(bars[selectedIndex]?.month, 'monthYear')}
+          label={monthName.charAt(0).toUpperCase() + monthName.slice(1)}
           hint={describeAmounts(selectedMonth)}
         >
           <Amount value={selectedMonth.netEur} kind={kind} />

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { PortfolioKind, PortfolioSummaryResponse } from '@/api/generated';
-import { Amount, Card, IconBadge, Pill, PillRow, type IconName } from '@/components';
+import { Amount, Card, getChangeTone, IconBadge, Pill, PillRow, type IconName } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { EntityRow } from '../EntityRow';
+import { useDayCaption } from '../useDayCaption';
 
 const iconsByKind: Record<PortfolioKind, IconName> = {
   real: 'briefcase-variant-outline',
@@ -21,6 +22,8 @@ interface PortfolioCardProps {
 export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): ReactElement {
   const { t } = useTranslation('tracker');
   const { formatPercent } = useFormat();
+  const dayCaption = useDayCaption(portfolio.priceDate);
+  const { dayChangeRate } = portfolio;
   const isSimulated = portfolio.kind === 'simulated';
   return (
     <Card onPress={onPress}>
@@ -36,7 +39,7 @@ export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): React
         subtitle={t('home.holdingCount', { count: portfolio.holdingCount })}
       >
         <Amount value={portfolio.valueEur} variant="figureSmall" hideCents />
-        {portfolio.dayChangeRate !== null && (
+        {dayChangeRate !== null && (
           <Amount value={portfolio.dayChangeEur} kind="change" variant="captionMedium" />
         )}
       </EntityRow>
@@ -45,6 +48,12 @@ export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): React
           tone="accent"
           label={t('home.xirrPill', { rate: formatPercent(portfolio.xirr, { showSign: true }) })}
         />
+        {dayChangeRate !== null && (
+          <Pill
+            tone={getChangeTone(dayChangeRate)}
+            label={`${formatPercent(dayChangeRate, { showSign: true })} ${dayCaption}`}
+          />
+        )}
         {isSimulated && <Pill label={t('home.simulatedPill')} />}
         {!isSimulated && !portfolio.includeInTax && <Pill label={t('home.excludedFromTaxPill')} />}
         {portfolio.isReadOnly && (

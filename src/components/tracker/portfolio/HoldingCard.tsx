@@ -15,8 +15,10 @@ interface HoldingCardProps {
 
 export function HoldingCard({ holding, onPress }: HoldingCardProps): ReactElement {
   const { t } = useTranslation('tracker');
-  const { formatPercent, formatPrice, formatQuantity } = useFormat();
+  const { formatMoney, formatPercent, formatPrice, formatQuantity } = useFormat();
   const { asset, price, averageCost, weight } = holding;
+  // Fractions of a cent matter only for a cheap unit.
+  const formatAverageCost = Number(averageCost) < 10 ? formatPrice : formatMoney;
   return (
     <Card onPress={onPress} testID="holding">
       <EntityRow
@@ -25,21 +27,23 @@ export function HoldingCard({ holding, onPress }: HoldingCardProps): ReactElemen
         subtitle={`${formatQuantity(holding.quantity)} × ${formatPrice(price?.value, { currency: price?.currency })}`}
       >
         <Amount value={holding.valueEur} variant="figureSmall" hideCents />
-        <Amount value={holding.unrealisedGainEur} kind="change" variant="captionMedium" />
+        <Amount value={holding.unrealisedGainEur} kind="change" variant="captionMedium" hideCents />
       </EntityRow>
       <PillRow>
         <ChangePill rate={holding.unrealisedGainRate} />
         {averageCost !== null && (
           <Pill
             label={t('holdings.averageCost', {
-              price: formatPrice(averageCost, { currency: asset.currency }),
+              price: formatAverageCost(averageCost, { currency: asset.currency }),
             })}
           />
         )}
         {weight !== null && (
           <Pill
             label={t('holdings.weight', {
-              weight: formatPercent(weight, { maximumFractionDigits: 1 }),
+              weight: formatPercent(weight, {
+                maximumFractionDigits: Number(weight) < 0.1 ? 1 : 0,
+              }),
             })}
           />
         )}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { usePerformance } from '@/api/performance';
-import { Card, Chip, Column, Row, Text } from '@/components';
+import { Card, ChipTrack, Column, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { DEFAULT_CHART_RANGE, RangeChart } from '../RangeChart';
@@ -23,17 +23,15 @@ export function PerformanceCard({ portfolioId }: { portfolioId: string }): React
       {benchmarks.length > 0 && (
         <Column gap="xxs">
           <Text variant="label">{t('performance.compareWith')}</Text>
-          <Row wrap gap="xs">
-            {benchmarks.map(({ name }) => (
-              <Chip
-                key={name}
-                role="checkbox"
-                label={name}
-                isSelected={name === benchmarkName}
-                onPress={() => setBenchmarkName(name === benchmarkName ? null : name)}
-              />
-            ))}
-          </Row>
+          <ChipTrack<string | null>
+            label={t('performance.compareWith')}
+            options={[
+              { value: null, label: t('performance.noBenchmark') },
+              ...benchmarks.map(({ name }) => ({ value: name, label: name })),
+            ]}
+            value={benchmark?.name ?? null}
+            onChange={setBenchmarkName}
+          />
         </Column>
       )}
       <Text variant="caption">{t('explanations.timeWeightedReturn')}</Text>

@@ -18,8 +18,8 @@ interface PerformanceChartProps {
 
 function buildChartData({ performance, range, benchmark }: PerformanceChartProps): LineChartData {
   const { points, period } = performance;
-  const buildPoints = (values: readonly string[]): { x: number; y: number }[] =>
-    points.map(({ date }, index) => ({ x: getTimestamp(date), y: Number(values[index]) }));
+  const buildPoints = (values: readonly string[], offset = 0): { x: number; y: number }[] =>
+    points.map(({ date }, index) => ({ x: getTimestamp(date), y: Number(values[index]) + offset }));
 
   if (benchmark) {
     return {
@@ -30,15 +30,20 @@ function buildChartData({ performance, range, benchmark }: PerformanceChartProps
       overlay: { points: buildPoints(benchmark.returnRates), tone: 'info' },
     };
   }
-  const contributions = buildPoints(points.map((point) => point.netContributionsEur));
+  // Drawn from the starting value, the money added shows which steps are deposits or withdrawals,
+  // and its distance to the value line is the period's gain.
+  const offset =
+    range === 'ALL' ? 0 : Number(points[0]?.valueEur) - Number(points[0]?.netContributionsEur);
+  const contributions = buildPoints(
+    points.map((point) => point.netContributionsEur),
+    offset,
+  );
   return {
     series: {
       points: buildPoints(points.map((point) => point.valueEur)),
       tone: getChangeTone(period?.gainEur),
     },
-    // Over a short range, the distance to the money added would flatten the value line.
-    overlay:
-      range === 'ALL' ? { points: contributions, tone: 'accent', isDashed: true } : undefined,
+    overlay: { points: contributions, tone: 'accent', isDashed: true },
   };
 }
 
@@ -48,7 +53,7 @@ export function PerformanceChart({
   benchmark,
 }: PerformanceChartProps): ReactElement {
   const { t } = useTranslation('tracker');
-  const { formatCompactMoney, formatDate, formatMoney, formatPercent } = useFormat();
+  const { formatCompactMoney, formatDate, formatPercent } = useFormat();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const data = useMemo(
     () => buildChartData({ performance, range, benchmark }),
@@ -68,7 +73,7 @@ export function PerformanceChart({
       ]
     : [
         t('figures.value'),
-        `${t('figures.netContributions')} ${formatMoney(point.netContributionsEur, { hideCents: true })}`,
+        t(range === 'ALL' ? 'figures.netContributions' : 'performance.startValuePlusContributions'),
       ];
 
   return (

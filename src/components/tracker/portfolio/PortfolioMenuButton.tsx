@@ -31,7 +31,7 @@ export function PortfolioMenuButton({ portfolio }: { portfolio: PortfolioRespons
     <IconButton
       icon="dots-horizontal"
       label={t('ui:actions.more')}
-      variant="primary"
+
       onPress={openMenu}
     />
   );
