@@ -1,22 +1,11 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
 
-import type { OpenLotResponse, TaxReportResponse, WashWindowResponse } from './generated';
+import type { OpenLotResponse, WashWindowResponse } from './generated';
 import {
-  getTaxReportOptions,
-  getTaxYearsOptions,
   listOpenLotsInfiniteOptions,
   listWashWindowsOptions,
 } from './generated/@tanstack/react-query.gen';
 import { cursorPaging, selectItems } from './paging';
-
-/** The report of the year in progress, once it has loaded. */
-export function useCurrentTaxReport(): TaxReportResponse | undefined {
-  const year = useQuery(getTaxYearsOptions({ query: {} })).data?.currentYear;
-  return useQuery({
-    ...getTaxReportOptions({ path: { year: year ?? 0 }, query: {} }),
-    enabled: year !== undefined,
-  }).data;
-}
 
 /** The active window that ends first, of one asset or of all. */
 export function useNextWashWindow(

@@ -1,10 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { PortfolioSummaryResponse } from '@/api/generated';
 import { usePortfolio } from '@/api/portfolios';
 import { PrivacyButton, QueryState, Screen, ScreenFrame, SectionTabs } from '@/components';
 import { TransactionList } from '@/components/ledger/TransactionList';
+import { TaxReportView } from '@/components/tax/TaxReportView';
 import { DividendsView } from '@/components/tracker/dividends/DividendsView';
 import { HoldingsView } from '@/components/tracker/portfolio/HoldingsView';
 import { PerformanceView } from '@/components/tracker/portfolio/PerformanceView';
@@ -12,15 +13,15 @@ import { PortfolioMenuButton } from '@/components/tracker/portfolio/PortfolioMen
 import { ReadOnlyNotice } from '@/components/tracker/portfolio/ReadOnlyNotice';
 import { useTranslation } from '@/i18n';
 
-const TABS = ['holdings', 'performance', 'dividends', 'transactions'] as const;
+const TABS = ['holdings', 'performance', 'dividends', 'tax', 'transactions'] as const;
 
 type Tab = (typeof TABS)[number];
 
 export default function PortfolioScreen(): ReactElement {
   const { t } = useTranslation('tracker');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = usePortfolio(id);
-  const [tab, setTab] = useState<Tab>('holdings');
+  const params = useLocalSearchParams<{ id: string; tab?: string }>();
+  const query = usePortfolio(params.id);
+  const tab = TABS.find((name) => name === params.tab) ?? 'holdings';
   const portfolio = query.data;
 
   if (!portfolio) {
@@ -44,7 +45,7 @@ export default function PortfolioScreen(): ReactElement {
           label={t('sections')}
           options={TABS.map((value) => ({ value, label: t(`portfolio.tabs.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(name) => router.setParams({ tab: name })}
         />
       }
     >
@@ -71,6 +72,8 @@ function TabContent({ tab, portfolio, header }: TabContentProps): ReactElement {
       return <PerformanceView portfolio={portfolio} header={header} />;
     case 'dividends':
       return <DividendsView portfolioId={portfolio.id} header={header} />;
+    case 'tax':
+      return <TaxReportView portfolioId={portfolio.id} header={header} />;
     case 'transactions':
       return <TransactionList portfolioId={portfolio.id} header={header} />;
   }

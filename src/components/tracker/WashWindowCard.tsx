@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePortfolios } from '@/api/portfolios';
 import { useNextWashWindow } from '@/api/taxOverview';
 import { Card, Chevron, Column, Icon, Row, Text } from '@/components';
+import { openLossSales } from '@/components/tax/navigation';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -19,14 +19,14 @@ interface WashWindowCardProps {
 export function WashWindowCard({ assetId, portfolioId }: WashWindowCardProps): ReactElement | null {
   const { t } = useTranslation('tracker');
   const { formatDate } = useFormat();
-  const scopeId = getTaxScopeId(usePortfolios().data?.items, portfolioId);
-  const washWindow = useNextWashWindow(assetId, scopeId ?? undefined);
+  const scopeId = getTaxScopeId(usePortfolios().data?.items, portfolioId) ?? undefined;
+  const washWindow = useNextWashWindow(assetId, scopeId);
   if (!washWindow) return null;
 
   // A later sale of the same asset can block for longer than the nearest window.
   const blockUntil = washWindow.assetBlockUntil ?? washWindow.blockUntil;
   return (
-    <Card tone="warning" onPress={() => router.push('/loss-sales')}>
+    <Card tone="warning" onPress={() => openLossSales(scopeId)}>
       <Row>
         <Icon name="calendar-clock-outline" size={28} tone="warning" />
         <Column fill gap="xxs">

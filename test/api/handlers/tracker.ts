@@ -114,7 +114,7 @@ export const trackerHandlers: Handlers = {
 
   getDividends: (_request, { tracker }) => tracker.dividends,
   listDividendPayments: ({ query }, { tracker }) =>
-    buildPage(tracker.dividendPayments.filter(({ date }) => date.startsWith(String(query.year)))),
+    buildPage(tracker.dividendPayments.filter(({ date }) => date.startsWith(String(query?.year)))),
 
   getFireInputs: (_request, { tracker }) => ({ inputs: tracker.fireInputs }),
   saveFireInputs({ body }, { tracker }) {

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { HttpError } from '../../api';
 import { buildAsset, buildPortfolio } from '../../api/fixtures/ledger';

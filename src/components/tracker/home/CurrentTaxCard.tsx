@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useCurrentTaxReport } from '@/api/taxOverview';
+import { useTaxReport, useTaxYears } from '@/api/taxReports';
 import {
   Amount,
   Card,
@@ -20,12 +20,17 @@ import { useTranslation } from '@/i18n';
 
 /** This year's estimated tax. Renders nothing until the report has loaded. */
 export function CurrentTaxCard(): ReactElement | null {
+  const year = useTaxYears(undefined).data?.currentYear;
+  return year === undefined ? null : <TaxEstimateCard year={year} />;
+}
+
+function TaxEstimateCard({ year }: { year: number }): ReactElement | null {
   const { t } = useTranslation('tracker');
   const { formatPercent } = useFormat();
-  const report = useCurrentTaxReport();
+  const report = useTaxReport({ year }).data;
   if (!report) return null;
 
-  const { year, currentBand, isIncomplete } = report;
+  const { currentBand, isIncomplete } = report;
   return (
     <>
       <SectionTitle title={t('home.taxTitle', { year })} />

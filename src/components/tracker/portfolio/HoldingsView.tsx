@@ -38,7 +38,8 @@ export function HoldingsView({ portfolio, header }: HoldingsViewProps): ReactEle
   return (
     <ScreenList
       data={sortedItems}
-      keyExtractor={({ asset }) => asset.id}
+      // With asset ids as keys, the rows would keep their screen reader order after a sort.
+      keyExtractor={(_holding, index) => String(index)}
       renderItem={({ item }) => (
         <HoldingCard holding={item} onPress={() => openAsset(item.asset.id, portfolio.id)} />
       )}
