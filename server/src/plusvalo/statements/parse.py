@@ -4,7 +4,7 @@ from plusvalo.statements.details import find_row_error
 from plusvalo.statements.detection import detect_format
 from plusvalo.statements.errors import StatementError, StatementErrorCode
 from plusvalo.statements.ordering import sort_oldest_first
-from plusvalo.statements.readers.file_types import is_pdf, read_document
+from plusvalo.statements.readers.file_types import read_document
 from plusvalo.statements.rights import convert_rights
 from plusvalo.statements.rows import Broker, ParsedStatement
 
@@ -16,7 +16,9 @@ def parse_statement(content: bytes, broker: Broker | None = None) -> ParsedState
     """Parse `content`, or raise `StatementError`. A given `broker` must be the detected one."""
     document = read_document(content, page_limit=_DETECTION_PAGE_COUNT)
     detected_broker, report_format = detect_format(document, broker)
-    rows = report_format.parse_document(read_document(content) if is_pdf(content) else document)
+    rows = report_format.parse_document(
+        read_document(content) if document.has_unread_pages else document
+    )
     if not rows:
         raise StatementError(StatementErrorCode.NO_TRANSACTIONS, "The report has no transactions")
     rows = sort_oldest_first(rows, report_format.is_newest_first)

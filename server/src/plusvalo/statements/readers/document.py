@@ -38,6 +38,7 @@ class Document:
 
     sheets: list[Sheet] = field(default_factory=list)
     pdf_lines: list[PdfLine] = field(default_factory=list)
+    has_unread_pages: bool = False
 
     @cached_property
     def pdf_text(self) -> str:

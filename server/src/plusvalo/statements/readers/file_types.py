@@ -19,10 +19,6 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _HTML_TABLE_PATTERN = re.compile(r"<table[\s>]", re.IGNORECASE)
 
 
-def is_pdf(content: bytes) -> bool:
-    return b"%PDF-" in content[:1024]
-
-
 def read_document(content: bytes, page_limit: int | None = None) -> Document:
     """Read `content`, or raise `StatementError`. `page_limit` applies to a PDF only."""
     if len(content) > MAX_FILE_BYTES:
@@ -31,10 +27,10 @@ def read_document(content: bytes, page_limit: int | None = None) -> Document:
             f"The file has {len(content)} bytes; the limit is {MAX_FILE_BYTES}",
             {"maxMegabytes": str(MAX_FILE_MEGABYTES)},
         )
-    if is_pdf(content):
-        from plusvalo.statements.readers.pdf import read_pdf_lines
+    if b"%PDF-" in content[:1024]:
+        from plusvalo.statements.readers.pdf import read_pdf
 
-        return Document(pdf_lines=read_pdf_lines(content, page_limit))
+        return read_pdf(content, page_limit)
     sheets = [sheet for sheet in map(split_single_column, _read_sheets(content)) if sheet]
     if not sheets:
         raise StatementError(StatementErrorCode.EMPTY_FILE, "The file is empty")

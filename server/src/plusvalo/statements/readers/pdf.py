@@ -8,7 +8,7 @@ from pypdfium2.raw import FPDF_ERR_PASSWORD
 
 from plusvalo.statements.errors import StatementError, StatementErrorCode
 from plusvalo.statements.limits import MAX_PAGE_COUNT
-from plusvalo.statements.readers.document import PdfLine
+from plusvalo.statements.readers.document import Document, PdfLine
 
 # A gap wider than this fraction of the font size separates two words.
 _WORD_GAP_RATIO = 0.15
@@ -17,12 +17,13 @@ _WORD_GAP_RATIO = 0.15
 logging.getLogger("pdfminer").setLevel(logging.CRITICAL)
 
 
-def read_pdf_lines(content: bytes, page_limit: int | None = None) -> list[PdfLine]:
-    """Return the lines of the first `page_limit` pages, or of every page, from top to bottom."""
+def read_pdf(content: bytes, page_limit: int | None = None) -> Document:
+    """Read the lines of the first `page_limit` pages, or of every page, from top to bottom."""
     _check_pages(content)
     lines: list[PdfLine] = []
     try:
         with pdfplumber.open(io.BytesIO(content)) as pdf:
+            has_unread_pages = page_limit is not None and len(pdf.pages) > page_limit
             for page in pdf.pages[:page_limit]:
                 for line in page.extract_text_lines(
                     return_chars=False, x_tolerance_ratio=_WORD_GAP_RATIO
@@ -34,7 +35,7 @@ def read_pdf_lines(content: bytes, page_limit: int | None = None) -> list[PdfLin
         raise
     except Exception as error:  # pdfminer raises arbitrary built-in exceptions on malformed input.
         raise StatementError(StatementErrorCode.CORRUPT_FILE, "The PDF is malformed") from error
-    return lines
+    return Document(pdf_lines=lines, has_unread_pages=has_unread_pages)
 
 
 def _check_pages(content: bytes) -> None:
