@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { AppliedRateResponse, TaxNoticeResponse, TaxReportResponse } from '@/api/generated';
+import type {
+  AppliedRateResponse,
+  TaxBandResponse,
+  TaxNoticeResponse,
+  TaxReportResponse,
+} from '@/api/generated';
 import { type Formatter, useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -49,6 +54,15 @@ export function describeRate(rate: AppliedRateResponse, locale: ReportLocale): s
     currency: rate.currency,
     source,
   });
+}
+
+export function describeBandRange(
+  { lowerEur, upperEur }: TaxBandResponse,
+  { t, format }: ReportLocale,
+): string {
+  const lower = format.formatMoney(lowerEur, { hideCents: true });
+  if (upperEur === null) return t('report.bandAbove', { lower });
+  return t('report.bandRange', { lower, upper: format.formatMoney(upperEur, { hideCents: true }) });
 }
 
 export function describeNotice(notice: TaxNoticeResponse, locale: ReportLocale): string {

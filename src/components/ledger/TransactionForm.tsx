@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { AssetResponse, PortfolioResponse, TransactionResponse } from '@/api/generated';
@@ -7,6 +7,8 @@ import { useDeleteTransaction } from '@/api/transactions';
 import { Column, confirmAction, ExpandableCard, navigateBack, showToast, Text } from '@/components';
 import { useProGate } from '@/components/account/useProGate';
 import { DateField, FieldRow, FormScreen, FormSection, SelectField } from '@/components/form';
+import { RepurchaseWarning } from '@/components/planning/RepurchaseWarning';
+import { useLossSaleAnnouncement } from '@/components/tax/useLossSaleAnnouncement';
 import { useTranslation } from '@/i18n';
 
 import { TransactionField } from './TransactionField';
@@ -40,6 +42,7 @@ export function TransactionForm({
   const { runLimitedAction } = useProGate();
   const saveTransaction = useSaveTransaction(original);
   const deleteTransaction = useDeleteTransaction();
+  const announceLossSales = useLossSaleAnnouncement();
   const form = useForm({ resolver: zodResolver(transactionSchema), defaultValues });
   const { control, formState } = form;
   useDependentFieldReset(form);
@@ -71,8 +74,20 @@ export function TransactionForm({
   }
 
   function renderLine(line: FormLine): ReactElement {
-    if (typeof line === 'string') return renderField(line);
-    return <FieldRow key={line.join()}>{line.map(renderField)}</FieldRow>;
+    const names = [line].flat();
+    const hasBoughtQuantity = names.includes(
+      type === 'crypto_swap' ? 'targetQuantity' : 'quantity',
+    );
+    return (
+      <Fragment key={names.join()}>
+        {typeof line === 'string' ? (
+          renderField(line)
+        ) : (
+          <FieldRow>{line.map(renderField)}</FieldRow>
+        )}
+        {hasBoughtQuantity && <RepurchaseWarning control={control} transactionId={original?.id} />}
+      </Fragment>
+    );
   }
 
   async function submitForm(values: TransactionValues): Promise<boolean> {
@@ -80,6 +95,12 @@ export function TransactionForm({
     if (transaction === undefined) return false;
     showToast(t('transactionForm.saved'));
     navigateBack();
+    if (transaction.type === 'sell') {
+      void announceLossSales({
+        transactionId: transaction.id,
+        portfolioId: transaction.portfolioId,
+      });
+    }
     return true;
   }
 

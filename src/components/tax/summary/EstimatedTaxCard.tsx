@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { TaxBandResponse, TaxReportResponse } from '@/api/generated';
 import { Amount, Column, ExpandableCard, Pill, Row, Text } from '@/components';
 import { isNonZero } from '@/report/amounts';
-import { useReportLocale } from '@/report/reportText';
+import { describeBandRange, useReportLocale } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 import { BandBar } from './BandBar';
@@ -51,20 +51,15 @@ export function EstimatedTaxCard({ report }: { report: TaxReportResponse }): Rea
 }
 
 function BandLine({ band }: { band: TaxBandResponse }): ReactElement {
-  const { t, format } = useReportLocale();
-  const lower = format.formatMoney(band.lowerEur, { hideCents: true });
-  const upper = format.formatMoney(band.upperEur, { hideCents: true });
+  const locale = useReportLocale();
+  const { t, format } = locale;
   return (
     <AmountLine
       label={t('report.bandLine', {
         rate: format.formatPercent(band.rate),
         base: format.formatMoney(band.baseEur),
       })}
-      hint={
-        band.upperEur === null
-          ? t('report.bandAbove', { lower })
-          : t('report.bandRange', { lower, upper })
-      }
+      hint={describeBandRange(band, locale)}
       value={band.taxEur}
     />
   );

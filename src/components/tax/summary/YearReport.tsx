@@ -10,6 +10,7 @@ import { Footnote } from '../Footnote';
 import { openReportScreen } from '../navigation';
 import type { ReportProps } from '../ReportLoader';
 import { ReportNotices } from '../ReportNotices';
+import { ExportButtons } from './ExportButtons';
 import { ReportFigures } from './ReportFigures';
 import { ReportFooter } from './ReportFooter';
 import { DetailLinks, PlanningLinks } from './ReportLinks';
@@ -54,8 +55,12 @@ function ReportBody(props: ReportProps): ReactElement {
         icon="clipboard-text-outline"
         onPress={() => openReportScreen('filing-guide', scope)}
       />
+      <ExportButtons {...props} />
       <ReportNotices {...props} severity="provisional" />
       <ReportNotices {...props} severity="info" />
+      {report.omittedNoticeCount > 0 && (
+        <Footnote text={locale.t('status.omitted', { count: report.omittedNoticeCount })} />
+      )}
       {report.saleCount > 0 && <SalesPreview {...props} />}
     </>
   );

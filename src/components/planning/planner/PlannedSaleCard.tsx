@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import type { LossSaleResponse } from '@/api/generated';
+import { Card, Checkbox, Divider, LabelValue, Text } from '@/components';
+import { AmountLine } from '@/components/tax/AmountLine';
+import { WindowCaveats } from '@/components/tax/windows/WindowCaveats';
+import { EntityRow } from '@/components/tracker/EntityRow';
+import { useFormat } from '@/format';
+import { useTranslation } from '@/i18n';
+import { joinCaption } from '@/report/reportText';
+
+import { CarryForwardChangeLine } from '../CarryForwardChangeLine';
+import { PriceLine } from '../PriceLine';
+
+interface PlannedSaleCardProps {
+  sale: LossSaleResponse;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function PlannedSaleCard({
+  sale,
+  isSelected,
+  onToggle,
+}: PlannedSaleCardProps): ReactElement {
+  const { t } = useTranslation(['planning', 'tax']);
+  const { formatDate, formatQuantity } = useFormat();
+  const orderCaptions = sale.orders.map(({ portfolioName, quantity }) =>
+    sale.orders.length > 1 ? `${portfolioName}: ${formatQuantity(quantity)}` : portfolioName,
+  );
+  const subtitle = joinCaption(
+    t('planner.quantity', {
+      quantity: formatQuantity(sale.quantity),
+      held: formatQuantity(sale.heldQuantity),
+    }),
+    ...orderCaptions,
+  );
+  return (
+    <Card testID="planned-sale">
+      <Checkbox label={`${sale.assetName}, ${subtitle}`} value={isSelected} onChange={onToggle}>
+        <EntityRow title={sale.assetName} subtitle={subtitle} />
+      </Checkbox>
+      <Divider />
+      <AmountLine label={t('planner.taxSaved')} value={sale.taxSavedEur} kind="estimate" isTotal />
+      <AmountLine label={t('planner.deductibleLoss')} value={sale.deductibleLossEur} />
+      <AmountLine label={t('tax:figures.deferredLoss')} value={sale.deferredLossEur} isOptional />
+      <CarryForwardChangeLine amountEur={sale.carryForwardChangeEur} />
+      <PriceLine price={sale.price} />
+      <Text variant="caption">
+        {t('simulator.blockUntil', { date: formatDate(sale.blockUntil, 'long') })}
+      </Text>
+      <WindowCaveats sale={sale} />
+    </Card>
+  );
+}
