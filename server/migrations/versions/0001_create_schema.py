@@ -614,9 +614,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("batch_id", "row_index", name=op.f("pk_import_rows")),
     )
     op.create_index(
-        op.f("ix_import_rows_batch_id"),
+        op.f("ix_import_rows_batch_id_row_index"),
         "import_rows",
-        ["batch_id"],
+        ["batch_id", "row_index"],
         unique=False,
         postgresql_where=sa.text("resolution = 'pending'"),
     )
@@ -659,7 +659,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_deliveries_alert_id"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
     op.drop_index(
-        op.f("ix_import_rows_batch_id"),
+        op.f("ix_import_rows_batch_id_row_index"),
         table_name="import_rows",
         postgresql_where=sa.text("resolution = 'pending'"),
     )
