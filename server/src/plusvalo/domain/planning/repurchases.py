@@ -58,8 +58,10 @@ def check_purchase(calculation: TaxCalculation, purchase: Transaction) -> Purcha
     result thus excludes what a backdated lot changes in the gains of later sales.
     """
     scope = _build_related_scope(calculation.scope, [purchase])
-    before = _recalculate_assets(calculation, scope, exempt_purchase=purchase)
     after = _recalculate_assets(calculation, scope, exempt_purchase=None)
+    if purchase.id not in _collect_replacement_ids(after.replay.sales):
+        return PurchaseEffect([], [], ZERO_EUR, ZERO_EUR, ZERO_EUR, None)
+    before = _recalculate_assets(calculation, scope, exempt_purchase=purchase)
     years: list[AffectedYear] = []
     sales: list[AffectedSale] = []
     for year, pairs in _pair_sales_by_year(before, after, purchase.details.trade_date).items():
@@ -85,14 +87,17 @@ def find_replacement_purchases(
 ) -> set[UUID]:
     """Return the ids of the purchases in `added` that would defer a loss or cancel a release."""
     replay = replay_scope(_build_related_scope(scope, added), assets, rates)
-    replacement_ids = {
+    return _collect_replacement_ids(replay.sales) & {transaction.id for transaction in added}
+
+
+def _collect_replacement_ids(sales: Iterable[Sale]) -> set[UUID]:
+    return {
         fill.id
-        for sale in replay.sales
+        for sale in sales
         if sale.wash is not None
         for replacement in sale.wash.replacements
         for fill in replacement.fills
     }
-    return replacement_ids.intersection(transaction.id for transaction in added)
 
 
 def _build_related_scope(scope: TaxScope, added: Sequence[Transaction]) -> TaxScope:

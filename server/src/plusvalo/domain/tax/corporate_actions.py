@@ -1,19 +1,20 @@
 """Corporate actions as they affect a whole scope, although each portfolio reports its own part."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
 from plusvalo.domain.holdings import Holdings
-from plusvalo.domain.ledger import TaxScope
+from plusvalo.domain.ledger import TaxScope, select_related_transactions
 from plusvalo.domain.transactions import (
     AssetConversion,
     BonusShares,
     SpinOff,
     Split,
+    Transaction,
     TransactionDetails,
-    get_asset_ids,
 )
 from plusvalo.domain.values import ONE, ZERO
 
@@ -32,25 +33,25 @@ class Rescaling(NamedTuple):
     quantity_after: Decimal
 
 
-def compute_rescalings(scope: TaxScope) -> dict[int, Rescaling]:
-    """Return, by transaction index, the actions that change an asset's units but not its cost.
+def compute_rescalings(scope: TaxScope, candidates: Iterable[Transaction]) -> dict[UUID, Rescaling]:
+    """Return, by id, those `candidates` of `scope` that change an asset's units but not its cost.
 
     A split rounds each portfolio's holding separately. Taking the scope's quantity from those
     holdings leaves no residual lot once every portfolio has sold its units.
     """
-    asset_id_by_index = {
-        index: details.asset_id
-        for index, transaction in enumerate(scope.transactions)
+    asset_id_by_action_id = {
+        transaction.id: details.asset_id
+        for transaction in candidates
         if isinstance(details := transaction.details, _RESCALING_TYPES) and _is_rescaling(details)
     }
-    asset_ids = set(asset_id_by_index.values())
+    if not asset_id_by_action_id:
+        return {}
     holdings = Holdings()
-    rescalings: dict[int, Rescaling] = {}
-    for index in range(max(asset_id_by_index, default=-1) + 1):
-        transaction = scope.transactions[index]
-        if asset_ids.isdisjoint(get_asset_ids(transaction.details)):
-            continue
-        asset_id = asset_id_by_index.get(index)
+    rescalings: dict[UUID, Rescaling] = {}
+    for transaction in select_related_transactions(
+        scope.transactions, asset_id_by_action_id.values()
+    ):
+        asset_id = asset_id_by_action_id.get(transaction.id)
         if asset_id is None:
             holdings.apply_transaction(transaction)
             continue
@@ -58,29 +59,28 @@ def compute_rescalings(scope: TaxScope) -> dict[int, Rescaling]:
         holdings.apply_transaction(transaction)
         quantity_after = _sum_holdings(scope, holdings, asset_id)
         ratio = _compute_ratio(transaction.details, quantity_before, quantity_after)
-        rescalings[index] = Rescaling(asset_id, ratio, quantity_before, quantity_after)
+        rescalings[transaction.id] = Rescaling(asset_id, ratio, quantity_before, quantity_after)
     return rescalings
 
 
-def sum_spin_off_quantities(scope: TaxScope) -> dict[int, Decimal]:
-    """Return the scope's new units of each spin-off, by the index of its first report.
+def sum_spin_off_quantities(scope: TaxScope) -> dict[UUID, Decimal]:
+    """Return the scope's new units of each spin-off, by the id of its first report.
 
     Further reports of one spin-off add their units to the first, so the cost moves only once.
     """
-    quantities: dict[int, Decimal] = {}
-    first_reports: dict[tuple[UUID, UUID], tuple[int, SpinOff]] = {}
-    for index, transaction in enumerate(scope.transactions):
+    quantities: dict[UUID, Decimal] = {}
+    first_reports: dict[tuple[UUID, UUID], Transaction] = {}
+    for transaction in scope.transactions:
         details = transaction.details
         if not isinstance(details, SpinOff) or _is_rescaling(details):
             continue
         key = (details.asset_id, details.target_asset_id)
-        first_index, first_report = first_reports.setdefault(key, (index, details))
-        if details.trade_date - first_report.trade_date > SPIN_OFF_TOLERANCE:
-            first_index = index
-            first_reports[key] = (index, details)
+        first_report = first_reports.setdefault(key, transaction)
+        if details.trade_date - first_report.details.trade_date > SPIN_OFF_TOLERANCE:
+            first_report = first_reports[key] = transaction
         ownership = scope.portfolios[transaction.portfolio_id].ownership_fraction
         quantity = details.target_quantity * ownership
-        quantities[first_index] = quantities.get(first_index, ZERO) + quantity
+        quantities[first_report.id] = quantities.get(first_report.id, ZERO) + quantity
     return quantities
 
 

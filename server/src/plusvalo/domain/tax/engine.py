@@ -2,7 +2,7 @@
 
 from collections import deque
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
@@ -31,6 +31,7 @@ from plusvalo.domain.transactions import (
     RightsSale,
     SpinOff,
     StakingReward,
+    Trade,
     Transaction,
 )
 from plusvalo.domain.values import ONE, ZERO
@@ -69,10 +70,14 @@ class _Replay:
         self._rates = rates
         self._positions = {asset_id: Position(asset) for asset_id, asset in assets.items()}
         self._orders = build_orders(scope, rates)
-        self._issues = add_transaction_taxes(filter(None, self._orders), scope, rates)
-        self._rescalings = compute_rescalings(scope)
-        self._spin_off_quantities = sum_spin_off_quantities(scope)
-        self._payments = list_payments(scope, rates)
+        other_transactions = [
+            item for item in scope.transactions if not isinstance(item.details, Trade)
+        ]
+        non_trade_scope = replace(scope, transactions=other_transactions)
+        self._issues = add_transaction_taxes(filter(None, self._orders), non_trade_scope, rates)
+        self._rescalings = compute_rescalings(scope, other_transactions)
+        self._spin_off_quantities = sum_spin_off_quantities(non_trade_scope)
+        self._payments = list_payments(non_trade_scope, rates)
         self._sales: list[Sale] = []
 
     def apply_transactions(self, exempt_purchase: Transaction | None) -> ReplayResult:
@@ -94,19 +99,20 @@ class _Replay:
         """Create every purchase's lot in advance, because a sale looks ahead for replacements."""
         purchases: deque[tuple[LotQueue, Lot]] = deque()
         unit_scales = {position.queue: ONE for position in self._positions.values()}
-        for index, order in enumerate(self._orders):
-            if order is not None and not order.is_sale:
+        for transaction, order in zip(self._scope.transactions, self._orders, strict=True):
+            if order is None:
+                if rescaling := self._rescalings.get(transaction.id):
+                    unit_scales[self._positions[rescaling.asset_id].queue] *= rescaling.ratio
+            elif not order.is_sale:
                 queue = self._positions[order.asset_id].queue
-                lot = create_lot(order, is_purchase=order.fills[0] is not exempt_purchase)
+                lot = create_lot(order, is_purchase=transaction is not exempt_purchase)
                 purchases.append((queue, lot))
                 if lot.is_purchase:
                     queue.schedule_purchase(lot, unit_scales[queue])
-            elif rescaling := self._rescalings.get(index):
-                unit_scales[self._positions[rescaling.asset_id].queue] *= rescaling.ratio
         return purchases
 
     def _apply_other_transaction(self, index: int, transaction: Transaction) -> None:
-        if rescaling := self._rescalings.get(index):
+        if rescaling := self._rescalings.get(transaction.id):
             self._positions[rescaling.asset_id].rescale_units(rescaling)
             return
         match details := transaction.details:
@@ -118,11 +124,11 @@ class _Replay:
                     details.target_quantity * ownership,
                     details.trade_date,
                 )
-            case SpinOff() if index in self._spin_off_quantities:
+            case SpinOff() if transaction.id in self._spin_off_quantities:
                 self._positions[details.asset_id].spin_off_cost(
                     details.cost_fraction,
                     self._positions[details.target_asset_id],
-                    self._spin_off_quantities[index],
+                    self._spin_off_quantities[transaction.id],
                 )
             case StakingReward():
                 self._add_reward_lot(index, transaction, details)

@@ -61,7 +61,7 @@ class Lot:
 
 def create_lot(order: Order, *, is_purchase: bool) -> Lot:
     """Cost includes the fees and taxes of the purchase (art. 35.1)."""
-    cost = cost_eur = order.gross_amount + order.fees
+    cost = cost_eur = order.gross_amount + order.fees if order.fees else order.gross_amount
     if (eur_rate := order.rate.eur_rate) != ONE:
         cost_eur = ZERO if eur_rate is None else cost / eur_rate
     return Lot(order, is_purchase, order.quantity, cost, cost_eur, ZERO, order.issues)

@@ -13,7 +13,6 @@ from plusvalo.domain.planning.repurchases import find_replacement_purchases
 from plusvalo.domain.portfolios import PortfolioKind
 from plusvalo.domain.tax.calculation import TaxCalculation, calculate_tax
 from plusvalo.domain.tax.currencies import RateResolver
-from plusvalo.domain.tax.windows import WashWindow, list_wash_windows
 from plusvalo.domain.transactions import Transaction
 from plusvalo.features.fx_rates.service import load_fx_rates
 from plusvalo.features.ledger.cache import LedgerSnapshot
@@ -57,16 +56,6 @@ def load_real_calculations(
         load_tax_calculation(session, context, snapshot, scope_id)
         for scope_id in ledger.list_scope_ids()
         if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED
-    ]
-
-
-def load_wash_windows(
-    session: Session, context: AppContext, snapshot: LedgerSnapshot
-) -> list[WashWindow]:
-    return [
-        window
-        for calculation in load_real_calculations(session, context, snapshot)
-        for window in list_wash_windows(calculation.replay.sales, calculation.today)
     ]
 
 
