@@ -1,6 +1,7 @@
 from datetime import date, time
 from itertools import groupby, pairwise
 
+from plusvalo.statements.assets import get_asset_key
 from plusvalo.statements.rows import StatementRow
 
 
@@ -25,6 +26,19 @@ def sort_oldest_first(rows: list[StatementRow], is_newest_first: bool) -> list[S
             day_rows.sort(key=_get_time)
         sorted_rows += day_rows
     return sorted_rows
+
+
+def move_purchases_first(rows: list[StatementRow]) -> None:
+    """Put a purchase before a sale of its asset in the same second, which files list either way."""
+    first_sale_indexes: dict[object, int] = {}
+    for index, row in enumerate(rows):
+        if row.execution_time and row.execution_time.second:
+            key = row.trade_date, row.execution_time, get_asset_key(row.asset)
+            if row.type == "sell":
+                first_sale_indexes.setdefault(key, index)
+            elif row.type == "buy" and key in first_sale_indexes:
+                sale_index = first_sale_indexes.pop(key)
+                rows[sale_index], rows[index] = row, rows[sale_index]
 
 
 def _measure_direction(timestamps: list[tuple[date, time]]) -> int:

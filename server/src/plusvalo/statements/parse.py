@@ -3,7 +3,7 @@
 from plusvalo.statements.details import find_row_error
 from plusvalo.statements.detection import detect_format
 from plusvalo.statements.errors import StatementError, StatementErrorCode
-from plusvalo.statements.ordering import sort_oldest_first
+from plusvalo.statements.ordering import move_purchases_first, sort_oldest_first
 from plusvalo.statements.readers.file_types import read_document
 from plusvalo.statements.rights import convert_rights
 from plusvalo.statements.rows import Broker, ParsedStatement
@@ -22,8 +22,9 @@ def parse_statement(content: bytes, broker: Broker | None = None) -> ParsedState
     if not rows:
         raise StatementError(StatementErrorCode.NO_TRANSACTIONS, "The report has no transactions")
     rows = sort_oldest_first(rows, report_format.is_newest_first)
-    # The template states each row's type; only a broker's rows need interpretation.
+    # The template states each row's type and order; only a broker's rows need interpretation.
     if detected_broker is not Broker.PLUSVALO:
+        move_purchases_first(rows)
         convert_rights(rows)
     for row in rows:
         row.error = None if row.skip_reason else row.error or find_row_error(row)

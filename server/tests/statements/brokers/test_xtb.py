@@ -111,3 +111,11 @@ def test_2026_workbook_with_serial_dates():
         format_fields(parse_valid_row(content), "trade_date execution_time asset.type quantity")
         == "2025-03-14 12:00:00 etf 4"
     )
+
+
+def test_purchase_precedes_a_sale_in_the_same_second():
+    content = build_xtb_operations(
+        "1;Stock purchase;14.03.2025 15:30:07;CAN.ES;OPEN BUY 1 @ 20;-20",
+        "1;Stock sale;14.03.2025 15:30:07;CAN.ES;CLOSE BUY 1 @ 20;20",
+    )
+    assert get_statuses(content) == ["buy", "sell"]
