@@ -253,3 +253,40 @@ def test_main_report_keeps_an_edit_of_the_user(importer, user):
     importer.import_files(DEGIRO_TRANSACTIONS)
 
     assert [item["fees"] for item in importer.list_transactions()] == ["7"]
+
+
+def test_dividend_in_the_base_currency_matches_the_one_in_its_own_currency(importer):
+    description = f"EXA({ISIN}) Cash Dividend USD 1.10 per Share (Ordinary Dividend)"
+    importer.import_files(
+        build_csv(
+            "Type,SettleDate,ISIN,Description,Amount,CurrencyPrimary",
+            f"Dividends,20250303,{ISIN},{description},11,USD",
+        )
+    )
+    dividend_line = (
+        f"Transaction History,Data,2025-03-03,U1,{description},Dividend,EXA,-,-,-,10,-,10"
+    )
+
+    batch = importer.upload_files(build_transaction_history() + f"\n{dividend_line}".encode())
+
+    assert batch.list_values("currency", "status") == [("EUR", "duplicate")]
+
+
+def test_incoming_leg_of_a_recorded_fund_transfer_is_a_duplicate(importer):
+    columns = {
+        "Asset type": "Fund",
+        "Target ISIN": OTHER_ISIN,
+        "Target asset type": "Fund",
+        "Target quantity": "8.5",
+    }
+    transfer = build_row("Fund transfer", "2025-12-29", 10, columns=columns)
+    importer.import_files(build_template(PURCHASE | {"Asset type": "Fund"}, transfer))
+
+    batch = importer.upload_files(
+        build_csv(
+            "Fecha de la orden;ISIN;Importe estimado;Nº de participaciones;Estado",
+            f"14/01/2026;{OTHER_ISIN};1100.00 EUR;8,5;Finalizada",
+        )
+    )
+
+    assert batch.list_values("status") == ["duplicate"]

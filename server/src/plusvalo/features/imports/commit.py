@@ -1,6 +1,6 @@
 """Writes the selected rows of a batch to the ledger, all or none."""
 
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import replace
 
 from sqlalchemy.orm import Session
@@ -14,6 +14,7 @@ from plusvalo.features.imports.batches import require_status
 from plusvalo.features.imports.fingerprints import compute_row_fingerprint
 from plusvalo.features.imports.models import ImportBatchRecord
 from plusvalo.features.imports.review import Review
+from plusvalo.features.imports.review_store import StoredRow
 from plusvalo.features.imports.reviewed_row import ReviewedRow
 from plusvalo.features.imports.row_transactions import list_opening_rows
 from plusvalo.features.imports.schemas import ImportCommitInput
@@ -49,9 +50,38 @@ def commit_batch(
         selected_indexes &= stored_rows.keys()
         if not selected_indexes:
             return
-    content_by_index = {index: row.content for index, row in stored_rows.items()}
-    review = review_store.compute_review(session, context, batch, writer.ledger, content_by_index)
-    is_stale = body.review_revision not in (None, batch.review_revision) or any(
+    review = _repeat_review(writer, context, batch, stored_rows, body.review_revision)
+    selected_items = _select_items(review, selected_indexes)
+    _write_ledger(writer, user, batch, review, selected_items)
+    _resolve_items(session, batch, review, selected_items)
+    batch.status = ImportStatus.COMMITTED
+    batch.committed_at = batch.committed_at or context.clock.get_now()
+    review_store.publish_row_counts(session, batch)
+
+
+def _repeat_review(
+    writer: LedgerWriter,
+    context: AppContext,
+    batch: ImportBatchRecord,
+    stored_rows: Mapping[int, StoredRow],
+    expected_revision: int | None,
+) -> Review:
+    """Review `stored_rows` under the user's lock, and refuse the commit if a status changed."""
+    session = writer.session
+    # Taking the lock incremented the revision.
+    is_ledger_unchanged = batch.ledger_revision == writer.revision - 1
+    repurchase_indexes = {
+        index for index, row in stored_rows.items() if row.findings and row.findings.is_repurchase
+    }
+    review = review_store.compute_review(
+        session,
+        context,
+        batch,
+        writer.ledger,
+        {index: row.content for index, row in stored_rows.items()},
+        repurchase_indexes if is_ledger_unchanged else None,
+    )
+    is_stale = expected_revision not in (None, batch.review_revision) or any(
         item.status != stored_rows[item.index].status for item in review.items
     )
     review_store.store_review(session, batch, review, stored_rows)
@@ -61,12 +91,7 @@ def commit_batch(
         # The new review must outlive the rollback that follows an error.
         session.commit()
         raise ConflictError("import_review_stale", f"The review of import {batch.id} has changed")
-    selected_items = _select_items(review, selected_indexes)
-    _write_ledger(writer, user, batch, review, selected_items)
-    _resolve_items(session, batch, review, selected_items)
-    batch.status = ImportStatus.COMMITTED
-    batch.committed_at = batch.committed_at or context.clock.get_now()
-    review_store.publish_row_counts(session, batch)
+    return review
 
 
 def finish_review(session: Session, batch: ImportBatchRecord, review: Review) -> None:

@@ -10,7 +10,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from plusvalo.features.imports.fingerprints import Fingerprint
+from plusvalo.features.imports.fingerprints import CASH_TYPES, Fingerprint
 from plusvalo.features.imports.values import Report
 
 # What a row can be when its file states no direction.
@@ -60,6 +60,7 @@ def find_duplicates(
     matcher.match_within_report()
     matcher.match_by_fingerprint()
     matcher.match_across_reports()
+    matcher.match_across_currencies()
     matcher.match_without_isin(asset_ids_with_isin)
     return matcher.duplicates
 
@@ -136,6 +137,29 @@ class _Matcher:
                         yield from _list_base_keys(item, day_offset)
 
             self._match_by_keys(tolerance_by_candidate, get_shifted_keys, _list_base_keys)
+
+    def match_across_currencies(self) -> None:
+        """Match cash that one of the broker's reports converts to the account's base currency."""
+        candidates = [
+            candidate
+            for candidate in self._list_other_reports()
+            if candidate.report
+            and candidate.report.broker == self._report.broker
+            and candidate.fingerprint.type in CASH_TYPES
+        ]
+        currencies = dict.fromkeys(candidate.fingerprint.currency for candidate in candidates)
+
+        def build_key(item: Candidate | RowQuery, currency: str | None) -> Hashable:
+            return item.fingerprint.trade_date, item.asset_id, item.fingerprint.type, currency
+
+        def get_candidate_keys(candidate: Candidate) -> Iterator[Hashable]:
+            yield build_key(candidate, candidate.fingerprint.currency)
+
+        def get_query_keys(query: RowQuery) -> Iterator[Hashable]:
+            own_currency = query.fingerprint.currency
+            return (build_key(query, other) for other in currencies if other != own_currency)
+
+        self._match_by_keys(candidates, get_candidate_keys, get_query_keys)
 
     def match_without_isin(self, asset_ids_with_isin: Collection[UUID]) -> None:
         """Match another report by date, type, size and value where either side has no ISIN."""

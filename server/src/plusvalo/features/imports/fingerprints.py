@@ -10,7 +10,7 @@ from plusvalo.domain.transactions import TransactionDetails
 from plusvalo.domain.values import ZERO
 from plusvalo.statements.rows import AssetReference, StatementRow
 
-_CASH_TYPES = frozenset(
+CASH_TYPES = frozenset(
     {
         "dividend",
         "interest",
@@ -74,7 +74,7 @@ def _compute_fingerprint(
     """Read the fields that rows and details share. Each type of details has only some of them."""
     amount = getattr(record, "amount", None)
     quantity = unit_price = None
-    if record.type not in _CASH_TYPES:
+    if record.type not in CASH_TYPES:
         quantity = getattr(record, "quantity", None)
         unit_price = getattr(record, "unit_price", None)
     elif amount is not None:

@@ -65,7 +65,9 @@ class ImportRowRecord(Base):
     """
 
     __tablename__ = "import_rows"
-    __table_args__ = (Index(None, "batch_id", postgresql_where=text("resolution = 'pending'")),)
+    __table_args__ = (
+        Index(None, "batch_id", "row_index", postgresql_where=text("resolution = 'pending'")),
+    )
 
     batch_id: Mapped[UUID] = mapped_column(
         ForeignKey("import_batches.id", ondelete="CASCADE"), primary_key=True

@@ -97,7 +97,7 @@ def _limit_memory(limit_bytes: int) -> None:
 
 
 def _parse_to_json(content: bytes, broker: Broker | None) -> bytes:
-    return _STATEMENT_ADAPTER.dump_json(parse_statement(content, broker), exclude_defaults=True)
+    return _STATEMENT_ADAPTER.dump_json(parse_statement(content, broker), exclude_none=True)
 
 
 # One pool serves the whole process. Pebble stops it when the interpreter exits.

@@ -1,6 +1,6 @@
 """Decides what each pending row of a batch would do to the ledger. Nothing here does I/O."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID
@@ -17,6 +17,7 @@ from plusvalo.features.imports.market_values import FindPriceEur, apply_market_v
 from plusvalo.features.imports.reviewed_row import ReviewedRow
 from plusvalo.features.imports.row_transactions import build_transactions
 from plusvalo.features.imports.shortfalls import find_rejected_transactions
+from plusvalo.features.imports.transfer_legs import mark_incoming_legs
 from plusvalo.features.imports.values import (
     ErrorDetails,
     ImportFile,
@@ -31,7 +32,10 @@ from plusvalo.statements.rows import AssetReference
 
 @dataclass(frozen=True, kw_only=True)
 class ReviewInputs:
-    """`links` belong to the portfolio's committed batches, and `own_links` to this one."""
+    """`links` belong to the portfolio's committed batches, and `own_links` to this one.
+
+    `repurchase_indexes`, if an earlier review of the same ledger found them, saves a tax replay.
+    """
 
     batch_id: UUID
     portfolio_id: UUID
@@ -40,6 +44,7 @@ class ReviewInputs:
     ledger: Ledger
     links: Sequence[tuple[Report, TransactionLink]]
     own_links: Sequence[TransactionLink]
+    repurchase_indexes: Collection[int] | None
     fx_rates: FxRateTable
     find_price_eur: FindPriceEur
     today: date
@@ -73,6 +78,7 @@ def review_rows(content_by_index: Mapping[int, RowContent], inputs: ReviewInputs
         portfolio_id=inputs.portfolio_id,
         today=inputs.today,
     )
+    mark_incoming_legs(items, ledger.transactions, inputs.portfolio_id, matcher)
     transactions = _reject_shortfalls(items, inputs)
     completed_transactions = _mark_completions(items, transactions, inputs)
     _mark_repurchases(items, replace(ledger, assets=matcher.assets), inputs)
@@ -153,9 +159,11 @@ def _mark_completions(
 
 def _mark_repurchases(items: Sequence[ReviewedRow], ledger: Ledger, inputs: ReviewInputs) -> None:
     new_items = [item for item in items if item.status is ImportRowStatus.NEW]
-    if not any(item.row.type == "buy" for item in new_items):
-        return
-    added = [transaction for item in new_items for transaction in item.transactions]
-    repurchase_ids = find_deferring_purchases(ledger, added, inputs.fx_rates, inputs.today)
-    for item in new_items:
-        item.is_repurchase = item.transaction_id in repurchase_ids
+    if inputs.repurchase_indexes is not None:
+        for item in new_items:
+            item.is_repurchase = item.index in inputs.repurchase_indexes
+    elif any(item.row.type == "buy" for item in new_items):
+        added = [transaction for item in new_items for transaction in item.transactions]
+        repurchase_ids = find_deferring_purchases(ledger, added, inputs.fx_rates, inputs.today)
+        for item in new_items:
+            item.is_repurchase = item.transaction_id in repurchase_ids

@@ -6,7 +6,7 @@ from dataclasses import replace
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Integer, delete, func, literal, select, update
+from sqlalchemy import ARRAY, ColumnElement, Integer, any_, delete, func, literal, select, update
 from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
@@ -68,6 +68,7 @@ def compute_review(
     batch: ImportBatchRecord,
     ledger: Ledger,
     content_by_index: Mapping[int, RowContent],
+    repurchase_indexes: Collection[int] | None = None,
 ) -> Review:
     rows = (content.get_current_row() for content in content_by_index.values())
     symbols = set(filter(None, map(get_coin_symbol, filter(needs_market_value, rows))))
@@ -80,6 +81,7 @@ def compute_review(
         ledger=ledger,
         links=load_links(session, batch.portfolio_id),
         own_links=batch.commit_log.links,
+        repurchase_indexes=repurchase_indexes,
         fx_rates=coin_prices.fx_rates,
         find_price_eur=coin_prices.find_price_eur,
         today=context.clock.get_today(),
@@ -109,8 +111,8 @@ def store_review(
 
 def match_rows(batch_id: UUID, row_indexes: Collection[int]) -> ColumnElement[bool]:
     """Return the condition for `row_indexes`, which may exceed a statement's parameter limit."""
-    indexes = select(func.unnest(literal(list(row_indexes), ARRAY(Integer))))
-    return (ImportRowRecord.batch_id == batch_id) & ImportRowRecord.row_index.in_(indexes)
+    indexes = literal(list(row_indexes), ARRAY(Integer))
+    return (ImportRowRecord.batch_id == batch_id) & (ImportRowRecord.row_index == any_(indexes))
 
 
 def resolve_rows(
