@@ -52,6 +52,16 @@ def test_portfolio_of_another_user_is_not_found(account, other_user):
     assert response.status_code == 404
 
 
+def test_losses_of_a_further_portfolio_are_read_only_after_pro_lapses(account):
+    account.user.set_plan("pro")
+    child_id = account.user.create_portfolio(name="Child", kind="other")
+    account.user.set_plan("free")
+
+    response = account.put_filed_losses(2024, gains="50", portfolioId=child_id)
+
+    assert get_refusal(response) == (403, "pro_required")
+
+
 @pytest.mark.parametrize(
     ("year", "amount", "expected_code"),
     [

@@ -3,7 +3,13 @@
 from decimal import Decimal
 
 from plusvalo.domain.assets import Asset, AssetType
-from plusvalo.domain.tax.arithmetic import EPSILON, allocate_cents, round_amount, use_high_precision
+from plusvalo.domain.tax.arithmetic import (
+    EPSILON,
+    ZERO_EUR,
+    allocate_cents,
+    round_amount,
+    use_high_precision,
+)
 from plusvalo.domain.tax.currencies import convert_denomination
 from plusvalo.domain.tax.lots import Lot
 from plusvalo.domain.tax.orders import Order
@@ -30,15 +36,17 @@ class SaleGains:
     def __init__(self, sale: Order, eur_rate: Decimal, lots: list[Lot]) -> None:
         self._sale = sale
         self._lots = lots
-        self._proceeds = (sale.gross_amount - sale.fees) / eur_rate
+        self._proceeds = sale.gross_amount - sale.fees
         self._costs = self._costs_at_sale_rate = [lot.cost_eur for lot in lots]
-        proceeds = round_amount(self._proceeds)
         cost = cost_at_sale_rate = round_amount(sum(self._costs, ZERO))
+        fx_diff = ZERO_EUR
         if (currency := sale.rate.currency) != "EUR":
+            self._proceeds /= eur_rate
             self._costs_at_sale_rate = [_convert_cost(lot, currency, eur_rate) for lot in lots]
             cost_at_sale_rate = round_amount(sum(self._costs_at_sale_rate, ZERO))
-        gain, fx_diff = proceeds - cost_at_sale_rate, cost_at_sale_rate - cost
-        self.amounts = GainAmounts(proceeds, cost, gain, fx_diff)
+            fx_diff = cost_at_sale_rate - cost
+        proceeds = round_amount(self._proceeds)
+        self.amounts = GainAmounts(proceeds, cost, proceeds - cost_at_sale_rate, fx_diff)
 
     def list_losses(self, *, includes_fx_diff: bool) -> list[LotLoss]:
         """The unrounded gain decides whether a lot loses; the amount is that of its lot line."""

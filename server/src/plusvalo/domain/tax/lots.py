@@ -130,7 +130,7 @@ class LotQueue:
 
     def remove_oldest(self, quantity: Decimal, day: date) -> list[Lot]:
         """Remove and return the oldest `quantity` units, or all units if there are fewer."""
-        lots = self.lots
+        lots, candidates = self.lots, self._candidates
         removed_lots: list[Lot] = []
         remaining = quantity
         self._partly_removed_lot = None
@@ -138,14 +138,13 @@ class LotQueue:
             lot = lots[0]
             if lot.quantity > remaining:
                 self._partly_removed_lot = lot
-                lot = lot.remove_units(remaining)
+                lot, remaining = lot.remove_units(remaining), ZERO
             else:
-                lots.popleft()
+                remaining -= lots.popleft().quantity
                 self._closed.append((day, lot.order))
-                if self._candidates and self._candidates[0] is lot:
-                    self._candidates.popleft()
+                if candidates and candidates[0] is lot:
+                    candidates.popleft()
             removed_lots.append(lot)
-            remaining -= lot.quantity
             if lot.matched_quantity:
                 self.matched_quantity -= lot.matched_quantity
         self.quantity = self.quantity - quantity if lots else ZERO
@@ -216,7 +215,7 @@ class LotQueue:
         scheduled = self._scheduled
         while scheduled and scheduled[0][0].order.trade_date <= window.block_until:
             lot, unit_scale = scheduled[0]
-            yield lot, unit_scale / self._unit_scale
+            yield lot, ONE if unit_scale == self._unit_scale else unit_scale / self._unit_scale
             scheduled.popleft()
         if remainder_lot is not None:
             yield remainder_lot, ONE

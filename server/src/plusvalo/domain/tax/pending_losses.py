@@ -3,9 +3,9 @@
 from bisect import insort
 from collections import deque
 from collections.abc import Iterable
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from operator import attrgetter
-from typing import NamedTuple
 
 from plusvalo.domain.tax.arithmetic import EPSILON, round_amount
 from plusvalo.domain.tax.orders import Order
@@ -14,10 +14,12 @@ from plusvalo.domain.values import ZERO
 _get_sale_index = attrgetter("sale.index")
 
 
-class LotLoss(NamedTuple):
+@dataclass(slots=True)
+class LotLoss:
     """The loss of `sold_quantity` units of one lot in `sale`.
 
-    `quantity` is the same number of units after later splits and conversions.
+    `quantity` is the same number of units after later splits and conversions. Copies of a queue
+    share their losses, so a loss is replaced and never changed.
     """
 
     sale: Order
@@ -38,7 +40,7 @@ class LotLoss(NamedTuple):
         return LotLoss(self.sale, sold_quantity, quantity, loss_eur), remainder
 
     def rescale_units(self, ratio: Decimal) -> "LotLoss":
-        return self._replace(quantity=self.quantity * ratio)
+        return replace(self, quantity=self.quantity * ratio)
 
 
 def remove_first_units(losses: deque[LotLoss], quantity: Decimal) -> list[LotLoss]:

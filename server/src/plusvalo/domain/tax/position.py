@@ -61,11 +61,13 @@ class Position:
 
     def sell_units(self, order: Order) -> Sale:
         """Sell the oldest units (art. 37.2) and apply the two-month rule."""
-        issues = order.issues
+        issues = list(order.issues)
         if order.quantity > self.queue.quantity * _QUANTITY_TOLERANCE_FACTOR:
-            issues += (Issue(IssueKind.MISSING_PURCHASE, order.fills[0]),)
+            issues.append(Issue(IssueKind.MISSING_PURCHASE, order.fills[0]))
         lots = self.queue.remove_oldest(order.quantity, order.trade_date)
-        issues += tuple([issue for lot in lots for issue in lot.issues])
+        for lot in lots:
+            if lot.issues:
+                issues += lot.issues
 
         eur_rate = order.rate.eur_rate
         gains, losses, withholding_eur = None, [], ZERO_EUR
@@ -88,7 +90,7 @@ class Position:
             lots[0].order.fills[0] if lots else None,
             gains.list_lots if gains else partial(list_lots_without_amounts, lots),
             apply_wash_rule(order, losses, self._window_rule, self.queue, self.pending),
-            issues,
+            tuple(issues),
         )
 
     def rescale_units(self, rescaling: Rescaling) -> None:

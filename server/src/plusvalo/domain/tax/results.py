@@ -4,7 +4,7 @@ Every `_eur` amount is in cents precision. A replay creates these by the ten tho
 named tuples, which are immutable and several times cheaper to create than frozen dataclasses.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
@@ -209,7 +209,7 @@ class OpenLot(NamedTuple):
     cost_eur: Decimal | None
 
 
-def has_unknown_amount(issues: tuple[Issue, ...]) -> bool:
+def has_unknown_amount(issues: Iterable[Issue]) -> bool:
     return any(
         issue.kind in (IssueKind.MISSING_RATE, IssueKind.MISSING_PURCHASE) for issue in issues
     )

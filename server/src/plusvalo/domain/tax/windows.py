@@ -44,7 +44,7 @@ class WashWindow:
     @property
     def loss_at_stake_eur(self) -> Decimal:
         """The part of the loss that a purchase could still defer."""
-        if self.days_left is None:
+        if self.today > self.wash.window.block_until:
             return ZERO_EUR
         return self.wash.loss_eur - self.wash.deferred_loss_eur
 
@@ -56,12 +56,13 @@ class WashWindow:
 
 def list_wash_windows(sales: Iterable[Sale], today: date) -> list[WashWindow]:
     """Return the active windows by their last day, then the others, newest sale first."""
-    windows = [
-        WashWindow(sale, sale.wash, today) for sale in sales if sale.wash and sale.wash.loss_eur
-    ]
-    active_windows = [window for window in windows if window.is_active]
-    other_windows = [window for window in reversed(windows) if not window.is_active]
-    return sorted(active_windows, key=attrgetter("block_until")) + other_windows
+    active_windows: list[WashWindow] = []
+    other_windows: list[WashWindow] = []
+    for sale in sales:
+        if sale.wash and sale.wash.loss_eur:
+            window = WashWindow(sale, sale.wash, today)
+            (active_windows if window.is_active else other_windows).append(window)
+    return sorted(active_windows, key=attrgetter("block_until")) + other_windows[::-1]
 
 
 def find_last_sensitive_day(sale: Sale) -> date | None:

@@ -7,8 +7,10 @@ from fastapi import APIRouter, Query
 
 from plusvalo.core.errors import ApiError
 from plusvalo.core.pagination import Page, PageDependency
+from plusvalo.features.auth.dependencies import UserDependency
 from plusvalo.features.ledger.dependencies import SnapshotDependency, WriterDependency
 from plusvalo.features.ledger.reader import get_asset, get_transaction
+from plusvalo.features.ledger.validation import require_editable_portfolio
 from plusvalo.features.tax import filed_losses, report_router
 from plusvalo.features.tax.dependencies import (
     CalculationDependency,
@@ -78,10 +80,13 @@ def list_filed_losses(
 def save_filed_losses(
     year: YearPath,
     body: FiledLossInput,
+    user: UserDependency,
     writer: WriterDependency,
     portfolio_id: PortfolioIdQuery = None,
 ) -> None:
     if year >= writer.today.year:
         raise ApiError("tax_year_not_ended", f"year {year} has no filed return yet", year=str(year))
     scope_id = resolve_scope_id(writer.ledger, portfolio_id)
+    if scope_id is not None:
+        require_editable_portfolio(writer.ledger, user, scope_id)
     filed_losses.store_filed_losses(writer, scope_id, year, body)
