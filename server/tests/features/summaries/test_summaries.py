@@ -105,6 +105,19 @@ def test_summary_states_the_years_result_and_the_open_window(holder, summarizer)
     assert [segment["value"] for segment in segments] == ["-100.00", "100.00", "2027-02-10"]
 
 
+def test_tax_is_omitted_while_an_exchange_rate_is_missing(holder, summarizer):
+    portfolio_id = holder.get_json("/portfolios")["items"][0]["id"]
+    asset_id = holder.get_json("/assets")["items"][0]["id"]
+    dividend = {"type": "dividend", "assetId": asset_id, "tradeDate": "2026-06-01", "amount": "50"}
+    for currency in ("EUR", "TWD"):
+        holder.create_transaction(portfolio_id, {**dividend, "currency": currency})
+
+    generate_summaries(holder)
+
+    [(figures, _)] = summarizer.calls
+    assert "estimated_tax" not in [figure.name for figure in figures]
+
+
 def test_fourth_summary_of_a_month_is_refused(holder):
     assert generate_summaries(holder, 3)["remainingCount"] == 0
 

@@ -18,6 +18,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
+from plusvalo.core.errors import UnauthorizedError
 from plusvalo.features.alerts.due_users import DueUser, list_due_users
 from plusvalo.features.alerts.evaluation import Evaluation, evaluate_user
 from plusvalo.features.alerts.feed import store_alerts
@@ -64,9 +65,12 @@ def _evaluate_batch(
             )
         except SQLAlchemyError:
             raise
-        except Exception as error:
+        except UnauthorizedError:
+            # The account has been deleted since it was selected.
+            continue
+        except Exception:
             # One user's failure must not withhold the others' alerts. That user stays due.
-            logger.error("Evaluating user_id=%s failed with %s", user.id, type(error).__name__)
+            logger.exception("Evaluating user_id=%s failed", user.id)
     return evaluations
 
 

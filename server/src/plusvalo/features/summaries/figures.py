@@ -11,6 +11,7 @@ from plusvalo.domain.performance.dividends import sum_payments
 from plusvalo.domain.performance.tracker import Tracker
 from plusvalo.domain.performance.valuation import PositionFigures, Valuation, sum_positions
 from plusvalo.domain.tax.calculation import TaxCalculation
+from plusvalo.domain.tax.results import Payment, Sale
 from plusvalo.domain.tax.windows import list_wash_windows
 from plusvalo.domain.values import ZERO, format_decimal
 from plusvalo.features.summaries.schemas import SegmentType, SummarySegment
@@ -82,6 +83,7 @@ def collect_figures(tracker: Tracker, calculation: TaxCalculation) -> list[Figur
         *_list_holding_values(valuation),
         ("forecast_dividends", sum_payments(tracker.forecast_dividends()).gross_eur or None),
         *_list_tax_values(calculation),
+        *_list_window_values(calculation),
     ]
     return [Figure(name, *_DEFINITIONS[name], value) for name, value in values if value is not None]
 
@@ -136,10 +138,18 @@ def _list_holding_values(valuation: Valuation) -> _NamedValues:
 
 
 def _list_tax_values(calculation: TaxCalculation) -> _NamedValues:
-    assessment = calculation.assess_year(calculation.today.year)
+    """Yield nothing if a line has unknown amounts, because the totals would be incomplete."""
+    year = calculation.today.year
+    lines: list[Sale | Payment] = [*calculation.list_sales(year), *calculation.list_payments(year)]
+    if any(line.amounts is None for line in lines):
+        return
+    assessment = calculation.assess_year(year)
     yield "dividends", assessment.totals.dividends_eur or None
     yield "realised_gain", assessment.totals.taxable_gain_eur or None
     yield "estimated_tax", assessment.tax_eur or None
+
+
+def _list_window_values(calculation: TaxCalculation) -> _NamedValues:
     windows = list_wash_windows(calculation.replay.sales, calculation.today)
     if active_windows := [window for window in windows if window.is_active]:
         # The windows are sorted by their last day, so each asset keeps its latest.
