@@ -60,9 +60,10 @@ def test_plan_change_publishes_an_event(user, app_store, context):
         {"environment": "Sandbox"},
         {"environment": "Xcode"},
         {"signedDate": 10**30},
+        {"signedDate": "0001-01-01T00:00:00+10:00"},
     ],
 )
-def test_transaction_of_another_product_is_refused(user, app_store, fields):
+def test_transaction_with_an_invalid_field_is_refused(user, app_store, fields):
     response = submit_receipt(user, app_store.sign_transaction(**fields))
 
     assert get_refusal(response) == (422, "invalid_receipt")

@@ -5,7 +5,7 @@ The tables are found through their foreign keys, so a new table is exported with
 
 import dataclasses
 from collections.abc import Iterable, Iterator
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
 from uuid import UUID
@@ -74,7 +74,7 @@ def _convert_fields(fields: Iterable[tuple[str, object]]) -> dict[str, object]:
 def _convert_value(value: object) -> object:
     """Apply the API's conventions: camelCase field names and decimals without an exponent."""
     match value:
-        case None | str() | int():
+        case None | str() | int() | UUID() | date():
             return value
         case Decimal():
             return format_decimal(value)

@@ -14,6 +14,7 @@ from plusvalo.providers.receipts.protocol import Purchase
 
 
 def update_plan(session: Session, user_id: UUID) -> None:
+    # FOR NO KEY UPDATE, which does not wait for the foreign key locks of concurrent receipts.
     user = session.get_one(
         UserRecord, user_id, with_for_update={"key_share": True}, populate_existing=True
     )

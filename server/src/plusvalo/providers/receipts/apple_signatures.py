@@ -18,6 +18,7 @@ _LEAF_MARKER_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 _INTERMEDIATE_MARKER_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 
 _VERIFICATION_ERRORS = (
+    OverflowError,
     ValueError,
     jwt.PyJWTError,
     verification.VerificationError,
