@@ -58,7 +58,7 @@ class SaleGains:
         if min(exact_gains) >= _LOSS_THRESHOLD:
             return []
         gains = allocate_cents(total, exact_gains)
-        if min(gains) >= ZERO:
+        if total >= ZERO and min(gains) >= ZERO:
             return []
         return [
             LotLoss(self._sale, lot.quantity, lot.quantity, -gains[index])

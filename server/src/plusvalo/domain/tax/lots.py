@@ -3,6 +3,7 @@
 from bisect import insort
 from collections import deque
 from collections.abc import Iterator
+from copy import copy
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -92,18 +93,17 @@ class LotQueue:
         self._candidates: deque[Lot] = deque()
         # Purchases that the replay has not reached, each with the unit scale of its date.
         self._scheduled: deque[tuple[Lot, Decimal]] = deque()
-        # The date on which each closed lot left, and its order.
-        self._closed: list[tuple[date, Order]] = []
+        # The order whose lot was closed last, that date, and the last such date of another order.
+        self._last_closed_order: Order | None = None
+        self._last_closing_date = self._previous_closing_date = date.min
         self._partly_removed_lot: Lot | None = None
 
     def copy(self) -> "LotQueue":
         """Return an independent copy of a queue that has no scheduled purchase left."""
-        queue = LotQueue()
+        queue = copy(self)
         queue.lots = deque(lot.copy() for lot in self.lots)
-        queue.quantity = self.quantity
-        queue.matched_quantity = self.matched_quantity
         queue._candidates = deque(lot for lot in queue.lots if lot.is_purchase)
-        queue._closed = self._closed.copy()
+        queue._scheduled = deque()
         return queue
 
     def schedule_purchase(self, lot: Lot, unit_scale: Decimal) -> None:
@@ -141,7 +141,9 @@ class LotQueue:
                 lot, remaining = lot.remove_units(remaining), ZERO
             else:
                 remaining -= lots.popleft().quantity
-                self._closed.append((day, lot.order))
+                if lot.order is not self._last_closed_order:
+                    self._previous_closing_date = self._last_closing_date
+                self._last_closed_order, self._last_closing_date = lot.order, day
                 if candidates and candidates[0] is lot:
                     candidates.popleft()
             removed_lots.append(lot)
@@ -224,7 +226,6 @@ class LotQueue:
         """Return whether all units held since `window_start` come from one purchase."""
         if not self.lots or self.lots[0].order is not self.lots[-1].order:
             return False
-        for closing_date, order in reversed(self._closed):
-            if order is not self.lots[0].order:
-                return closing_date < window_start
-        return True
+        if self._last_closed_order is self.lots[0].order:
+            return self._previous_closing_date < window_start
+        return self._last_closing_date < window_start

@@ -67,10 +67,17 @@ def build_orders(scope: TaxScope, rates: RateResolver) -> list[Order | None]:
     """Return, for each transaction of `scope`, the order that takes effect there, if any."""
     orders: list[Order | None] = [None] * len(scope.transactions)
     fills_by_key: defaultdict[Hashable, list[Order]] = defaultdict(list)
+    joint_fractions = {
+        portfolio.id: portfolio.ownership_fraction
+        for portfolio in scope.portfolios.values()
+        if portfolio.ownership_fraction != ONE
+    }
     for index, transaction in enumerate(scope.transactions):
         trade = transaction.details
         if isinstance(trade, Trade):
-            ownership = scope.portfolios[transaction.portfolio_id].ownership_fraction
+            ownership = (
+                joint_fractions.get(transaction.portfolio_id, ONE) if joint_fractions else ONE
+            )
             order = build_order(index, transaction, trade, ownership, rates)
             key = _get_order_key(transaction, trade)
             if key is None:

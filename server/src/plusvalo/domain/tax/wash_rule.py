@@ -45,22 +45,26 @@ def apply_wash_rule(
         return None
     window = compute_window(rule, sale.trade_date)
     loss_quantity, loss_eur = _sum_losses(losses)
+    # With losses pending, a repurchase also makes the gaining units no definitive sale.
     tested_quantity = sale.quantity if pending.losses else loss_quantity
 
     replacements, unmatched_quantity = lots.match_replacements(tested_quantity, window)
 
+    # Each unmatched unit is a definitive sale and releases the loss of one pending unit.
     releases: tuple[Release, ...] = ()
     if unmatched_quantity and pending.losses:
         is_definitive_exit = not replacements and not lots.quantity
         released_quantity = pending.quantity if is_definitive_exit else unmatched_quantity
         releases = _group_by_sale(pending.remove_oldest(released_quantity))
 
+    # As many losing units as were matched are deferred, starting from the newest.
     matched_quantity = tested_quantity - unmatched_quantity
-    deferred_quantity, deferred_loss_eur = loss_quantity, loss_eur
+    deferred, deferred_quantity, deferred_loss_eur = losses, loss_quantity, loss_eur
     if matched_quantity < loss_quantity:
-        losses = remove_first_units(deque(reversed(losses)), matched_quantity)[::-1]
-        deferred_quantity, deferred_loss_eur = _sum_losses(losses)
-    pending.append_losses(losses, deferred_quantity)
+        deferred = remove_first_units(deque(reversed(losses)), matched_quantity)[::-1]
+        deferred_quantity, deferred_loss_eur = _sum_losses(deferred)
+    if deferred:
+        pending.append_losses(deferred, deferred_quantity)
 
     return WashResult(
         window,
