@@ -10,6 +10,7 @@ import {
   ScreenList,
   SectionTitle,
 } from '@/components';
+import { PushPermissionNotice } from '@/components/alerts/PushPermissionNotice';
 import { Footnote } from '@/components/tax/Footnote';
 import { useReportParams } from '@/components/tax/navigation';
 import { LossSaleCard } from '@/components/tax/windows/LossSaleCard';
@@ -34,7 +35,11 @@ export default function LossSalesScreen(): ReactElement {
             <LossSaleCard washWindow={item} />
           </Column>
         )}
-        header={<QueryState query={query} />}
+        header={
+          <QueryState query={query}>
+            {(windows) => windows.some(({ isActive }) => isActive) && <PushPermissionNotice />}
+          </QueryState>
+        }
         empty={
           <EmptyState
             icon="calendar-check-outline"

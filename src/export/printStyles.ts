@@ -24,13 +24,13 @@ mark { margin-left: 8pt; padding: 1pt 5pt; background: ${tones.negative.tint}; c
 .tables { margin: 0 -9pt; }
 .table { padding: 0 9pt; }
 .table.narrow { display: inline-block; width: 50%; vertical-align: top; }
-.table.short, tr { break-inside: avoid; }
-table { width: 100%; border-collapse: collapse; font-size: 8pt; font-variant-numeric: tabular-nums; }
+.table.short, section, tr { break-inside: avoid; }
+table { width: 100%; border-collapse: collapse; font-size: 8pt; line-height: 1.15; font-variant-numeric: tabular-nums; }
 th, td { padding: 2pt 4pt; text-align: left; }
 th { background: ${tones.accent.tint}; font-size: 7.5pt; vertical-align: bottom; }
 th.title { padding: 8pt 0 3pt; background: none; font-size: 10pt; }
 td { border-bottom: 0.5pt solid ${colors.divider}; vertical-align: top; white-space: nowrap; }
-td.text { max-width: 220pt; white-space: normal; overflow-wrap: break-word; }
+td.text { max-width: 260pt; white-space: normal; overflow-wrap: break-word; }
 .money, .number, .percent { text-align: right; }
 tr.total { break-before: avoid; }
 tr.total td { border-top: 1.5pt solid ${colors.outline}; border-bottom: none; font-weight: 700; }

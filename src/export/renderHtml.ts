@@ -71,8 +71,10 @@ function renderSection(
   { title, paragraphs = [], tables = [] }: Section,
   options: RenderOptions,
 ): string {
+  const text = `<h2>${escapeHtml(title)}</h2>${renderParagraphs(paragraphs)}`;
+  if (tables.length === 0) return `<section>${text}</section>`;
   const content = tables.map((table) => renderTable(table, options)).join('');
-  return `<h2>${escapeHtml(title)}</h2>${renderParagraphs(paragraphs)}<div class="tables">${content}</div>`;
+  return `${text}<div class="tables">${content}</div>`;
 }
 
 function renderCallout({ severity, title, lines }: Callout): string {

@@ -32,27 +32,21 @@ export function getCountryName(countryCode: string | null, { t }: ReportLocale):
 }
 
 export function describeQuantity(quantity: string, { t, format }: ReportLocale): string {
-  return t('figures.units', { quantity: format.formatQuantity(quantity) });
+  const text = format.formatQuantity(quantity);
+  return text === '1' ? t('figures.oneUnit') : t('figures.units', { quantity: text });
 }
 
 /** Returns the empty string for an amount in euros. */
-export function describeRateSource(
-  { source, fixingDate }: AppliedRateResponse,
+export function describeRate(
+  { source, currency, eurRate, fixingDate }: AppliedRateResponse,
   { t, format }: ReportLocale,
 ): string {
   if (source === 'euro') return '';
-  if (source !== 'previous_fixing') return t(`rates.${source}`);
-  return t('rates.previous_fixing', { date: format.formatDate(fixingDate, 'numeric') });
-}
-
-/** Returns the empty string for an amount in euros. */
-export function describeRate(rate: AppliedRateResponse, locale: ReportLocale): string {
-  const source = describeRateSource(rate, locale);
-  if (rate.source === 'euro' || rate.eurRate === null) return source;
-  return locale.t('rates.line', {
-    rate: locale.format.formatNumber(rate.eurRate, { minimumFractionDigits: 2 }),
-    currency: rate.currency,
-    source,
+  if (eurRate === null) return t('rates.missing');
+  return t('rates.line', {
+    rate: format.formatNumber(eurRate, { minimumFractionDigits: 2 }),
+    currency,
+    source: t(`rates.${source}`, { date: format.formatDate(fixingDate, 'numeric') }),
   });
 }
 

@@ -1,5 +1,5 @@
 import type { AppliedRateResponse, TaxExportResponse } from '@/api/generated';
-import { describeRateSource, type ReportLocale } from '@/report/reportText';
+import type { ReportLocale } from '@/report/reportText';
 
 import { type ColumnDefinition, defineColumn } from '../documentModel';
 
@@ -36,6 +36,16 @@ export function defineSaleColumns<Item>(
     defineColumn(t('figures.saleDate'), 'date', (item) => getSale(item).saleDate),
     defineColumn(t('export.columns.asset'), 'text', (item) => getSale(item).assetName, totalLabel),
   ];
+}
+
+/** Short enough for a narrow column. The note of the sales section explains the date. */
+function describeRateSource(
+  { source, fixingDate }: AppliedRateResponse,
+  { t, format }: ReportLocale,
+): string | null {
+  if (source === 'euro') return null;
+  if (source !== 'previous_fixing') return t(`rates.${source}`);
+  return `${t('rates.ecb')}\u00a0${format.formatDate(fixingDate, 'numeric')}`;
 }
 
 export function defineRateColumns(

@@ -1,4 +1,5 @@
 import type { DeferredLossResponse } from '@/api/generated';
+import { isNonZero } from '@/report/amounts';
 import { listCarriedLossGroups } from '@/report/carriedLosses';
 import { joinCaption } from '@/report/reportText';
 
@@ -7,6 +8,10 @@ import { defineSaleColumns, type ExportContext } from './exportContext';
 
 function getDeferringSale({ loss }: { loss: DeferredLossResponse }): DeferredLossResponse {
   return loss;
+}
+
+function hasChangedInYear(loss: DeferredLossResponse, year: number): boolean {
+  return loss.saleDate.startsWith(String(year)) || isNonZero(loss.releasedLossEur);
 }
 
 function buildLedgerTable(context: ExportContext): Table {
@@ -32,8 +37,9 @@ function buildLedgerTable(context: ExportContext): Table {
 }
 
 function buildBlockingPurchaseTable(context: ExportContext): Table {
-  const { t, deferredLosses } = context;
-  const purchases = deferredLosses.flatMap((loss) =>
+  const { t, report, deferredLosses } = context;
+  const changedLosses = deferredLosses.filter((loss) => hasChangedInYear(loss, report.year));
+  const purchases = changedLosses.flatMap((loss) =>
     loss.blockingPurchases.map((purchase) => ({ ...purchase, loss })),
   );
   return buildTable(t('deferred.blockedBy'), purchases, [
@@ -57,8 +63,11 @@ function buildReleaseTable(context: ExportContext): Table {
 }
 
 export function buildDeferredLossSection(context: ExportContext): Section {
+  const { t, report, deferredLosses } = context;
+  const listsAllPurchases = deferredLosses.every((loss) => hasChangedInYear(loss, report.year));
   return {
-    title: context.t('deferred.title'),
+    title: t('deferred.title'),
+    paragraphs: listsAllPurchases ? [] : [t('export.earlierPurchasesNote')],
     tables: [
       buildLedgerTable(context),
       buildBlockingPurchaseTable(context),

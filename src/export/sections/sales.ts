@@ -36,20 +36,21 @@ function buildSaleTable(context: ExportContext): Table {
   ]);
 }
 
+/** Has no total row, as the report's totals include sales of rights, which have no lots. */
 function buildLotTable(context: ExportContext): Table {
-  const { t, report, sales } = context;
+  const { t, sales } = context;
   const lots = sales.flatMap((sale) => sale.lots.map((lot) => ({ ...lot, sale })));
   return buildTable(t('sales.lots'), lots, [
-    ...defineSaleColumns(context, (lot: { sale: SaleResponse }) => lot.sale, t('export.total')),
+    ...defineSaleColumns(context, (lot: { sale: SaleResponse }) => lot.sale),
     defineColumn(t('figures.purchaseDate'), 'date', (lot) => lot.purchaseDate),
     defineColumn(t('export.columns.portfolio'), 'text', (lot) => lot.portfolioName),
     defineColumn(t('figures.quantity'), 'number', (lot) => lot.quantity),
     defineColumn(t('export.columns.cost'), 'money', (lot) => lot.cost),
     ...defineRateColumns(context),
-    defineColumn(t('figures.costAtPurchaseRate'), 'money', (lot) => lot.costEur, report.costEur),
-    defineColumn(t('figures.proceeds'), 'money', (lot) => lot.proceedsEur, report.proceedsEur),
-    defineColumn(t('figures.gain'), 'money', (lot) => lot.gainEur, report.gainEur),
-    defineColumn(t('figures.fxDiff'), 'money', (lot) => lot.fxDiffEur, report.fxDiffEur),
+    defineColumn(t('figures.costAtPurchaseRate'), 'money', (lot) => lot.costEur),
+    defineColumn(t('figures.proceeds'), 'money', (lot) => lot.proceedsEur),
+    defineColumn(t('figures.gain'), 'money', (lot) => lot.gainEur),
+    defineColumn(t('figures.fxDiff'), 'money', (lot) => lot.fxDiffEur),
   ]);
 }
 

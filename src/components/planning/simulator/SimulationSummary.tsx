@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import type { SaleSimulationResponse } from '@/api/generated';
 import { Amount, Card, Column, Divider, LabelValue, Text } from '@/components';
 import { AmountLine } from '@/components/tax/AmountLine';
-import { getSign, useFormat } from '@/format';
+import { getSign } from '@/format';
 import { useTranslation } from '@/i18n';
 import { negateAmount } from '@/report/amounts';
+import { describeQuantity, useReportLocale } from '@/report/reportText';
 
 import { CarryForwardChangeLine } from '../CarryForwardChangeLine';
 import { PriceLine } from '../PriceLine';
@@ -16,7 +17,8 @@ export function SimulationSummary({
   simulation: SaleSimulationResponse;
 }): ReactElement {
   const { t } = useTranslation('planning');
-  const { formatMoney, formatPercent, formatQuantity } = useFormat();
+  const locale = useReportLocale();
+  const { formatMoney, formatPercent } = locale.format;
   const { before, after, marketPrice, ownershipFraction, taxChangeEur } = simulation;
   const isSaving = getSign(taxChangeEur) < 0;
 
@@ -28,7 +30,7 @@ export function SimulationSummary({
   return (
     <Card testID="simulation">
       <Text role="heading" variant="subheading">
-        {t('simulator.result', { quantity: formatQuantity(simulation.quantity) })}
+        {t('simulator.result', { units: describeQuantity(simulation.quantity, locale) })}
       </Text>
       <Column accessible aria-live="polite" gap="xxs">
         <Text variant="label">

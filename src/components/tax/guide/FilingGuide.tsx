@@ -48,7 +48,7 @@ export function FilingGuide({ report, scope }: ReportProps): ReactElement {
     <>
       <QueryState query={query} />
       <Footnote text={`${t('guide.help', { formYear })} ${describeCoverage(report, locale)}`} />
-      {formYear !== year && <Notice message={t('guide.otherForm', { year, formYear })} />}
+      {formYear !== year && <Notice message={t('guide.otherForm', { year })} />}
       <ReportNotices report={report} scope={scope} severity="provisional" />
     </>
   );

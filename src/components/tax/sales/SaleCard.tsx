@@ -1,8 +1,17 @@
 import type { ReactElement } from 'react';
 
 import type { SaleResponse } from '@/api/generated';
-import { Amount, AssetMonogram, Button, ExpandableCard, Pill, PillRow } from '@/components';
-import { EntityRow } from '@/components/tracker/EntityRow';
+import {
+  Amount,
+  AssetMonogram,
+  Button,
+  Column,
+  ExpandableCard,
+  Pill,
+  PillRow,
+  Row,
+  Text,
+} from '@/components';
 import { isNonZero } from '@/report/amounts';
 import { describeQuantity, joinCaption, useReportLocale } from '@/report/reportText';
 import { useIsCompact } from '@/theme';
@@ -36,21 +45,24 @@ function SaleSummary({ sale }: { sale: SaleResponse }): ReactElement {
   const locale = useReportLocale();
   const { t, format } = locale;
   const isCompact = useIsCompact();
+  const size = sale.kind === 'rights' ? t('sales.rights') : describeQuantity(sale.quantity, locale);
   const isMissingData = sale.gainEur === null;
   const isDeferred = isNonZero(sale.deferredLossEur);
   const isReleasing = isNonZero(sale.releasedLossEur);
   return (
     <>
-      <EntityRow
-        leading={!isCompact && <AssetMonogram name={sale.assetName} type={sale.assetType} />}
-        title={sale.assetName}
-        subtitle={joinCaption(
-          format.formatDate(sale.saleDate, 'dayMonth'),
-          sale.kind === 'rights' ? t('sales.rights') : describeQuantity(sale.quantity, locale),
-        )}
-      >
+      <Row align="flex-start">
+        {!isCompact && <AssetMonogram name={sale.assetName} type={sale.assetType} />}
+        <Column fill gap="xxs">
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {sale.assetName}
+          </Text>
+          <Text variant="caption">
+            {joinCaption(format.formatDate(sale.saleDate, 'dayMonth'), size)}
+          </Text>
+        </Column>
         <Amount value={sale.gainEur} kind="change" />
-      </EntityRow>
+      </Row>
       <AmountLine label={t('figures.fxDiff')} value={sale.fxDiffEur} kind="change" isOptional />
       {(isMissingData || isDeferred || isReleasing) && (
         <PillRow>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TaxBandResponse, TaxReportResponse } from '@/api/generated';
 import { Amount, Column, ExpandableCard, Pill, Row, Text } from '@/components';
@@ -8,6 +9,9 @@ import { describeBandRange, useReportLocale } from '@/report/reportText';
 import { AmountLine } from '../AmountLine';
 import { BandBar } from './BandBar';
 import { BandPosition } from './BandPosition';
+
+/** The width that `ExpandableCard` reserves beside its summary. */
+const CHEVRON_COLUMN_WIDTH = 30;
 
 export function EstimatedTaxCard({ report }: { report: TaxReportResponse }): ReactElement {
   const { t } = useReportLocale();
@@ -34,8 +38,10 @@ export function EstimatedTaxCard({ report }: { report: TaxReportResponse }): Rea
               variant="figureLarge"
             />
           </Column>
-          <BandBar report={report} />
-          <BandPosition summary={report} />
+          <Column style={styles.fullWidth}>
+            <BandBar report={report} />
+            <BandPosition summary={report} />
+          </Column>
         </Column>
       }
     >
@@ -64,3 +70,7 @@ function BandLine({ band }: { band: TaxBandResponse }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { marginRight: -CHEVRON_COLUMN_WIDTH },
+});
