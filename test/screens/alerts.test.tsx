@@ -1,0 +1,199 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { HttpError, InMemoryApi } from '../api';
+import { buildAlert, buildAlertRule } from '../api/fixtures/alerts';
+import { buildAsset } from '../api/fixtures/ledger';
+import { completePurchase } from '../purchase';
+import { advanceTime, renderApp } from '../renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+const LOSS_NOTICE = buildAlert({
+  id: 'alert-2',
+  kind: 'window_opened',
+  subjectName: 'Otra SA',
+  lossEur: '200.00',
+  blockUntil: '2027-02-15',
+});
+
+function createApi(plan: 'free' | 'pro' = 'pro') {
+  const api = new InMemoryApi();
+  api.state.auth.account.plan = plan;
+  api.state.ledger.assets.push(buildAsset());
+  api.state.alerts.feed.push(buildAlert(), { ...LOSS_NOTICE });
+  api.state.alerts.rules.push(buildAlertRule());
+  return api;
+}
+
+async function pressControl(app: App, role: 'button' | 'radio' | 'switch', name: string | RegExp) {
+  await app.user.press(await screen.findByRole(role, { name }));
+  await advanceTime(1000);
+}
+
+async function renderRules(api = createApi()) {
+  const app = await renderApp({ api, url: '/alerts' });
+  await pressControl(app, 'radio', 'Mis alertas');
+  return app;
+}
+
+describe('Alert feed', () => {
+  it('shows the unread count on the tab', async () => {
+    await renderApp({ api: createApi(), url: '/settings' });
+
+    expect(
+      await within(screen.getByRole('tab', { name: /Alertas/ })).findByText('2'),
+    ).toBeVisible();
+  });
+
+  it('states the last day of a window', async () => {
+    await renderApp({ api: createApi('free'), url: '/alerts' });
+
+    expect(await screen.findByText(/hasta el 15.feb.+2027, incluido.+200,00/)).toBeVisible();
+  });
+
+  it('hides prices and losses in privacy mode', async () => {
+    await renderApp({ api: createApi(), url: '/alerts', settings: { isPrivacyModeOn: true } });
+
+    expect(await screen.findByText(/Cotizó a ••••/)).toBeVisible();
+    expect(screen.queryByText(/€/)).toBeNull();
+  });
+
+  it('opens the asset of an alert and marks only that alert as read', async () => {
+    const app = await renderApp({ api: createApi(), url: '/alerts' });
+
+    await pressControl(app, 'button', /Ejemplo SA/);
+
+    expect(app.getPathname()).toBe('/asset/asset-1');
+    expect(app.api.state.alerts.feed.map(({ isRead }) => isRead)).toEqual([true, false]);
+  });
+
+  it('marks all alerts as read', async () => {
+    const app = await renderApp({ api: createApi(), url: '/alerts' });
+    expect(await screen.findAllByText('Nuevo')).toHaveLength(2);
+
+    await pressControl(app, 'button', 'Marcar como leídos');
+
+    expect(screen.queryByText('Nuevo')).toBeNull();
+  });
+});
+
+describe('Alert rules', () => {
+  it('pauses a rule', async () => {
+    const app = await renderRules();
+
+    await pressControl(app, 'switch', /Ejemplo SA/);
+
+    expect(screen.getByText(/En pausa/)).toBeVisible();
+  });
+
+  it('shows a failed pause and keeps the switch on', async () => {
+    const app = await renderRules();
+    app.api.handlers.setAlertRuleActive = () => {
+      throw new HttpError(500, 'internal_error');
+    };
+
+    await pressControl(app, 'switch', /Ejemplo SA/);
+
+    expect(screen.getByText(/El servidor ha fallado/)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: /Ejemplo SA/ })).toBeChecked();
+  });
+
+  it('pauses the anomaly feed', async () => {
+    const app = await renderRules();
+
+    await pressControl(app, 'switch', 'Anomalías');
+
+    expect(screen.getByRole('switch', { name: 'Anomalías' })).not.toBeChecked();
+  });
+
+  it('lists an edited rule with its new condition', async () => {
+    const app = await renderRules();
+    await pressControl(app, 'button', /Ejemplo SA/);
+    await pressControl(app, 'button', 'Editar');
+
+    await pressControl(app, 'radio', 'Baja');
+    await pressControl(app, 'button', 'Guardar');
+
+    expect(screen.getByText(/Si baja a 120,00/)).toBeVisible();
+  });
+
+  it('deletes a rule after confirmation', async () => {
+    const app = await renderRules();
+    await pressControl(app, 'button', /Ejemplo SA/);
+    await pressControl(app, 'button', 'Eliminar');
+
+    await app.user.press(
+      within(screen.getByTestId('dialog')).getByRole('button', { name: 'Eliminar' }),
+    );
+
+    expect(await screen.findByText('Aún no tienes alertas')).toBeVisible();
+  });
+
+  it('keeps rules visible after a lapse, and opens the Paywall to resume one', async () => {
+    const app = await renderRules(createApi('free'));
+    expect(screen.getByText(/siguen guardadas/)).toBeVisible();
+
+    await pressControl(app, 'switch', /Ejemplo SA/);
+
+    expect(app.getPathname()).toBe('/paywall');
+  });
+});
+
+describe('Alert form', () => {
+  it('opens for a free user after the purchase', async () => {
+    const app = await renderApp({ api: createApi('free'), url: '/alerts' });
+
+    await pressControl(app, 'button', 'Nueva alerta');
+    await completePurchase();
+
+    expect(await screen.findByLabelText('Precio de aviso')).toBeVisible();
+  });
+
+  it("saves a price rule for the link's asset and then asks for notification permission", async () => {
+    const app = await renderApp({ api: createApi(), url: '/alert-rules/form?assetId=asset-1' });
+
+    await app.user.type(await screen.findByLabelText('Precio de aviso'), '130,5');
+    await pressControl(app, 'button', 'Guardar');
+
+    expect(app.api.getRequests('createAlertRule')[0].body).toEqual({
+      kind: 'price_above',
+      assetId: 'asset-1',
+      threshold: '130.5',
+      isActive: true,
+    });
+    expect(app.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('saves a portfolio drop as a fraction', async () => {
+    const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
+
+    await pressControl(app, 'radio', 'De cartera');
+    await pressControl(app, 'button', 'Guardar');
+
+    expect(app.api.getRequests('createAlertRule')[0].body).toEqual({
+      kind: 'portfolio_drop',
+      portfolioId: null,
+      threshold: '0.03',
+      isActive: true,
+    });
+  });
+
+  it('refuses a drop of 100% or more', async () => {
+    const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
+    await pressControl(app, 'radio', 'De cartera');
+
+    await app.user.type(screen.getByLabelText('Caída en un día'), '00');
+    await pressControl(app, 'button', 'Guardar');
+
+    expect(screen.getByText('Escribe un porcentaje menor que 100.')).toBeVisible();
+  });
+
+  it('sends no price rule without an asset', async () => {
+    const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
+
+    await app.user.type(await screen.findByLabelText('Precio de aviso'), '130');
+    await pressControl(app, 'button', 'Guardar');
+
+    expect(app.api.getRequests('createAlertRule')).toEqual([]);
+  });
+});
