@@ -43,6 +43,7 @@ function Figure({
       tone={tone ?? kindTone}
       numberOfLines={1}
       adjustsFontSizeToFit
+      minimumFontScale={0.5}
       {...props}
     >
       {kind === 'estimate' && value != null ? `~${text}` : text}

@@ -1,9 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { colors, playHaptic, radii, shadows, sizes, spacing, tones, useIsCompact } from '@/theme';
+import {
+  colors,
+  playHaptic,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  tabBarGradient,
+  tones,
+  useIsCompact,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +29,7 @@ const iconsByRouteName: Record<string, { active: IconName; inactive: IconName }>
 };
 
 const MAX_BADGE_COUNT = 9;
+const GRADIENT_HEIGHT = sizes.tabBarOffset + sizes.tabBarHeight + spacing.xxl;
 
 /** Reads each route's `title` option, and `tabBarBadge` as its unread count. */
 export function TabBar({
@@ -28,38 +40,44 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const isCompact = useIsCompact();
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        isCompact && styles.compactBar,
-        { bottom: insets.bottom + sizes.tabBarOffset },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const isSelected = index === state.index;
-        return (
-          <Tab
-            key={route.key}
-            label={options?.title ?? route.name}
-            icon={iconsByRouteName[route.name]?.[isSelected ? 'active' : 'inactive']}
-            unreadCount={Number(options?.tabBarBadge ?? 0)}
-            isSelected={isSelected}
-            onPress={() => {
-              const event = navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              if (isSelected || event.defaultPrevented) return;
-              playHaptic('selection');
-              navigation.navigate(route.name, route.params);
-            }}
-          />
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        {...tabBarGradient}
+        style={[styles.gradient, { height: insets.bottom + GRADIENT_HEIGHT }]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          isCompact && styles.compactBar,
+          { bottom: insets.bottom + sizes.tabBarOffset },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const isSelected = index === state.index;
+          return (
+            <Tab
+              key={route.key}
+              label={options?.title ?? route.name}
+              icon={iconsByRouteName[route.name]?.[isSelected ? 'active' : 'inactive']}
+              unreadCount={Number(options?.tabBarBadge ?? 0)}
+              isSelected={isSelected}
+              onPress={() => {
+                const event = navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                if (isSelected || event.defaultPrevented) return;
+                playHaptic('selection');
+                navigation.navigate(route.name, route.params);
+              }}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 
@@ -109,6 +127,7 @@ function Tab({ label, icon, unreadCount, isSelected, onPress }: TabProps): React
 }
 
 const styles = StyleSheet.create({
+  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: sizes.screenMargin,
@@ -117,7 +136,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
-    backgroundColor: colors.surfaceFloating,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   compactBar: { left: spacing.sm, right: spacing.sm },

@@ -10,7 +10,6 @@ export const colors = {
   surface: '#FFFFFF',
   surfaceMuted: '#F5F7FC',
   surfaceTranslucent: 'rgba(255, 255, 255, 0.68)',
-  surfaceFloating: 'rgba(255, 255, 255, 0.96)',
   surfaceInverse: '#262E4C',
   divider: '#E6EDF5',
   inputBorder: '#D3DCE8',
@@ -55,6 +54,12 @@ export const screenGradient = {
   locations: [0.03, 0.57, 0.99],
   start: { x: 0.15, y: 0 },
   end: { x: 0.85, y: 1 },
+} as const;
+
+/** Fades the content that scrolls under the tab bar, so that white cards do not merge with it. */
+export const tabBarGradient = {
+  colors: ['#EEF2FB00', '#EEF2FBE6', '#EEF2FB'],
+  locations: [0, 0.5, 1],
 } as const;
 
 export const heroLightColors = { aqua: '#9DE7F2', mint: '#8CE8C8', sky: '#B1E0F9' } as const;

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { HttpError } from '../../api';
 import { buildPortfolio } from '../../api/fixtures/ledger';
+import { buildReport, buildTaxYear, buildWashWindow } from '../../api/fixtures/tax';
 import { completePurchase } from '../../purchase';
 import { renderApp } from '../../renderApp';
 import { createFundedApi } from './createFundedApi';
@@ -84,6 +85,29 @@ test.each([
   await renderApp({ api });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('the "do not buy until" card shows the end of the asset\'s last open window', async () => {
+  const api = createFundedApi();
+  api.state.tax.washWindows = [
+    buildWashWindow({ blockUntil: '2025-07-10', assetBlockUntil: '2025-08-02' }),
+  ];
+
+  await renderApp({ api });
+
+  expect(await screen.findByText('No compres hasta el 2 ago 2025')).toBeOnTheScreen();
+});
+
+test("the tax card shows this year's estimate and opens this year's report", async () => {
+  const api = createFundedApi();
+  api.state.tax.taxYears = [
+    { ...buildTaxYear(), report: buildReport({ year: 2026, estimatedTaxEur: '1980.00' }) },
+  ];
+  const app = await renderApp({ api });
+
+  await app.user.press(await screen.findByText('~1.980,00 €'));
+
+  expect(await screen.findByRole('radio', { name: '2026' })).toBeChecked();
 });
 
 test('one tap hides every amount and keeps the percentages', async () => {

@@ -31,8 +31,8 @@ export function AssetSummaryView({
     <ScreenScroll>
       {header}
       <WashWindowCard assetId={assetId} portfolioId={portfolioId} />
-      <PriceCard overview={overview} />
       <PriceNotice overview={overview} />
+      <PriceCard overview={overview} />
       <PositionSection overview={overview} />
       <ListGroup>
         <ListRow {...addPriceAlert} trailing={!isPro && <Pill label="Pro" tone="accent" />} />

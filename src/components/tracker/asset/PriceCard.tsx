@@ -11,6 +11,9 @@ import { ChangeLine } from '../ChangeLine';
 import { DEFAULT_CHART_RANGE, getTimestamp, RangeChart } from '../RangeChart';
 import { useDayCaption } from '../useDayCaption';
 
+/** The screen's header may cut a longer name, so the card repeats it in full. */
+const MAX_HEADER_NAME_LENGTH = 24;
+
 const markersByTradeType = {
   buy: { direction: 'up', tone: 'info' },
   sell: { direction: 'down', tone: 'warning' },
@@ -45,6 +48,7 @@ export function PriceCard({ overview }: { overview: AssetOverviewResponse }): Re
 
   return (
     <Card>
+      {asset.name.length > MAX_HEADER_NAME_LENGTH && <Text variant="label">{asset.name}</Text>}
       <Row accessible>
         <Column fill gap="none">
           <Price value={shownPrice?.value} currency={shownPrice?.currency} variant="figureLarge" />
@@ -60,7 +64,7 @@ export function PriceCard({ overview }: { overview: AssetOverviewResponse }): Re
           {(chart) => (
             <PriceChart
               chart={chart}
-              rangeCaption={t(`ranges.long.${range}`)}
+              rangeCaption={price.isStale ? null : t(`ranges.long.${range}`)}
               selectedIndex={point ? selectedIndex : null}
               onSelect={setSelectedIndex}
             />
@@ -73,7 +77,8 @@ export function PriceCard({ overview }: { overview: AssetOverviewResponse }): Re
 
 interface PriceChartProps {
   chart: PriceChartResponse;
-  rangeCaption: string;
+  /** Null hides the change over the range, which a stale price would misstate. */
+  rangeCaption: string | null;
   selectedIndex: number | null;
   onSelect: (index: number | null) => void;
 }
@@ -97,7 +102,9 @@ function PriceChart({ chart, rangeCaption, ...selectionProps }: PriceChartProps)
         }
       />
       <Row wrap gap="sm" justify="space-between">
-        {chart.changeRate !== null && <ChangeLine rate={chart.changeRate} caption={rangeCaption} />}
+        {chart.changeRate !== null && rangeCaption !== null && (
+          <ChangeLine rate={chart.changeRate} caption={rangeCaption} />
+        )}
         <ChartLegend
           items={tradeTypes.map((type) => ({
             label: t(`price.trades.${type}`),

@@ -58,13 +58,12 @@ export function DividendSummaryCard({
       />
       <Divider />
       {selectedMonth && (
-        <LabelValue
-          isTotal
-          label={monthName.charAt(0).toUpperCase() + monthName.slice(1)}
-          hint={describeAmounts(selectedMonth)}
-        >
-          <Amount value={selectedMonth.netEur} kind={kind} />
-        </LabelValue>
+        <Column accessible gap="xxs">
+          <LabelValue isTotal label={monthName.charAt(0).toUpperCase() + monthName.slice(1)}>
+            <Amount value={selectedMonth.netEur} kind={kind} />
+          </LabelValue>
+          <Text variant="caption">{describeAmounts(selectedMonth)}</Text>
+        </Column>
       )}
     </Card>
   );
