@@ -57,6 +57,17 @@ def test_doubtful_rows_are_flagged_and_unselected(importer, extractor, fields, e
     assert batch.list_values("flag", "isSelected") == [(expected_flag, expected_flag is None)]
 
 
+def test_sale_that_needs_a_flagged_purchase_is_unselected_too(importer, extractor):
+    extractor.rows = [
+        build_extracted_row(confidence=0.5),
+        build_extracted_row(type="sell", trade_date="2025-04-01"),
+    ]
+
+    batch = importer.upload_files(STATEMENT, broker="ai")
+
+    assert batch.list_values("flag", "isSelected")[1] == ("depends_on_flagged_row", False)
+
+
 def test_flagged_row_is_written_only_on_confirmation(importer, extractor):
     extractor.rows = [build_extracted_row(confidence=0.5)]
     batch = importer.upload_files(STATEMENT, broker="ai")

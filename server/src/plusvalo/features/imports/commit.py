@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
 from plusvalo.core.errors import ApiError, ConflictError
-from plusvalo.domain.transactions import CustodyTransfer, Transaction
+from plusvalo.domain.transactions import CustodyTransfer
 from plusvalo.features.auth.sessions import CurrentUser
 from plusvalo.features.imports import review_store
 from plusvalo.features.imports.batches import require_status
@@ -26,8 +26,6 @@ from plusvalo.features.imports.values import (
 )
 from plusvalo.features.ledger.validation import require_editable_portfolio
 from plusvalo.features.ledger.writer import LedgerWriter
-
-_TAXED_TYPES = ("sell", "dividend", "interest", "rights_sale", "staking_reward")
 
 
 def commit_batch(
@@ -140,7 +138,6 @@ def _write_ledger(
     )
     _save_assets(writer, review, selected_items)
     writer.write_transactions([*transactions, *completed.values()])
-    batch.summary = replace(batch.summary, tax_year=_find_tax_year(batch, transactions))
 
 
 def _save_assets(
@@ -157,15 +154,6 @@ def _save_assets(
         asset_ids.add(matcher.get_asset_id(item.row.target_asset))
     assets = (matcher.assets[asset_id] for asset_id in asset_ids if asset_id)
     writer.save_assets([asset for asset in assets if asset != stored_assets.get(asset.id)])
-
-
-def _find_tax_year(batch: ImportBatchRecord, transactions: Sequence[Transaction]) -> int | None:
-    years = [
-        transaction.details.trade_date.year
-        for transaction in transactions
-        if transaction.details.type in _TAXED_TYPES
-    ]
-    return max(filter(None, [*years, batch.summary.tax_year]), default=None)
 
 
 def _resolve_items(

@@ -6,20 +6,18 @@ from datetime import date
 from uuid import UUID
 
 from plusvalo.domain.fx_rates import FxRateTable
-from plusvalo.domain.holdings import Shortfall, find_shortfalls, remove_repeated_splits
+from plusvalo.domain.holdings import find_shortfalls, remove_repeated_splits
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.ordering import merge_transactions
 from plusvalo.domain.transactions import Transaction, get_asset_ids
-from plusvalo.domain.values import format_decimal
 from plusvalo.features.imports.asset_matching import AssetMatcher
 from plusvalo.features.imports.candidates import list_stored_candidates, mark_duplicates
+from plusvalo.features.imports.holdings_check import check_holdings
 from plusvalo.features.imports.market_values import FindPriceEur, apply_market_values
 from plusvalo.features.imports.reviewed_row import ReviewedRow
 from plusvalo.features.imports.row_transactions import build_transactions
-from plusvalo.features.imports.shortfalls import find_rejected_transactions
 from plusvalo.features.imports.transfer_legs import mark_incoming_legs
 from plusvalo.features.imports.values import (
-    ErrorDetails,
     ImportFile,
     ImportRowStatus,
     Report,
@@ -79,45 +77,10 @@ def review_rows(content_by_index: Mapping[int, RowContent], inputs: ReviewInputs
         today=inputs.today,
     )
     mark_incoming_legs(items, ledger.transactions, inputs.portfolio_id, matcher)
-    transactions = _reject_shortfalls(items, inputs)
+    transactions = check_holdings(items, ledger, inputs.portfolio_id)
     completed_transactions = _mark_completions(items, transactions, inputs)
     _mark_repurchases(items, replace(ledger, assets=matcher.assets), inputs)
     return Review(all_items, matcher, completed_transactions)
-
-
-def _reject_shortfalls(items: Sequence[ReviewedRow], inputs: ReviewInputs) -> list[Transaction]:
-    """Turn the new rows that exceed holdings into errors, and return the scope's transactions."""
-    ledger = inputs.ledger
-    scope_id = ledger.get_scope_id(inputs.portfolio_id)
-    portfolio_ids = {key for key in ledger.portfolios if ledger.get_scope_id(key) == scope_id}
-    new_items = {item.transaction_id: item for item in items if item.status is ImportRowStatus.NEW}
-    transactions = merge_transactions(
-        [item for item in ledger.transactions if item.portfolio_id in portfolio_ids],
-        [transaction for item in new_items.values() for transaction in item.transactions],
-    )
-    # A rejected row takes its opening lots with it, which later rows may have relied on.
-    while rejected := find_rejected_transactions(transactions, new_items):
-        rejected_ids: set[UUID] = set()
-        for transaction_id, shortfall in rejected.items():
-            item = new_items.pop(transaction_id)
-            item.error = _describe_shortfall(transaction_id, shortfall)
-            rejected_ids.update(transaction.id for transaction in item.transactions)
-        transactions = [item for item in transactions if item.id not in rejected_ids]
-    return transactions
-
-
-def _describe_shortfall(rejected_id: UUID, shortfall: Shortfall) -> ErrorDetails:
-    if shortfall.transaction.id != rejected_id:
-        code = "later_quantity_exceeds_holdings"
-    elif shortfall.missing_quantity:
-        code = "quantity_exceeds_holdings"
-    else:
-        code = "holding_required"
-    params = {
-        "missingQuantity": format_decimal(shortfall.missing_quantity),
-        "date": shortfall.transaction.details.trade_date.isoformat(),
-    }
-    return ErrorDetails(code, params)
 
 
 def _mark_completions(

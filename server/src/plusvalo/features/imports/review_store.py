@@ -162,7 +162,7 @@ def _summarize_review(summary: BatchSummary, all_items: list[ReviewedRow]) -> Ba
         last_date=max(trade_dates, default=None),
         count_by_skip_reason=summary.count_by_skip_reason or dict(skip_counts),
         attention_count=sum(item.needs_attention for item in items),
-        flagged_count=sum(item.is_flagged and item.needs_attention for item in items),
+        flagged_count=sum(item.needs_attention for item in items if item.flag),
         repurchase_count=sum(item.is_repurchase for item in items),
         completion_count=sum(item.completes_existing for item in items),
     )

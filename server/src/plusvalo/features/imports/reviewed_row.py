@@ -6,6 +6,7 @@ from plusvalo.domain.transactions import Transaction
 from plusvalo.features.imports.fingerprints import Fingerprint, compute_row_fingerprint
 from plusvalo.features.imports.values import (
     ErrorDetails,
+    ExtractionFlag,
     ImportRowStatus,
     RowContent,
     RowFindings,
@@ -29,6 +30,7 @@ class ReviewedRow:
     transactions: list[Transaction] = field(default_factory=list)
     duplicated_id: UUID | None = None
     error: ErrorDetails | None = None
+    flag: ExtractionFlag | None = None
     priced_amount_eur: Decimal | None = None
     is_repurchase: bool = False
     completes_existing: bool = False
@@ -38,7 +40,9 @@ class ReviewedRow:
         fingerprints = [compute_row_fingerprint(content.source)]
         if content.correction:
             fingerprints.append(compute_row_fingerprint(content.correction.row))
-        return cls(index, content, content.get_current_row(), fingerprints)
+        # A correction shows that the user has checked a flagged row.
+        flag = None if content.correction else content.flag
+        return cls(index, content, content.get_current_row(), fingerprints, flag=flag)
 
     @property
     def status(self) -> ImportRowStatus:
@@ -49,18 +53,19 @@ class ReviewedRow:
         return ImportRowStatus.ERROR if self.error else ImportRowStatus.NEW
 
     @property
-    def is_flagged(self) -> bool:
-        """Whether the user has yet to check this doubtful row from the language model."""
-        return self.content.flag is not None and self.content.correction is None
-
-    @property
     def is_selected(self) -> bool:
-        return self.status is ImportRowStatus.NEW and not self.is_flagged
+        return self.status is ImportRowStatus.NEW and self.flag is None
 
     @property
     def needs_attention(self) -> bool:
-        return (self.is_flagged or self.is_repurchase) and self.status is ImportRowStatus.NEW
+        return bool(self.flag or self.is_repurchase) and self.status is ImportRowStatus.NEW
 
     def build_findings(self) -> RowFindings | None:
-        values = (self.error, self.priced_amount_eur, self.is_repurchase, self.completes_existing)
+        values = (
+            self.error,
+            self.flag,
+            self.priced_amount_eur,
+            self.is_repurchase,
+            self.completes_existing,
+        )
         return RowFindings(*values) if any(values) else None

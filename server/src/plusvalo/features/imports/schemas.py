@@ -155,7 +155,6 @@ class ImportResponse(ApiModel):
     currencies: list[str]
     first_date: date | None
     last_date: date | None
-    tax_year: int | None
     error_code: str | None
     error_params: dict[str, str]
     error_message: str | None

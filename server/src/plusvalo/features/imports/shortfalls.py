@@ -26,17 +26,6 @@ def find_rejected_transactions(
 
     Each has the shortfall that it causes: its own, or that of a later stored transaction.
     """
-    rejected: dict[UUID, Shortfall] = {}
-    # Leaving out a split or a transfer changes later holdings, so the check repeats until clean.
-    while newly_rejected := _replay_holdings(transactions, new_ids):
-        rejected |= newly_rejected
-        transactions = [item for item in transactions if item.id not in newly_rejected]
-    return rejected
-
-
-def _replay_holdings(
-    transactions: Sequence[Transaction], new_ids: Collection[UUID]
-) -> dict[UUID, Shortfall]:
     holdings = Holdings()
     rejected: dict[UUID, Shortfall] = {}
     reductions_by_asset: defaultdict[UUID, list[tuple[UUID, Decimal | None]]] = defaultdict(list)

@@ -45,6 +45,7 @@ class ExtractionFlag(StrEnum):
 
     LOW_CONFIDENCE = "low_confidence"
     FIGURES_NOT_IN_SOURCE = "figures_not_in_source"
+    DEPENDS_ON_FLAGGED_ROW = "depends_on_flagged_row"
 
 
 @dataclass(frozen=True, slots=True)
@@ -124,6 +125,7 @@ class RowFindings:
     """
 
     error: ErrorDetails | None = None
+    flag: ExtractionFlag | None = None
     priced_amount_eur: Decimal | None = None
     is_repurchase: bool = False
     completes_existing: bool = False
@@ -140,8 +142,6 @@ class AssetMatch:
 
 @dataclass(frozen=True, slots=True)
 class BatchSummary:
-    """`tax_year` is the latest year with an imported sale or income."""
-
     selected_broker: ImportBroker | None = None
     currencies: tuple[str, ...] = ()
     first_date: date | None = None
@@ -154,7 +154,6 @@ class BatchSummary:
     flagged_count: int = 0
     repurchase_count: int = 0
     completion_count: int = 0
-    tax_year: int | None = None
 
 
 class TransactionLink(NamedTuple):
