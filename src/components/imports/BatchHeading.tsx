@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, IconBadge, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 
-import { describeSource, parseSource } from './brokers';
+import { describeBrokers, describeSource, parseSource } from './brokers';
 import type { BatchProps } from './ImportStatusScreens';
 import { useImportTexts } from './useImportTexts';
 
@@ -11,15 +11,15 @@ import { useImportTexts } from './useImportTexts';
 export function BatchHeading({ batch }: BatchProps): ReactElement {
   const { formatDate } = useFormat();
   const { describeFiles } = useImportTexts();
-  const { label, icon } = describeSource(parseSource(batch.broker));
+  const { icon } = describeSource(parseSource(batch.broker));
   const dates = [...new Set([batch.firstDate, batch.lastDate])].filter((date) => date !== null);
 
   return (
     <Row>
       <IconBadge name={icon} size={44} />
       <Column fill gap="xxs">
-        <Text variant="subheading" numberOfLines={1}>
-          {batch.broker ? label : describeFiles(batch)}
+        <Text variant="subheading" numberOfLines={2}>
+          {describeBrokers(batch) || describeFiles(batch)}
         </Text>
         {batch.broker !== null && (
           <Text variant="caption" numberOfLines={1}>

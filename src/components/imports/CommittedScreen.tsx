@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import {
-  useDismissImportRows,
-  useImportRows,
-  useUndoImport,
-} from '@/api/imports';
+import { useDismissImportRows, useImportRows, useUndoImport } from '@/api/imports';
 import { usePortfolios } from '@/api/portfolios';
 import {
   Button,
@@ -18,7 +14,7 @@ import {
 } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { describeSource, parseSource } from './brokers';
+import { describeBrokers } from './brokers';
 import { CommitFooter } from './CommitFooter';
 import { FileErrors } from './FileErrors';
 import { ImportAssetsPreview } from './ImportAssets';
@@ -32,7 +28,7 @@ import { useRowSelection } from './useRowSelection';
 function ImportResult({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
   const { buildCount, describeFiles } = useImportTexts();
-  const { portfolioId: id, taxYear } = batch;
+  const id = batch.portfolioId;
   const portfolio = usePortfolios().data?.items.find((item) => item.id === id);
 
   function openPortfolio(tab?: 'tax'): void {
@@ -42,7 +38,7 @@ function ImportResult({ batch }: BatchProps): ReactElement {
   function openTaxReport(): void {
     // A portfolio outside the tax scope has a report of its own.
     if (portfolio?.includeInTax === false) openPortfolio('tax');
-    else router.dismissTo({ pathname: '/tax', params: { year: taxYear ?? undefined } });
+    else router.dismissTo('/tax');
   }
 
   return (
@@ -50,7 +46,7 @@ function ImportResult({ batch }: BatchProps): ReactElement {
       icon="check-circle-outline"
       tone="positive"
       title={t('result.imported', buildCount(batch.importedCount))}
-      message={`${describeSource(parseSource(batch.broker)).label} · ${describeFiles(batch)}`}
+      message={`${describeBrokers(batch)} · ${describeFiles(batch)}`}
       action={{ label: t('result.taxReport'), onPress: openTaxReport }}
       secondaryAction={{ label: t('result.portfolio'), onPress: () => openPortfolio() }}
     />

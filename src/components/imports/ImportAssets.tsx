@@ -40,7 +40,7 @@ export function ImportAssetRow({ importId, reference }: ImportAssetRowProps): Re
   function describeMatch(): string | undefined {
     // A reference that creates an asset gives it its own id.
     if (asset.id !== referenceId) return t('assets.matched', { name: asset.name });
-    return asset.isin ?? (asset.type === 'crypto' ? undefined : t('assets.noIsin'));
+    return isin ?? asset.isin ?? (asset.type === 'crypto' ? undefined : t('assets.noIsin'));
   }
 
   async function pickType(): Promise<void> {

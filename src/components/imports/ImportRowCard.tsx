@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportRowResponse } from '@/api/generated';
-import { Card, Checkbox, Column, Icon, Touchable } from '@/components';
+import { Card, Checkbox, Chevron, Column, Icon, Row, Text, Touchable } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -48,8 +48,20 @@ export function ImportRowCard({ importId, row, selection }: ImportRowCardProps):
         )}
       </View>
       <Column fill>
-        <Touchable accessibilityHint={t('correction.title')} onPress={openCorrection}>
+        <Touchable
+          accessibilityHint={t('correction.title')}
+          onPress={openCorrection}
+          style={styles.content}
+        >
           <ImportRowSummary row={row} />
+          {row.status === 'error' && (
+            <Row gap="xxs">
+              <Text variant="labelStrong" tone="accent">
+                {t('correction.title')}
+              </Text>
+              <Chevron />
+            </Row>
+          )}
         </Touchable>
       </Column>
     </Card>
@@ -63,5 +75,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingLeft: spacing.sm,
   },
+  content: { justifyContent: 'center', gap: spacing.sm },
   control: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ImportRowResponse } from '@/api/generated';
 import { Amount, Column, Pill, PillRow, Row, Text } from '@/components';
-import { type Formatter, useFormat } from '@/format';
+import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { useImportTexts } from './useImportTexts';
@@ -21,8 +21,9 @@ export function useRowLabels(row: ImportRowResponse): { title: string; subtitle:
   };
 }
 
-function describeUnits(row: ImportRowResponse, formatter: Formatter): string | null {
-  const { formatQuantity, formatPrice } = formatter;
+function useUnitsText(row: ImportRowResponse): string | null {
+  const { t } = useTranslation('imports');
+  const { formatQuantity, formatPrice } = useFormat();
   const { quantity, unitPrice, currency } = row;
   if (row.oldUnits && row.newUnits) return `${row.oldUnits} → ${row.newUnits}`;
   if (row.targetAsset) {
@@ -32,7 +33,7 @@ function describeUnits(row: ImportRowResponse, formatter: Formatter): string | n
   if (quantity && unitPrice && currency) {
     return `${formatQuantity(quantity)} × ${formatPrice(unitPrice, { currency })}`;
   }
-  return quantity && formatQuantity(quantity);
+  return quantity && t('row.quantity', { quantity: formatQuantity(quantity) });
 }
 
 function RowPills({ row }: { row: ImportRowResponse }): ReactElement | null {
@@ -56,7 +57,7 @@ export function ImportRowSummary({ row }: { row: ImportRowResponse }): ReactElem
   const formatter = useFormat();
   const { describeError, maskNumbers } = useImportTexts();
   const { title, subtitle } = useRowLabels(row);
-  const units = describeUnits(row, formatter);
+  const units = useUnitsText(row);
   const showsSourceText = row.description !== '' && (row.type === null || row.flag !== null);
 
   function renderCharge(field: (typeof CHARGE_FIELDS)[number]): ReactElement | null {

@@ -1,3 +1,4 @@
+import type { ImportResponse } from '@/api/generated';
 import type { ImportBroker } from '@/api/imports';
 import { type IconName, type PickerOption, pickOption } from '@/components';
 import { i18n } from '@/i18n';
@@ -50,6 +51,12 @@ export function describeSource(source: ImportSource): {
     description: i18n.t(`sources.${source}.description`, { ns: 'imports' }),
     icon: OTHER_SOURCE_ICONS[source],
   };
+}
+
+/** The brokers of the files that were read, or the empty string. */
+export function describeBrokers({ broker, files }: ImportResponse): string {
+  const brokers = new Set([broker, ...files.map((file) => file.broker)]);
+  return [...brokers].flatMap((item) => (item ? [describeSource(item).label] : [])).join(', ');
 }
 
 /** Opens the broker picker, with `recentBrokers` first after automatic detection. */

@@ -29,6 +29,13 @@ const FORM_FIELD_NAMES: Partial<Record<string, string>> = {
   costFraction: 'costPercent',
 };
 
+function getMessageCode({ errorCode, errorParams }: ErrorSource): string {
+  if ('earlierErrorDate' in errorParams) return 'earlier_row_unresolved';
+  // A row's message gives the missing quantity, while a refused write names the asset and date.
+  if (errorCode === 'quantity_exceeds_holdings') return 'row_exceeds_holdings';
+  return errorCode ?? 'unknown';
+}
+
 export function useImportTexts(): ImportTexts {
   const { t } = useTranslation(['imports', 'ledger']);
   const formatter = useFormat();
@@ -53,13 +60,11 @@ export function useImportTexts(): ImportTexts {
     return name.startsWith('max') ? Number(value) : value;
   }
 
-  function describeError({ errorCode, errorParams }: ErrorSource): string {
+  function describeError(source: ErrorSource): string {
     const params = Object.fromEntries(
-      Object.entries(errorParams).map(([name, value]) => [name, localizeParam(name, value)]),
+      Object.entries(source.errorParams).map(([name, value]) => [name, localizeParam(name, value)]),
     );
-    // A row's message gives the missing quantity, while a refused write names the asset and date.
-    const code = errorCode === 'quantity_exceeds_holdings' ? 'row_exceeds_holdings' : errorCode;
-    return translateErrorCode(code ?? 'unknown', params, formatter);
+    return translateErrorCode(getMessageCode(source), params, formatter);
   }
 
   return {

@@ -43,7 +43,7 @@ interface Upload {
 
 export function useUpload(givenPortfolioId: string | undefined): Upload {
   const { t } = useTranslation('imports');
-  const { documentPicker } = useServices();
+  const { documentPicker, fileStorage } = useServices();
   const { runLimitedAction } = useProGate();
   const [progress, setProgress] = useState<number | null>(null);
   const [error, setError] = useState<unknown>(null);
@@ -81,6 +81,8 @@ export function useUpload(givenPortfolioId: string | undefined): Upload {
     try {
       const documents = await documentPicker.pickDocuments();
       if (documents.length > 0) await uploadDocuments(documents, source);
+      // The picker leaves readable copies of the statements in the cache directory.
+      await fileStorage.deleteAllFiles();
     } catch (uploadError) {
       setError(uploadError);
     } finally {

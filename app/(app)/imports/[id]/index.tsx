@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
-import type { ImportStatus } from '@/api/generated';
+import type { ImportResponse, ImportStatus } from '@/api/generated';
 import { useImport, useRefreshImport } from '@/api/imports';
 import { QueryState, Screen } from '@/components';
 import { CommittedScreen } from '@/components/imports/CommittedScreen';
@@ -22,12 +22,17 @@ const SCREENS: Record<ImportStatus, ComponentType<BatchProps>> = {
   discarded: DiscardedScreen,
 };
 
+/** A row left out of a commit may also have gained a stored price since. */
+function mayHaveChanged({ isOutdated, status, pendingErrorCount }: ImportResponse): boolean {
+  return isOutdated || (status === 'committed' && pendingErrorCount > 0);
+}
+
 export default function ImportScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useImport(id);
   const { mutate: refreshReview } = useRefreshImport(id);
-  const needsRefresh = useIsFocused() && query.data?.isOutdated === true;
+  const needsRefresh = useIsFocused() && query.data !== undefined && mayHaveChanged(query.data);
 
   useEffect(() => {
     // A failure needs no message: the commit checks the review again.
