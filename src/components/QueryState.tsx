@@ -35,12 +35,18 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
 
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
+  /** Shows a failure as a notice, for use inside a card or for one section of a screen. */
+  isInline?: boolean;
   /** Omit in a list's header, where the rows show the data. */
   children?: (data: Data) => ReactNode;
 }
 
 /** Shows `children` once `query` has data, and until then its loading, offline or error state. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactElement {
+export function QueryState<Data>({
+  query,
+  isInline,
+  children,
+}: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation('ui');
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -64,22 +70,15 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
     );
   }
   if (!hasFailed) return <LoadingState />;
-  return isOffline ? (
-    <EmptyState
-      icon="cloud-off-outline"
-      title={t('query.offlineTitle')}
-      message={t('query.offlineMessage')}
-      action={retryAction}
-    />
-  ) : (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="negative"
-      title={t('query.errorTitle')}
-      message={getErrorMessage(query.error)}
-      action={retryAction}
-    />
-  );
+
+  const failure = {
+    icon: isOffline ? 'cloud-off-outline' : 'alert-circle-outline',
+    title: t(isOffline ? 'query.offlineTitle' : 'query.errorTitle'),
+    message: isOffline ? t('query.offlineMessage') : getErrorMessage(query.error),
+    action: retryAction,
+  } as const;
+  if (isInline) return <Notice {...failure} kind={isOffline ? 'info' : 'error'} />;
+  return <EmptyState {...failure} tone={isOffline ? 'accent' : 'negative'} />;
 }
 
 const styles = StyleSheet.create({

@@ -34,7 +34,7 @@ export function RangeChart<Data>({
   return (
     <>
       <Column aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.loading}>
-        <QueryState query={query}>
+        <QueryState query={query} isInline>
           {(data) => <Fragment key={range}>{children(data)}</Fragment>}
         </QueryState>
       </Column>

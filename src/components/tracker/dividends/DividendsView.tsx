@@ -86,7 +86,7 @@ export function DividendsView({ portfolioId, header }: DividendsViewProps): Reac
           ) : (
             <ForecastSummary forecast={forecast} />
           )}
-          {paymentYear !== undefined && <QueryState query={payments} />}
+          {paymentYear !== undefined && <QueryState query={payments} isInline />}
         </>
       }
       empty={<NoDividends portfolioId={portfolioId} hasHistory={years.length > 0} />}

@@ -51,7 +51,7 @@ export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): React
         {dayChangeRate !== null && (
           <Pill
             tone={getChangeTone(dayChangeRate)}
-            label={`${formatPercent(dayChangeRate, { showSign: true })} ${dayCaption}`}
+            label={`${formatPercent(dayChangeRate, { showSign: true })} · ${dayCaption}`}
           />
         )}
         {isSimulated && <Pill label={t('home.simulatedPill')} />}

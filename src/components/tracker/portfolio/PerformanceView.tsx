@@ -60,7 +60,7 @@ export function PerformanceView({ portfolio, header }: PerformanceViewProps): Re
           <LifetimeFigures portfolio={portfolio} />
           <Allocation portfolioId={portfolio.id} />
           <SectionTitle title={t('periods.title')} />
-          <QueryState query={periods} />
+          <QueryState query={periods} isInline />
         </>
       }
     />
