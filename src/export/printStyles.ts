@@ -32,6 +32,8 @@ th.title { padding: 8pt 0 3pt; background: none; font-size: 10pt; }
 td { border-bottom: 0.5pt solid ${colors.divider}; vertical-align: top; white-space: nowrap; }
 td.text { max-width: 260pt; white-space: normal; overflow-wrap: break-word; }
 .money, .number, .percent { text-align: right; }
+.wide th.money { width: 52pt; }
+.wide th.number, .wide th.date { width: 20pt; }
 tr.total { break-before: avoid; }
 tr.total td { border-top: 1.5pt solid ${colors.outline}; border-bottom: none; font-weight: 700; }
 `;

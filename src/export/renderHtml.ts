@@ -7,6 +7,8 @@ import { PRINT_STYLES } from './printStyles';
 /** A short table stays on one page. If it is also narrow, it takes half of the page's width. */
 const MAX_SHORT_TABLE_ROWS = 12;
 const MAX_NARROW_TABLE_COLUMNS = 4;
+/** A wide table wraps the labels of its figures, to leave room for names. */
+const MIN_WIDE_TABLE_COLUMNS = 11;
 
 interface RenderOptions {
   format: Formatter;
@@ -56,8 +58,12 @@ function renderTableHead({ title, columns }: Table, incompleteMark: string | nul
 }
 
 function getTableClasses({ rows, columns }: Table): string {
-  if (rows.length > MAX_SHORT_TABLE_ROWS) return 'table';
-  return columns.length > MAX_NARROW_TABLE_COLUMNS ? 'table short' : 'table short narrow';
+  const isShort = rows.length <= MAX_SHORT_TABLE_ROWS;
+  const classNames = ['table'];
+  if (isShort) classNames.push('short');
+  if (isShort && columns.length <= MAX_NARROW_TABLE_COLUMNS) classNames.push('narrow');
+  if (columns.length >= MIN_WIDE_TABLE_COLUMNS) classNames.push('wide');
+  return classNames.join(' ');
 }
 
 function renderTable(table: Table, { format, incompleteMark }: RenderOptions): string {

@@ -16,9 +16,12 @@ function selectOnePerAsset(windows: WashWindowResponse[]): WashWindowResponse[] 
 function describeActiveWindow(washWindow: WashWindowResponse, { t, format }: ReportLocale): string {
   const { assetName, assetBlockUntil, blockUntil, nextInstalmentDate } = washWindow;
   const date = format.formatDate(assetBlockUntil ?? blockUntil, 'long');
-  const line = t('announcement.line', { asset: assetName, date });
-  if (nextInstalmentDate === null) return line;
-  return `${line} ${t('windows.instalment', { date: format.formatDate(nextInstalmentDate) })}`;
+  const sentences: string[] = [t('announcement.line', { asset: assetName, date })];
+  if (washWindow.isWindowLengthUnconfirmed) sentences.push(t('announcement.unconfirmed'));
+  if (nextInstalmentDate !== null) {
+    sentences.push(t('windows.instalment', { date: format.formatDate(nextInstalmentDate) }));
+  }
+  return sentences.join(' ');
 }
 
 /** Returns no paragraph when every window has ended. */

@@ -100,6 +100,14 @@ describe('saving a sale', () => {
     expect(await screen.findByText(/no compres hasta el 10 de mayo de 2026/)).toBeOnTheScreen();
   });
 
+  it('warns of a longer period when the one-year question is postponed', async () => {
+    const app = await saveSale(createApiWithWindow({ isWindowLengthUnconfirmed: true }));
+
+    await app.pressControl('Responder más tarde');
+
+    expect(await screen.findByText(/el plazo puede ser de un año/)).toBeOnTheScreen();
+  });
+
   it('says when the date could not be checked', async () => {
     const api = createTaxApi();
     api.handlers.listWashWindows = () => {

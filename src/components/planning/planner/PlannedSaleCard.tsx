@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { LossSaleResponse } from '@/api/generated';
-import { Card, Checkbox, Divider, LabelValue, Text } from '@/components';
+import { Card, Checkbox, Divider, Text } from '@/components';
 import { AmountLine } from '@/components/tax/AmountLine';
 import { WindowCaveats } from '@/components/tax/windows/WindowCaveats';
 import { EntityRow } from '@/components/tracker/EntityRow';

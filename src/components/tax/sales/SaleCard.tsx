@@ -67,8 +67,18 @@ function SaleSummary({ sale }: { sale: SaleResponse }): ReactElement {
       {(isMissingData || isDeferred || isReleasing) && (
         <PillRow>
           {isMissingData && <Pill tone="negative" label={t('sales.missingData')} />}
-          {isDeferred && <Pill tone="warning" label={t('figures.deferredLoss')} />}
-          {isReleasing && <Pill tone="info" label={t('figures.releasedLoss')} />}
+          {isDeferred && (
+            <Pill
+              tone="warning"
+              label={`${t('figures.deferredLoss')}: ${format.formatMoney(sale.deferredLossEur)}`}
+            />
+          )}
+          {isReleasing && (
+            <Pill
+              tone="info"
+              label={`${t('figures.releasedLoss')}: ${format.formatMoney(sale.releasedLossEur)}`}
+            />
+          )}
         </PillRow>
       )}
     </>

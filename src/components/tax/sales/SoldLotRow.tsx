@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SoldLotResponse } from '@/api/generated';
 import { Amount, Chevron, Column, Row, Text, Touchable } from '@/components';
 import { isNonZero } from '@/report/amounts';
 import { describeQuantity, describeRate, joinCaption, useReportLocale } from '@/report/reportText';
+import { spacing } from '@/theme';
 
 import { openTransaction } from '../navigation';
 
@@ -16,7 +18,7 @@ export function SoldLotRow({ lot }: { lot: SoldLotResponse }): ReactElement {
     ? `${format.formatMoney(lot.cost, { currency: lot.rate.currency })} = ${costEur}`
     : costEur;
   return (
-    <Touchable onPress={() => openTransaction(lot)}>
+    <Touchable onPress={() => openTransaction(lot)} style={styles.row}>
       <Row gap="xs">
         <Column fill>
           <Text variant="labelStrong" tone="primary">
@@ -39,3 +41,7 @@ export function SoldLotRow({ lot }: { lot: SoldLotResponse }): ReactElement {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+});
