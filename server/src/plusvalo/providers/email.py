@@ -24,7 +24,9 @@ class EmailSender(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     host: str
     sender: str

@@ -16,7 +16,11 @@ from plusvalo.core.errors import ApiError, ServiceUnavailableError
 from plusvalo.domain.languages import Language
 from plusvalo.features.auth.code_email import build_code_email
 from plusvalo.features.auth.models import SignInCodeRecord
-from plusvalo.features.rate_limits.service import RateLimit, enforce_rate_limit
+from plusvalo.features.rate_limits.service import (
+    RateLimit,
+    decrement_request_count,
+    enforce_rate_limit,
+)
 from plusvalo.features.users.models import UserRecord
 from plusvalo.features.users.service import compute_email_hash, get_or_create_user
 from plusvalo.providers.errors import ProviderError
@@ -30,39 +34,53 @@ MAX_ATTEMPT_COUNT = 5
 async def send_code(
     context: AppContext, email: str, language: Language, client_address: str
 ) -> None:
-    """Email a new code, which replaces any earlier code of that address."""
-    code = await run_in_threadpool(_store_new_code, context, email, language, client_address)
+    """Email a new code, which replaces any earlier code of that address.
+
+    A failed delivery stores no code and does not count against the address's limit.
+    """
+    await run_in_threadpool(_enforce_code_limits, context, email, client_address)
+    code = f"{secrets.randbelow(10**6):06d}"
     try:
         await context.providers.email_sender.send_email(
             build_code_email(email, code, CODE_LIFETIME_MINUTES, language)
         )
     except ProviderError as error:
         logger.error("The sign-in email was not sent: %s", error)
+        await run_in_threadpool(_decrement_address_count, context, email)
         raise ServiceUnavailableError("email_unavailable", str(error)) from error
+    await run_in_threadpool(_store_code, context, email, code, language)
 
 
-def _store_new_code(
-    context: AppContext, email: str, language: Language, client_address: str
-) -> str:
+def _get_address_limit(context: AppContext) -> RateLimit:
+    return RateLimit("codes_per_address", context.settings.hourly_codes_per_address)
+
+
+def _enforce_code_limits(context: AppContext, email: str, client_address: str) -> None:
     now = context.clock.get_now()
-    code = f"{secrets.randbelow(10**6):06d}"
+    client_limit = RateLimit("codes_per_client", context.settings.hourly_codes_per_client)
+    with context.session_factory.begin() as session:
+        enforce_rate_limit(session, client_limit, client_address, now)
+        enforce_rate_limit(session, _get_address_limit(context), email, now)
+
+
+def _decrement_address_count(context: AppContext, email: str) -> None:
+    with context.session_factory.begin() as session:
+        decrement_request_count(session, _get_address_limit(context), email)
+
+
+def _store_code(context: AppContext, email: str, code: str, language: Language) -> None:
     values = {
         "code_hash": compute_lookup_hash("code", email, code),
         "language": language,
         "attempt_count": 0,
-        "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        "expires_at": context.clock.get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
-    client_limit = RateLimit("codes_per_client", context.settings.hourly_codes_per_client)
-    address_limit = RateLimit("codes_per_address", context.settings.hourly_codes_per_address)
     with context.session_factory.begin() as session:
-        enforce_rate_limit(session, client_limit, client_address, now)
-        enforce_rate_limit(session, address_limit, email, now)
         session.execute(
             insert(SignInCodeRecord)
             .values(email_hash=compute_email_hash(email), **values)
             .on_conflict_do_update(index_elements=[SignInCodeRecord.email_hash], set_=values)
         )
-    return code
 
 
 def redeem_code(session: Session, context: AppContext, email: str, code: str) -> UserRecord:

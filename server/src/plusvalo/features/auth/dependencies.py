@@ -1,3 +1,4 @@
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID, uuid4, uuid5
 
@@ -52,7 +53,15 @@ NewIdDependency = Annotated[UUID, Depends(_derive_resource_id)]
 
 
 async def _get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return the client's address. For IPv6 it is the /64 prefix, which one subscriber holds."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    if address.ipv4_mapped or address.is_loopback:
+        return str(address.ipv4_mapped or address)
+    return str(IPv6Network((int(address), 64), strict=False).network_address)
 
 
 ClientAddressDependency = Annotated[str, Depends(_get_client_address)]

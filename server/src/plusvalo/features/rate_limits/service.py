@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -52,6 +52,15 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: str, now: da
             f"Rate limit {limit.name} allows {limit.max_request_count} requests per {limit.window}",
             retry_after_minutes=math.ceil((expires_at - now) / timedelta(minutes=1)),
         )
+
+
+def decrement_request_count(session: Session, limit: RateLimit, subject: str) -> None:
+    """Undo the count of a request by `subject` that the server failed to serve."""
+    session.execute(
+        update(RateLimitRecord)
+        .filter_by(name=limit.name, subject_hash=_compute_subject_hash(subject))
+        .values(request_count=RateLimitRecord.request_count - 1)
+    )
 
 
 def delete_rate_limits(session: Session, subject: str) -> None:
