@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import zipfile
 import zlib
 from datetime import date
@@ -17,6 +18,7 @@ from plusvalo.providers.errors import ProviderError
 from plusvalo.providers.http import send_request
 
 _HISTORY_FILE_NAME = "eurofxref-hist.csv"
+_CURRENCY_PATTERN = re.compile("[A-Z]{3}")
 
 
 class FxRateProvider(Protocol):
@@ -50,7 +52,14 @@ def parse_history_archive(content: bytes) -> list[FxRate]:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             lines = archive.read(_HISTORY_FILE_NAME).decode().splitlines()
         rates = [rate for row in csv.DictReader(lines, restval="") for rate in _parse_row(row)]
-    except (zipfile.BadZipFile, zlib.error, KeyError, ValueError, ArithmeticError) as error:
+    except (
+        zipfile.BadZipFile,
+        zlib.error,
+        csv.Error,
+        KeyError,
+        ValueError,
+        ArithmeticError,
+    ) as error:
         raise ProviderError(f"The ECB history file is unreadable: {error!r}") from error
     if not rates:
         raise ProviderError("The ECB history file holds no rates")
@@ -66,4 +75,6 @@ def _parse_row(row: dict[str, str]) -> list[FxRate]:
     ]
     if not all(rate.eur_rate.is_finite() and rate.eur_rate > 0 for rate in rates):
         raise ValueError(f"a rate of {fixing_date} is not a positive number")
+    if not all(_CURRENCY_PATTERN.fullmatch(rate.currency) for rate in rates):
+        raise ValueError("a column name is not a currency code")
     return rates

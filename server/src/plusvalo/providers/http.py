@@ -27,7 +27,7 @@ class HttpResponse:
         """Parse the body, with fractional numbers as `Decimal`."""
         try:
             return json.loads(self.content, parse_float=Decimal)
-        except ValueError:
+        except (ValueError, ArithmeticError, RecursionError):
             raise ProviderError(f"The HTTP {self.status_code} response is not JSON") from None
 
 

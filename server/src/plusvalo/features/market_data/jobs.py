@@ -13,6 +13,8 @@ from plusvalo.providers.market_data.protocol import MarketDataProvider
 
 # A pool of its own: with a slow provider, backfills would occupy the threads that serve requests.
 _BACKFILL_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="market-data")
+# One queued backfill covers all of a user's writes, so a slow provider cannot grow the queue.
+_queued_user_ids: set[UUID] = set()
 
 
 def refresh_market_data(context: AppContext) -> None:
@@ -31,12 +33,14 @@ def refresh_market_data(context: AppContext) -> None:
 async def backfill_market_data(context: AppContext, user_id: UUID) -> None:
     """Link the user's new assets and fetch their history and news. A background task."""
     provider = context.providers.market_data_provider
-    if provider is not None:
+    if provider is not None and user_id not in _queued_user_ids:
+        _queued_user_ids.add(user_id)
         future = _BACKFILL_EXECUTOR.submit(_run_backfill, context, provider, user_id)
         await asyncio.wrap_future(future)
 
 
 def _run_backfill(context: AppContext, provider: MarketDataProvider, user_id: UUID) -> None:
+    _queued_user_ids.discard(user_id)
     link_assets(context, provider, user_id)
     if backfill_user_closes(context, provider, user_id):
         publish_prices_event(context, user_id)

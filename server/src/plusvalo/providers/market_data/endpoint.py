@@ -15,7 +15,7 @@ from plusvalo.providers.market_data.config import EndpointConfig
 from plusvalo.providers.market_data.protocol import Listing
 
 _WINDOW_SECONDS = 60
-_INTERACTIVE_TIMEOUT_SECONDS = 4
+INTERACTIVE_TIMEOUT_SECONDS = 4
 
 
 class RequestLimiter:
@@ -71,7 +71,7 @@ class Endpoint:
         time.sleep(self._limiter.reserve_request(time.monotonic(), can_wait=not is_interactive))
         if is_interactive:
             response = send_request(
-                self._client, request, timeout_seconds=_INTERACTIVE_TIMEOUT_SECONDS, attempt_count=1
+                self._client, request, timeout_seconds=INTERACTIVE_TIMEOUT_SECONDS, attempt_count=1
             )
         else:
             response = send_request(self._client, request)
