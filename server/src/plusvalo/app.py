@@ -1,18 +1,27 @@
+import asyncio
 import gc
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 import anyio
 from fastapi import FastAPI
+from fastapi.concurrency import run_in_threadpool
 from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.exc import SQLAlchemyError
 
 from plusvalo.context import AppContext
 from plusvalo.core.error_handlers import ErrorResponse, register_error_handlers
+from plusvalo.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
+from plusvalo.features.account.deletion import evict_deleted_ledgers
 from plusvalo.features.keys.service import verify_keys
 from plusvalo.routers import ROUTERS
 
+logger = logging.getLogger(__name__)
+
 MAX_BODY_BYTES = 1_000_000
+EVICTION_INTERVAL_SECONDS = 60
 # A ledger is many long-lived objects, which the default threshold would scan again and again.
 _GARBAGE_COLLECTION_THRESHOLD = 100_000
 
@@ -23,13 +32,14 @@ def create_api() -> FastAPI:
         title="Plusvalo",
         version=version("plusvalo"),
         lifespan=_manage_lifespan,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -49,5 +59,18 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         verify_keys(session)
     app.state.connection_semaphore = anyio.Semaphore(context.settings.database_pool_size)
     gc.set_threshold(_GARBAGE_COLLECTION_THRESHOLD)
+    eviction_task = asyncio.create_task(_run_eviction_loop(context))
     yield
+    eviction_task.cancel()
+    await asyncio.wait([eviction_task])
     context.engine.dispose()
+
+
+async def _run_eviction_loop(context: AppContext) -> None:
+    """Evict the ledgers of users whose deletion event this process missed."""
+    while True:
+        await asyncio.sleep(EVICTION_INTERVAL_SECONDS)
+        try:
+            await run_in_threadpool(evict_deleted_ledgers, context)
+        except SQLAlchemyError:
+            logger.exception("Evicting the ledgers of deleted users failed")

@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import Engine
+from sqlalchemy import Engine, event
 from sqlalchemy.orm import Session, sessionmaker
 
 from plusvalo.core.clock import Clock
 from plusvalo.core.database import create_database_engine
-from plusvalo.core.encryption import configure_keyring
+from plusvalo.core.encryption import configure_keyring, get_keyring
 from plusvalo.core.result_cache import ResultCache
 from plusvalo.core.settings import Settings
 from plusvalo.features.ledger.cache import LedgerCache
@@ -49,11 +49,17 @@ class AppContext:
     ledger_cache: LedgerCache
     shared_cache: ResultCache
 
+    def clear_caches(self) -> None:
+        self.ledger_cache.clear_snapshots()
+        self.shared_cache.clear_results()
+
 
 def create_context(settings: Settings, providers: Providers, clock: Clock) -> AppContext:
     configure_keyring(settings)
-    engine = create_database_engine(settings.database_url, settings.database_pool_size)
-    return AppContext(
+    engine = create_database_engine(
+        settings.database_url, settings.database_pool_size, get_keyring().get_application_name()
+    )
+    context = AppContext(
         settings=settings,
         providers=providers,
         clock=clock,
@@ -62,3 +68,6 @@ def create_context(settings: Settings, providers: Providers, clock: Clock) -> Ap
         ledger_cache=LedgerCache(settings.cached_transaction_limit),
         shared_cache=ResultCache(_SHARED_CACHE_ENTRY_COUNT),
     )
+    # A lost connection can mean a failover or a restore, after which revision numbers repeat.
+    event.listen(engine, "invalidate", lambda *_arguments: context.clear_caches())
+    return context

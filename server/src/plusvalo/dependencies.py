@@ -28,9 +28,13 @@ async def _reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]
         yield
 
 
+# For `dependencies` of a route that opens a connection itself and holds it for long.
+CONNECTION_RESERVATION = Depends(_reserve_connection, scope="function")
+
+
 def _open_session(
     context: ContextDependency,
-    _reservation: Annotated[None, Depends(_reserve_connection, scope="function")],
+    _reservation: Annotated[None, CONNECTION_RESERVATION],
 ) -> Iterator[Session]:
     with context.session_factory() as session:
         yield session

@@ -8,6 +8,14 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 _CONNECT_TIMEOUT_SECONDS = 5
 _TCP_TIMEOUT_MILLISECONDS = 10_000
+_SERVER_OPTIONS = {
+    # Requests that wait for one user's lock would otherwise occupy every connection.
+    "lock_timeout": "20s",
+    # PostgreSQL then releases the locks of an unreachable host in a minute instead of two hours.
+    "tcp_keepalives_idle": "30s",
+    "tcp_keepalives_interval": "10s",
+    "tcp_keepalives_count": "3",
+}
 
 
 class Base(DeclarativeBase):
@@ -37,7 +45,7 @@ class UserOwned:
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
 
 
-def create_database_engine(database_url: str, pool_size: int) -> Engine:
+def create_database_engine(database_url: str, pool_size: int, application_name: str) -> Engine:
     """Create an engine with `pool_size` connections for requests and as many for other work."""
     return create_engine(
         database_url,
@@ -46,6 +54,8 @@ def create_database_engine(database_url: str, pool_size: int) -> Engine:
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={
+            "application_name": application_name,
+            "options": " ".join(f"-c {name}={value}" for name, value in _SERVER_OPTIONS.items()),
             "connect_timeout": _CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": _TCP_TIMEOUT_MILLISECONDS,
         },

@@ -16,6 +16,7 @@ from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 
 from plusvalo.core.settings import Settings
 
+APPLICATION_NAME_PREFIX = "plusvalo-key-"
 KEY_ID_LENGTH = 4
 _NONCE_LENGTH = 12
 _HEADER_LENGTH = KEY_ID_LENGTH + _NONCE_LENGTH
@@ -38,6 +39,10 @@ class Keyring:
         self.primary_key_id = _derive_key_id(encryption_secrets[0])
         self.lookup_key = _derive_key(lookup_secret, "lookup")
         self.lookup_key_id = _derive_key_id(lookup_secret)
+
+    def get_application_name(self) -> str:
+        """Return a name for database connections that tells which key this process writes with."""
+        return APPLICATION_NAME_PREFIX + self.primary_key_id.hex()
 
     def encrypt_bytes(self, plaintext: bytes) -> bytes:
         nonce = os.urandom(_NONCE_LENGTH)

@@ -23,7 +23,7 @@ class ErrorResponse(ApiModel):
     params: dict[str, str | int]
 
 
-def _build_response(
+def build_error_response(
     status_code: int, code: str, message: str, params: dict[str, str | int] | None = None
 ) -> JSONResponse:
     body = ErrorResponse(code=code, message=message, params=params or {})
@@ -33,7 +33,7 @@ def _build_response(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return _build_response(error.status_code, error.code, error.message, error.params)
+        return build_error_response(error.status_code, error.code, error.message, error.params)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -42,7 +42,7 @@ def register_error_handlers(app: FastAPI) -> None:
         first_error = error.errors()[0]
         reason = first_error["type"]
         location = [str(part) for part in first_error["loc"]]
-        return _build_response(
+        return build_error_response(
             HTTPStatus.UNPROCESSABLE_ENTITY,
             reason if reason in DETAILS_ERROR_CODES else "invalid_request",
             f"{'.'.join(location)}: {first_error['msg']}",
@@ -52,7 +52,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
-        response = _build_response(error.status_code, code, error.detail)
+        response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
 
@@ -61,12 +61,12 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(psycopg.OperationalError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("The database is unavailable: %s", error)
-        return _build_response(
+        return build_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "The database is unavailable"
         )
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return _build_response(
+        return build_error_response(
             HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The request failed unexpectedly"
         )

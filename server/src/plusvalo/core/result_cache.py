@@ -31,3 +31,7 @@ class ResultCache:
                 entry.result_by_version.clear()
                 entry.result_by_version[version] = compute_result()
             return cast(ResultT, entry.result_by_version[version])
+
+    def clear_results(self) -> None:
+        with self._lock:
+            self._entries.clear()

@@ -26,7 +26,8 @@ class Settings(DatabaseSettings):
         list[Secret], NoDecode, Field(min_length=1), BeforeValidator(split_on_commas)
     ]
     lookup_key: Secret
-    database_pool_size: int = Field(default=12, ge=1)
+    # The scheduler's four concurrent jobs need a pool of at least that size.
+    database_pool_size: int = Field(default=12, ge=4)
     cached_transaction_limit: int = Field(default=200_000, ge=1)
     hourly_codes_per_address: int = Field(default=5, ge=1)
     hourly_codes_per_client: int = Field(default=60, ge=1)

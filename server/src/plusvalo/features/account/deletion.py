@@ -24,7 +24,7 @@ def delete_user(session: Session, user_id: UUID) -> None:
 
 
 def evict_deleted_ledgers(context: AppContext) -> None:
-    """Drop deleted users' ledgers from the scheduler process, which receives no events."""
+    """Drop deleted users' ledgers from this process, which may not have received their event."""
     cached_ids = set(context.ledger_cache.list_user_ids())
     with context.session_factory() as session:
         existing_ids = set(

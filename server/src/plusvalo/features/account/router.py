@@ -3,7 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Response
 
-from plusvalo.dependencies import ContextDependency, SessionDependency, TodayDependency
+from plusvalo.dependencies import (
+    CONNECTION_RESERVATION,
+    ContextDependency,
+    SessionDependency,
+    TodayDependency,
+)
 from plusvalo.features.account.data_export import write_account_export
 from plusvalo.features.account.deletion import delete_user
 from plusvalo.features.account.portfolio_export import (
@@ -16,7 +21,9 @@ from plusvalo.features.ledger.dependencies import SnapshotDependency
 router = APIRouter(tags=["account"])
 
 
-@router.get("/account/export", response_model=dict[str, object])
+@router.get(
+    "/account/export", response_model=dict[str, object], dependencies=[CONNECTION_RESERVATION]
+)
 def export_account(user: DetachedUserDependency, context: ContextDependency) -> Response:
     content = write_account_export(context.engine, user.id, context.clock.get_now())
     return Response(content, media_type="application/json")

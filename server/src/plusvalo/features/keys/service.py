@@ -2,11 +2,11 @@
 
 from typing import Any
 
-from sqlalchemy import Column, LargeBinary, delete, func, select, type_coerce, update
+from sqlalchemy import Column, LargeBinary, delete, func, select, text, type_coerce, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from plusvalo.core.encryption import KEY_ID_LENGTH, Encrypted, get_keyring
+from plusvalo.core.encryption import APPLICATION_NAME_PREFIX, KEY_ID_LENGTH, Encrypted, get_keyring
 from plusvalo.features.keys.models import KeyPurpose, UsedKeyRecord
 from plusvalo.schema import load_metadata
 
@@ -36,6 +36,7 @@ def rotate_encryption_key(session: Session) -> int:
     Each batch is committed, so the API can keep running and an interrupted rotation can resume.
     """
     verify_keys(session)
+    _require_one_primary_key(session)
     value_count = 0
     for table in load_metadata().sorted_tables:
         for column in table.columns:
@@ -51,6 +52,19 @@ def rotate_encryption_key(session: Session) -> int:
     )
     session.commit()
     return value_count
+
+
+def _require_one_primary_key(session: Session) -> None:
+    """Refuse to retire a key that a running process still encrypts new values with."""
+    application_names = session.scalars(
+        text("SELECT application_name FROM pg_stat_activity WHERE datname = current_database()")
+    )
+    own_name = get_keyring().get_application_name()
+    for name in application_names:
+        if name.startswith(APPLICATION_NAME_PREFIX) and name != own_name:
+            raise RuntimeError(
+                f"The process {name} has another first key in ENCRYPTION_KEYS. Restart it first"
+            )
 
 
 def _reencrypt_batch(session: Session, column: Column[Any]) -> int:

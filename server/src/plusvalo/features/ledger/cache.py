@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from threading import Lock
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from cachetools import LRUCache
 
@@ -38,7 +39,13 @@ class LedgerCache:
             return min(size, max_transaction_count)
 
         self._snapshots = LRUCache[UUID, LedgerSnapshot](max_transaction_count, get_size)
+        self._load_locks: WeakValueDictionary[UUID, Lock] = WeakValueDictionary()
         self._lock = Lock()
+
+    def get_load_lock(self, user_id: UUID) -> Lock:
+        """Return the lock that makes a user's concurrent requests load one shared snapshot."""
+        with self._lock:
+            return self._load_locks.setdefault(user_id, Lock())
 
     def get_snapshot(self, user_id: UUID) -> LedgerSnapshot | None:
         with self._lock:
@@ -55,3 +62,7 @@ class LedgerCache:
     def remove_snapshot(self, user_id: UUID) -> None:
         with self._lock:
             self._snapshots.pop(user_id, None)
+
+    def clear_snapshots(self) -> None:
+        with self._lock:
+            self._snapshots.clear()

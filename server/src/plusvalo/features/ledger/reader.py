@@ -28,15 +28,19 @@ def load_ledger(session: Session, context: AppContext, user_id: UUID) -> LedgerS
     Every write increments the revision in its own database transaction. An unchanged revision
     before and after reading the rows therefore proves that they are one consistent state.
     """
-    cached = context.ledger_cache.get_snapshot(user_id)
-    snapshot = cached
-    revision = _read_revision(session, user_id)
-    while snapshot is None or snapshot.revision != revision:
-        snapshot = LedgerSnapshot(user_id, revision, _read_ledger(session, user_id, cached))
+    # Waiting for a connection or a row lock must not happen under the load lock.
+    session.connection()
+    session.flush()
+    with context.ledger_cache.get_load_lock(user_id):
+        cached = context.ledger_cache.get_snapshot(user_id)
+        snapshot = cached
         revision = _read_revision(session, user_id)
-    if snapshot is not cached and not session.info.get(HAS_LEDGER_WRITE):
-        context.ledger_cache.store_snapshot(snapshot)
-    return snapshot
+        while snapshot is None or snapshot.revision != revision:
+            snapshot = LedgerSnapshot(user_id, revision, _read_ledger(session, user_id, cached))
+            revision = _read_revision(session, user_id)
+        if snapshot is not cached and not session.info.get(HAS_LEDGER_WRITE):
+            context.ledger_cache.store_snapshot(snapshot)
+        return snapshot
 
 
 def _read_revision(session: Session, user_id: UUID) -> int:
