@@ -11,8 +11,9 @@ const AMOUNT_PATTERN = new RegExp(
   `.{0,30}(${[MONEY, SEPARATED_NUMBER, WHOLE_QUANTITY].map(({ source }) => source).join('|')}).{0,10}`,
   'g',
 );
-/** Percentages, dollar exchange rates and the app's version. */
-const PUBLIC_NUMBER_PATTERN = /[\d.,]+\s%|\b1,\d{3,4}\b(?!\u00a0€)|\b\d\.\d\.\d\b/g;
+/** Percentages, dollar exchange rates, the app's version, and articles and thresholds of law. */
+const PUBLIC_NUMBER_PATTERN =
+  /[\d.,]+\s%|\b1,\d{3,4}\b(?!\u00a0€)|\b\d\.\d\.\d\b|art\. [\d.]+|50\.000 euros/g;
 
 /** Returns visible text, chart labels, screen-reader labels and the values of fields with their units. */
 function readScreenText(page: Page) {

@@ -54,14 +54,14 @@ export async function endSession(
   signInReason: SignInReason | null = null,
 ): Promise<void> {
   replaceSession({ status: 'signedOut', signInReason });
-  useLock.setState(useLock.getInitialState());
   useSettings.setState({ hasStoredSession: false });
   queryClient.clear();
   await Promise.all([
     deleteOfflineCache(),
     deleteCredentials(services.secureStorage),
     services.fileStorage.deleteAllFiles(),
-  ]);
+    // The lock goes last, so that signing out from the lock screen reveals nothing.
+  ]).finally(() => useLock.setState(useLock.getInitialState()));
 }
 
 export function startDemo(): void {
@@ -82,7 +82,7 @@ export async function signOut(services: Services): Promise<void> {
     return;
   }
   await endSession(services);
-  useSettings.setState({ isBiometricLockOn: false, isPrivacyModeOn: false });
+  useSettings.setState({ isBiometricLockOn: false, isPrivacyModeOn: false, isPushMuted: false });
   // Signing out works offline. A token that could not be revoked exists nowhere and expires.
   void revokeSession({ headers: { Authorization: `Bearer ${token}` }, throwOnError: false });
 }

@@ -4,6 +4,7 @@ import type { DehydrateOptions } from '@tanstack/react-query';
 import { type Persister, persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { hasErrorCode } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import type { Crypto } from '@/services/crypto';
 
@@ -14,7 +15,9 @@ export const CACHE_STORAGE_KEY = 'offlineCache';
 const dehydrateOptions: DehydrateOptions = {
   // The default skips a query whose refetch failed, so one offline launch would empty the cache.
   shouldDehydrateQuery: ({ state, meta }) =>
-    state.data !== undefined && meta?.isPersisted !== false,
+    state.data !== undefined &&
+    meta?.isPersisted !== false &&
+    !hasErrorCode(state.error, 'not_found'),
   shouldDehydrateMutation: () => false,
 };
 

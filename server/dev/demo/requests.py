@@ -82,7 +82,9 @@ def _record_planning(recorder: Recorder) -> None:
     ]
     for size in range(len(asset_ids) + 1):
         for selection in combinations(asset_ids, size):
-            recorder.record_post("/year-end-plan/simulations", {"assetIds": list(selection)})
+            body = {"assetIds": list(selection)}
+            for scope in [{}, *({"portfolioId": value} for value in _PORTFOLIO_IDS)]:
+                recorder.record_post("/year-end-plan/simulations", {**scope, **body})
 
 
 def _record_import_review(recorder: Recorder) -> None:

@@ -5,6 +5,9 @@ import { useSession } from '@/state/session';
 
 import { getScreenOptions } from './screenOptions';
 
+// A transition would keep the account's screens visible after signing out.
+const withoutTransition = { animation: 'none' } as const;
+
 export function RootStack(): ReactElement {
   const isSignedOut = useSession(({ status }) => status === 'signedOut');
   const signInReason = useSession((session) => session.signInReason);
@@ -21,10 +24,10 @@ export function RootStack(): ReactElement {
   return (
     <Stack screenOptions={getScreenOptions}>
       <Stack.Protected guard={!isSignedOut}>
-        <Stack.Screen name="(app)" />
+        <Stack.Screen name="(app)" options={withoutTransition} />
       </Stack.Protected>
       <Stack.Protected guard={isSignedOut}>
-        <Stack.Screen name="welcome" />
+        <Stack.Screen name="welcome" options={withoutTransition} />
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>
