@@ -126,3 +126,11 @@ def test_ids_of_another_user_are_not_found(account, other_user, path):
 
     for fields in [{"portfolioId": account.portfolio_id}, {"assetId": account.asset_id}]:
         assert other_account.post_trade_terms(path, **terms, **fields).status_code == 404
+
+
+def test_asset_that_never_had_a_price_needs_one_in_the_request(account):
+    account.add_purchase("2020-01-10", 10, 0)
+
+    response = account.post_trade_terms("/sale-simulations", quantity="1")
+
+    assert get_refusal(response) == (422, "price_unavailable")
