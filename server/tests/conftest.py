@@ -1,6 +1,9 @@
+from contextlib import ExitStack
 from datetime import UTC, date, datetime
 from decimal import Decimal
+from uuid import uuid4
 
+import httpx2
 import hypothesis
 import pytest
 import stamina
@@ -22,6 +25,10 @@ from tests.support.fake_market_data_provider import ScriptedMarketDataProvider
 from tests.support.fake_push_sender import FakePushSender
 from tests.support.fake_rate_provider import FakeRateProvider
 from tests.support.fake_summarizer import ScriptedSummarizer
+from tests.support.live_api import serve_in_thread
+from tests.support.production_process import API_COMMAND, build_environment, run_production_process
+from tests.support.scripted_server import run_scripted_server
+from tests.support.smtp_server import run_smtp_server
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -87,6 +94,14 @@ def context(settings, providers, clock, database_tables):
     context.engine.dispose()
 
 
+@pytest.fixture
+def second_context(context, settings, providers, clock):
+    """The context of another process on the same database."""
+    second_context = create_context(settings, providers, clock)
+    yield second_context
+    second_context.engine.dispose()
+
+
 @pytest.fixture(scope="session")
 def api():
     return create_api()
@@ -97,6 +112,14 @@ def client(api, context):
     api.state.context = context
     with TestClient(api, client=("127.0.0.1", 50000)) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def live_client(api, context):
+    """A client over a socket. A test module uses it by returning it from its own `client`."""
+    api.state.context = context
+    with serve_in_thread(api) as socket_client:
+        yield socket_client
 
 
 @pytest.fixture
@@ -129,3 +152,36 @@ def store_rates(context):
             store_fx_rates(session, rates)
 
     return store_currency_rates
+
+
+@pytest.fixture(scope="session")
+def http_client():
+    with httpx2.Client(trust_env=False) as client:
+        yield client
+
+
+@pytest.fixture
+def scripted_server():
+    with run_scripted_server() as server:
+        yield server
+
+
+@pytest.fixture
+def mailbox():
+    with run_smtp_server() as smtp_mailbox:
+        yield smtp_mailbox
+
+
+@pytest.fixture
+def start_production(context, mailbox, scripted_server, tmp_path):
+    """Return a function that starts a production process. `scripted_server` is its ECB."""
+    environment = build_environment(context.settings, mailbox.port, scripted_server.url)
+    with ExitStack() as stack:
+
+        def start_process(command=API_COMMAND, **variables):
+            log_path = tmp_path / f"{uuid4()}.log"
+            return stack.enter_context(
+                run_production_process(command, environment | variables, log_path)
+            )
+
+        yield start_process

@@ -1,5 +1,3 @@
-import io
-import zipfile
 from datetime import date
 from decimal import Decimal
 
@@ -9,13 +7,7 @@ import pytest
 from plusvalo.domain.fx_rates import FxRate
 from plusvalo.providers.ecb import EcbRateProvider, EcbSettings
 from plusvalo.providers.errors import ProviderError
-
-
-def build_archive(csv_text):
-    buffer = io.BytesIO()
-    with zipfile.ZipFile(buffer, "w") as archive:
-        archive.writestr("eurofxref-hist.csv", csv_text)
-    return buffer.getvalue()
+from tests.support.ecb_files import build_archive
 
 
 def fetch_rates(response):

@@ -102,6 +102,31 @@ def test_codes_are_rate_limited_per_client(client, settings, request_code):
     assert get_refusal(client.post("/auth/code", json={"email": EMAIL})) == (429, "rate_limited")
 
 
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("203.0.113.1", "203.0.113.2", 204),
+        ("203.0.113.1", "198.51.100.7, 203.0.113.1", 429),
+        ("::ffff:203.0.113.1", "::ffff:203.0.113.2", 204),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 204),
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+    ],
+)
+def test_client_limit_counts_the_address_that_the_proxy_reports(
+    live_client, settings, first_address, second_address, expected_status
+):
+    settings.hourly_codes_per_client = 1
+
+    statuses = [
+        live_client.post(
+            "/auth/code", json={"email": EMAIL}, headers={"X-Forwarded-For": address}
+        ).status_code
+        for address in (first_address, second_address)
+    ]
+
+    assert statuses == [204, expected_status]
+
+
 def test_rate_limit_resets_after_an_hour(client, settings, clock, request_code):
     settings.hourly_codes_per_address = 1
     request_code()

@@ -1,19 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
-import pytest
-
-from plusvalo.context import create_context
 from plusvalo.features.ledger.reader import load_ledger
 from plusvalo.features.ledger.writer import lock_ledger
 from tests.support.api_user import build_trade_body
-
-
-@pytest.fixture
-def second_context(context, settings, providers, clock):
-    """The context of another process on the same database."""
-    second_context = create_context(settings, providers, clock)
-    yield second_context
-    second_context.engine.dispose()
 
 
 def load_quantities(context, user):
@@ -53,3 +43,14 @@ def test_rolled_back_write_never_reaches_the_cache(user, context, second_context
         lock_ledger(session, second_context, user.id)
 
     assert load_quantities(context, user) == [10]
+
+
+def test_concurrent_loads_share_one_snapshot(user, second_context, sale_id):
+    def load_snapshot(_index):
+        with second_context.session_factory() as session:
+            return load_ledger(session, second_context, user.id)
+
+    with ThreadPoolExecutor(5) as executor:
+        snapshots = list(executor.map(load_snapshot, range(5)))
+
+    assert all(snapshot is snapshots[0] for snapshot in snapshots)
