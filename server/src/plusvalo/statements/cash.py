@@ -10,7 +10,7 @@ from plusvalo.statements.amounts import sum_amounts
 from plusvalo.statements.commissions import merge_commissions
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.withholding import WithholdingEntry, attach_withholdings
+from plusvalo.statements.withholding import TaxOrigin, WithholdingEntry, attach_withholdings
 
 
 class CashKind(Enum):
@@ -66,6 +66,7 @@ class CashRows:
         kind: CashKind | SkipReason | None,
         amount: Decimal | None,
         currency: str | None,
+        tax_origin: TaxOrigin | None = None,
     ) -> None:
         """Fill `row` from its signed `amount`. `kind` is None when the row's label is unknown."""
         row.amount = None if amount is None else abs(amount)
@@ -76,7 +77,7 @@ class CashRows:
             row.skip_reason = kind
         else:
             row.asset = row.asset if kind in _KINDS_WITH_ASSET else None
-            self._set_type(row, kind, amount)
+            self._set_type(row, kind, amount, tax_origin)
             if kind is CashKind.COMMISSION and row.type == "fee" and row.error is None:
                 self._commissions.append(row)
 
@@ -93,7 +94,13 @@ class CashRows:
             attach_withholdings(rows, self._withholdings)
         return rows + self._additional_rows
 
-    def _set_type(self, row: StatementRow, kind: CashKind, amount: Decimal | None) -> None:
+    def _set_type(
+        self,
+        row: StatementRow,
+        kind: CashKind,
+        amount: Decimal | None,
+        tax_origin: TaxOrigin | None,
+    ) -> None:
         if amount is None:
             row.set_error(RowErrorCode.MISSING_VALUE, field="amount")
         elif not amount:
@@ -112,7 +119,7 @@ class CashRows:
             row.set_error(RowErrorCode.MISSING_VALUE, field="tradeDate")
         elif row.error is None:
             is_on_interest = kind is CashKind.INTEREST_WITHHOLDING
-            self._withholdings.append(WithholdingEntry(row, -amount, is_on_interest))
+            self._withholdings.append(WithholdingEntry(row, -amount, is_on_interest, tax_origin))
 
 
 def reconcile_income(

@@ -20,7 +20,7 @@ _RIGHT_NAME_PATTERN = re.compile(r"\b(derechos|dchos|rts)\b|. rights\b")
 def convert_rights(rows: list[StatementRow]) -> None:
     """Retype the allocations, sales and exercises of rights that `rows` do not also purchase."""
     assets = dict.fromkeys(row.asset for row in rows if row.asset)
-    rights = set(filter(_is_right, assets))
+    rights = set(filter(is_subscription_right, assets))
     if not rights:
         return
     purchased_keys = {get_asset_key(row.asset) for row in rows if row.type == "buy"}
@@ -43,7 +43,7 @@ def convert_rights(rows: list[StatementRow]) -> None:
             row.type = "bonus_shares"
 
 
-def _is_right(asset: AssetReference) -> bool:
+def is_subscription_right(asset: AssetReference) -> bool:
     return bool(
         _find_issuer(asset, _SPANISH_RIGHT_PATTERN)
         or _RIGHT_NAME_PATTERN.search(normalize_label(asset.name or ""))

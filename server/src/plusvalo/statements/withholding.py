@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from enum import Enum, auto
 
 from plusvalo.domain.values import CENT, ZERO, round_to_cents
 from plusvalo.statements.amounts import allocate_proportionally
@@ -28,6 +29,13 @@ _DATE_OFFSETS = [timedelta(days=day_count) for day_count in sorted(range(-10, 11
 _GroupKey = tuple[bool, str | None, str | None, date]
 
 
+class TaxOrigin(Enum):
+    """Where a withholding was paid, when a label or the broker's domicile establishes it."""
+
+    SPANISH = auto()
+    FOREIGN = auto()
+
+
 @dataclass(frozen=True, slots=True)
 class WithholdingEntry:
     """A withholding in a row of its own. `amount` is positive if charged, negative if refunded."""
@@ -35,6 +43,7 @@ class WithholdingEntry:
     row: StatementRow
     amount: Decimal
     is_on_interest: bool
+    origin: TaxOrigin | None
 
 
 @dataclass(slots=True)
@@ -42,12 +51,18 @@ class _Payment:
     row: StatementRow
     amount: Decimal
     withholding: Decimal = ZERO
+    origin: TaxOrigin | None = None
 
 
-def set_withholding(row: StatementRow, total: Decimal) -> None:
-    """Split `total`, the only withholding figure of `row`, into Spanish and foreign tax."""
+def set_withholding(row: StatementRow, total: Decimal, origin: TaxOrigin | None = None) -> None:
+    """Split `total`, the only withholding figure of `row`, into Spanish and foreign tax.
+
+    Without `origin`, the split is inferred from the row's type, its ISIN and the rate.
+    """
     country = row.asset.isin[:2] if row.asset and row.asset.isin else None
-    if row.type not in ("dividend", "dividend_reversal") or country == "ES":
+    if origin is not None:
+        foreign_tax = total if origin is TaxOrigin.FOREIGN else ZERO
+    elif row.type not in ("dividend", "dividend_reversal") or country == "ES":
         foreign_tax = ZERO
     else:
         foreign_tax = _compute_foreign_tax(row.amount or ZERO, total, country)
@@ -73,7 +88,7 @@ def attach_withholdings(rows: Iterable[StatementRow], entries: list[WithholdingE
     for payments in payments_by_key.values():
         for payment in payments:
             if payment.withholding:
-                set_withholding(payment.row, payment.withholding)
+                set_withholding(payment.row, payment.withholding, payment.origin)
 
 
 def _compute_foreign_tax(gross_amount: Decimal, total: Decimal, country: str | None) -> Decimal:
@@ -122,5 +137,7 @@ def _distribute_entries(
     payments = sorted(payments, key=lambda payment: payment.amount)
     if len(amounts) != len(payments) or amounts[0] < 0:
         amounts = allocate_proportionally(total, [payment.amount for payment in payments], CENT)
+    origins = {entry.origin for entry in entries}
     for payment, amount in zip(payments, amounts, strict=True):
         payment.withholding += amount
+        payment.origin = entries[0].origin if len(origins) == 1 else None

@@ -142,3 +142,27 @@ def test_return_of_capital_is_not_a_dividend():
 def test_flex_query_without_commissions_names_the_column():
     content = build_text("Buy/Sell,TradeDate,ISIN,Quantity,TradePrice,CurrencyPrimary")
     assert get_rejection(content).params["columns"] == "IBCommission"
+
+
+def test_withholding_on_interest_is_foreign():
+    content = build_ibkr_history(
+        "Transaction History,Data,2025-03-05,EUR Credit Interest,Credit Interest,-,-,-,-,50,-,50",
+        "Transaction History,Data,2025-03-05,Withholding @ 20% on Credit Interest,"
+        "Foreign Tax Withholding,-,-,-,-,-10,-,-10",
+    )
+    row = parse_valid_row(content)
+    assert format_fields(row, "amount foreign_withholding spanish_withholding") == "50 10 None"
+
+
+@pytest.mark.parametrize(
+    ("country", "withholding", "expected"),
+    [("PL", "19", "19 None"), ("CL", "31.15", "31.15 None"), ("ES", "19", "None 19")],
+)
+def test_country_in_the_description_decides_the_withholding(country, withholding, expected):
+    content = build_text(
+        FLEX_CASH_HEADER,
+        "Dividends,20250620,US0000000011,NUB CASH DIVIDEND,100.00,USD,",
+        f"Withholding Tax,20250620,US0000000011,NUB DIVIDEND - {country} TAX,-{withholding},USD,",
+    )
+    row = parse_valid_row(content)
+    assert format_fields(row, "foreign_withholding spanish_withholding") == expected

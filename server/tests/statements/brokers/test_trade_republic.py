@@ -39,6 +39,20 @@ def test_tax_on_a_purchase_is_part_of_its_cost():
     )
 
 
+@pytest.mark.parametrize("asset", ["FUND,Mundo FI,ES0111111014", "STOCK,Cañada,ES0611111901"])
+def test_tax_on_a_sale_of_a_fund_or_of_rights_is_spanish_withholding(asset):
+    [row] = parse_rows(build_transactions(f"TRADING,SELL,{asset},-10,15,150,,-9.5,EUR,t1"))
+    assert format_fields(row, "amount spanish_withholding") == "150 9.5"
+
+
+@pytest.mark.parametrize(("asset_class", "tax"), [("STOCK", "-13"), ("FUND", "13")])
+def test_other_tax_on_a_sale_is_left_to_the_user(asset_class, tax):
+    line = f"TRADING,SELL,{asset_class},Nube,US0000000011,-10,15,150,,{tax},EUR,t1"
+    sale, tax_row = parse_rows(build_transactions(line))
+    assert format_fields(sale, "type amount spanish_withholding error") == "sell 150 None None"
+    assert (tax_row.amount, tax_row.error.code) == (13, "unknown_type")
+
+
 def test_dollar_dividend_has_its_withholding_in_euros():
     content = build_transactions(
         "CASH,DIVIDEND,STOCK,Nube,US0000000011,50,,100,,-31.15,EUR,t1,110,USD,0.909"

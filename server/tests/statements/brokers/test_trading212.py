@@ -57,6 +57,7 @@ def test_currency_in_the_header_and_a_time_with_an_offset():
     [
         ("10,8.5,USD,Not available,77,EUR,15,USD", "100 USD 15"),
         ("10,10,USD,Not available,77,EUR,15,USD", "100 USD 15"),
+        ("10,7.8,USD,Not available,71,EUR,22,USD", "100 USD 22"),
         ("10,8.5,EUR,1,85,EUR,15,EUR", "100 EUR 15"),
         ("10,8.5,USD,1.1,77,EUR,0,USD", "77 EUR None"),
     ],
@@ -66,6 +67,12 @@ def test_dividend_is_made_gross(cells, expected):
     assert (
         format_fields(parse_valid_row(content), "amount currency foreign_withholding") == expected
     )
+
+
+def test_interest_is_made_gross_and_its_withholding_is_foreign():
+    content = build_trading212_history(build_line("Interest on cash", ",,,,8.30,EUR,1.70,EUR"))
+    row = parse_valid_row(content)
+    assert format_fields(row, "amount foreign_withholding spanish_withholding") == "10 1.7 None"
 
 
 def test_split_rows_in_either_order():

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from plusvalo.domain.values import ZERO, round_to_cents
+from plusvalo.domain.values import CENT, ZERO, round_to_cents
 from plusvalo.statements.amounts import convert_minor_units, set_figures
 from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.corporate_actions import (
@@ -17,7 +17,12 @@ from plusvalo.statements.labels import LabelClassifier
 from plusvalo.statements.layouts import TableLayout
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.tables import Record, Table
-from plusvalo.statements.withholding import USUAL_SOURCE_RATES, set_withholding
+from plusvalo.statements.withholding import (
+    SPANISH_RATE,
+    USUAL_SOURCE_RATES,
+    TaxOrigin,
+    set_withholding,
+)
 
 _FEE_COLUMNS = (
     "Currency conversion fee",
@@ -82,7 +87,7 @@ def _parse_record(record: Record, cash_rows: CashRows, legs: list[Leg]) -> State
     if total and action in ("withdrawal", "card debit"):
         total = -abs(total)
     cash_rows.add_row(row, kind, total, currency)
-    if kind is CashKind.DIVIDEND and row.amount:
+    if kind in (CashKind.DIVIDEND, CashKind.INTEREST) and row.amount:
         _add_withholding(record, row.amount)
     return row
 
@@ -142,7 +147,7 @@ def _read_fees(record: Record, price_currency: str | None) -> None:
 
 
 def _add_withholding(record: Record, net_amount: Decimal) -> None:
-    """Make the dividend gross, in the currency of its withholding."""
+    """Make the payment gross, in the currency of its withholding."""
     row = record.row
     withholding, currency = convert_minor_units(*_read_money(record, _WITHHOLDING))
     if not withholding:
@@ -158,17 +163,20 @@ def _add_withholding(record: Record, net_amount: Decimal) -> None:
             return
         row.amount = _find_gross_amount(round_to_cents(abs(quantity * unit_price)), withholding)
         row.currency = currency
-    set_withholding(row, withholding)
+    # The broker is no Spanish withholding agent, so only an issuer can withhold Spanish tax.
+    set_withholding(row, withholding, TaxOrigin.FOREIGN if row.type == "interest" else None)
 
 
 def _find_gross_amount(payment: Decimal, withholding: Decimal) -> Decimal:
-    """`payment` may be net or gross: take the reading whose rate is nearer to a usual one."""
-    return min(
-        (payment + withholding, payment),
-        key=lambda gross_amount: min(
-            abs(round_to_cents(gross_amount * rate) - withholding) for rate in USUAL_SOURCE_RATES
-        ),
-    )
+    """`payment` is net, unless `withholding` is a usual rate of it and not of their sum."""
+
+    def compute_deviation(gross_amount: Decimal) -> Decimal:
+        rates = (*USUAL_SOURCE_RATES, SPANISH_RATE)
+        return min(abs(round_to_cents(gross_amount * rate) - withholding) for rate in rates)
+
+    deviation = compute_deviation(payment)
+    is_gross = deviation <= CENT and deviation < compute_deviation(payment + withholding)
+    return payment if is_gross else payment + withholding
 
 
 FORMATS = (TableFormat(kind="history", layout=_LAYOUT, parse_table=_parse_history),)

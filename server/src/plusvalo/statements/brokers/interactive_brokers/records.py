@@ -11,6 +11,7 @@ from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.labels import LabelClassifier, normalize_label
 from plusvalo.statements.rows import AssetReference, StatementRow
 from plusvalo.statements.tables import Record
+from plusvalo.statements.withholding import TaxOrigin
 
 SKIP_REASONS_BY_ASSET_CLASS = LabelClassifier(
     {
@@ -26,6 +27,7 @@ _SECURITY_PATTERN = re.compile(rf"([^()]{{1,30}}?) ?\((?:({ISIN_REGEX})|\d+)\)",
 _CURRENCY_PAIR_PATTERN = re.compile(r"(EUR|USD|GBP|CHF|CAD|AUD|NZD)\.[A-Z]{3}")
 _OPTION_PATTERN = re.compile(r".*(\d{6}[CP]\d{8}| \d\d[A-Z]{3}\d\d [\d.]+ [CP])")
 _INTEREST_PATTERN = re.compile(r"\binter[eé]s", re.IGNORECASE)
+_TAX_COUNTRY_PATTERN = re.compile(r"- ([A-Z]{2}) (?:tax|impuestos?)\b", re.IGNORECASE)
 _CAPITAL_RETURN_PATTERN = re.compile(
     r"return of capital|(devoluci.n|retorno) de capital", re.IGNORECASE
 )
@@ -67,7 +69,15 @@ def add_cash_record(
         and _INTEREST_PATTERN.search(description)
     ):
         kind = CashKind.INTEREST_WITHHOLDING
-    cash_rows.add_row(row, kind, record.read_decimal("amount"), currency)
+    tax_origin = _find_tax_origin(kind, description)
+    cash_rows.add_row(row, kind, record.read_decimal("amount"), currency, tax_origin)
+
+
+def _find_tax_origin(kind: CashKind | SkipReason | None, description: str) -> TaxOrigin | None:
+    """The broker is no Spanish withholding agent, so only an issuer can withhold Spanish tax."""
+    if match := _TAX_COUNTRY_PATTERN.search(description):
+        return TaxOrigin.SPANISH if match[1].upper() == "ES" else TaxOrigin.FOREIGN
+    return TaxOrigin.FOREIGN if kind is CashKind.INTEREST_WITHHOLDING else None
 
 
 def set_side(

@@ -17,6 +17,7 @@ from plusvalo.statements.corporate_actions import (
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.labels import LabelClassifier, normalize_label
 from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.rights import is_subscription_right
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.tables import Record, Table
 from plusvalo.statements.withholding import set_withholding
@@ -46,11 +47,12 @@ def parse_transactions(table: Table) -> list[StatementRow]:
     cash_rows = CashRows()
     legs: list[Leg] = []
     cancellations: list[StatementRow] = []
+    tax_rows: list[StatementRow] = []
     for record in table.records:
         _read_identity(record)
         category = record.get_label("category")
         if record.get_label("type") in ("buy", "sell"):
-            _read_trade(record)
+            tax_rows += _read_trade(record)
         elif category in ("corporate action", "delivery"):
             _read_unit_movement(record, legs, cancellations)
         else:
@@ -58,7 +60,7 @@ def parse_transactions(table: Table) -> list[StatementRow]:
     rows = [record.row for record in table.records]
     apply_cancellations(rows, cancellations)
     _move_subscription_fees(rows)
-    return cash_rows.merge_rows(rows) + pair_corporate_actions(legs)
+    return cash_rows.merge_rows(rows) + tax_rows + pair_corporate_actions(legs)
 
 
 def _read_identity(record: Record) -> None:
@@ -71,7 +73,8 @@ def _read_identity(record: Record) -> None:
     row.skip_reason = _SKIP_REASON_BY_ASSET_CLASS.get(asset_class)
 
 
-def _read_trade(record: Record) -> None:
+def _read_trade(record: Record) -> list[StatementRow]:
+    """Fill the row of a trade, and return the row of a `tax` that is no part of it."""
     row = record.row
     row.type = "buy" if record.get_label("type") == "buy" else "sell"
     set_figures(
@@ -82,12 +85,33 @@ def _read_trade(record: Record) -> None:
         currency=record.read_currency("currency"),
     )
     check_gross_amount(row)
-    fee, tax = abs(record.read_decimal("fee") or ZERO), abs(record.read_decimal("tax") or ZERO)
+    fee, tax = abs(record.read_decimal("fee") or ZERO), record.read_decimal("tax") or ZERO
     if row.type == "buy":
         # On a purchase, `tax` is the financial transaction tax, which is part of the cost.
-        row.fees = (fee + tax) or None
-    else:
-        row.fees, row.spanish_withholding = fee or None, tax or None
+        row.fees = (fee + abs(tax)) or None
+        return []
+    row.fees = fee or None
+    # Spain withholds tax on no sale but those of funds and of subscription rights.
+    is_fund = record.get_label("asset_class") == "fund"
+    if tax < 0 and (is_fund or (row.asset and is_subscription_right(row.asset))):
+        row.spanish_withholding = -tax
+        return []
+    return [_build_tax_row(row, abs(tax))] if tax and not row.skip_reason else []
+
+
+def _build_tax_row(sale: StatementRow, amount: Decimal) -> StatementRow:
+    row = StatementRow(
+        line_number=sale.line_number,
+        description=sale.description,
+        row_id=sale.derive_row_id("tax"),
+        trade_date=sale.trade_date,
+        execution_time=sale.execution_time,
+        asset=sale.asset,
+        amount=amount,
+        currency=sale.currency,
+    )
+    row.set_error(RowErrorCode.UNKNOWN_TYPE, value="tax")
+    return row
 
 
 def _read_unit_movement(record: Record, legs: list[Leg], cancellations: list[StatementRow]) -> None:
