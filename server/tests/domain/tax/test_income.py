@@ -74,6 +74,15 @@ def test_credit_is_limited_by_the_treaty(country, withheld, expected, is_assumed
     assert income.is_treaty_rate_assumed == is_assumed
 
 
+@pytest.mark.parametrize(("isin", "other_type"), [(None, "interest"), ("US0000000001", "dividend")])
+def test_income_not_taxed_abroad_does_not_raise_the_credit(isin, other_type):
+    history = HistoryBuilder(isin=isin)
+    history.add_transaction("dividend", "2025-03-10", amount=1000, foreign_withholding=300)
+    history.add_transaction(other_type, "2025-04-10", amount=1000, spanish_withholding=190)
+
+    assert history.assess_year(2025).foreign_tax_credit_eur == 150
+
+
 @pytest.mark.parametrize(("earlier_loss", "expected"), [(900, 19), (1000, 0)])
 def test_credit_never_exceeds_the_tax(history, earlier_loss, expected):
     history.add_filed_loss(2024, "income", earlier_loss)

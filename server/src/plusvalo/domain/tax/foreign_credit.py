@@ -57,7 +57,9 @@ def compute_country_income(
     for country, totals in _sum_by_country(totals_by_asset, assets):
         gross_eur, withheld_eur = totals.gross_income_eur, totals.foreign_withholding_eur
         treaty_rate = _TREATY_RATE_BY_COUNTRY.get(country or "", ASSUMED_TREATY_RATE)
-        limit_eur = round_to_cents(gross_eur * min(treaty_rate, average_rate))
+        # Only income taxed abroad counts (art. 80.1.b). A reversal may state no withholding.
+        taxed_eur = min(gross_eur, totals.foreign_taxed_income_eur)
+        limit_eur = round_to_cents(taxed_eur * min(treaty_rate, average_rate))
         credit_eur = max(ZERO_EUR, min(withheld_eur, limit_eur, remaining_tax_eur))
         remaining_tax_eur -= credit_eur
         countries.append(

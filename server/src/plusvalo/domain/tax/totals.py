@@ -27,6 +27,7 @@ class Totals(NamedTuple):
     custody_fees_eur: Decimal = ZERO_EUR
     income_withholding_eur: Decimal = ZERO_EUR
     foreign_withholding_eur: Decimal = ZERO_EUR
+    foreign_taxed_income_eur: Decimal = ZERO_EUR
 
     @property
     def cost_at_sale_rate_eur(self) -> Decimal:
@@ -87,6 +88,9 @@ def sum_lines(sales: Sequence[Sale], payments: Sequence[Payment] = ()) -> Totals
         custody_fees_eur=-gross[PaymentKind.CUSTODY_FEE],
         income_withholding_eur=_sum_amounts(line.spanish_withholding_eur for line in income),
         foreign_withholding_eur=_sum_amounts(line.foreign_withholding_eur for line in income),
+        foreign_taxed_income_eur=_sum_amounts(
+            line.gross_eur for line in income if line.foreign_withholding_eur
+        ),
     )
 
 
