@@ -14,7 +14,6 @@ from plusvalo.features.imports.values import ImportStatus
 from plusvalo.features.imports.worker import ImportWorker
 from plusvalo.features.ledger.reader import load_ledger
 from plusvalo.features.ledger.validation import require_editable_portfolio
-from plusvalo.features.users.service import get_user
 
 
 @asynccontextmanager
@@ -28,10 +27,6 @@ async def run_import_worker(app: FastAPI) -> AsyncIterator[None]:
 
 async def _get_worker(request: Request) -> ImportWorker:
     return cast(ImportWorker, request.app.state.import_worker)
-
-
-def _get_ledger_revision(user: UserDependency, session: SessionDependency) -> int:
-    return get_user(session, user.id).ledger_revision
 
 
 def _get_batch(
@@ -51,6 +46,5 @@ def _open_editor(
 
 
 WorkerDependency = Annotated[ImportWorker, Depends(_get_worker)]
-LedgerRevisionDependency = Annotated[int, Depends(_get_ledger_revision)]
 BatchDependency = Annotated[ImportBatchRecord, Depends(_get_batch)]
 EditorDependency = Annotated[ReviewEditor, Depends(_open_editor)]

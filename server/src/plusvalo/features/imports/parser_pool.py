@@ -1,5 +1,6 @@
 """Reads files in child processes, because a file can exhaust memory or abort the interpreter."""
 
+import gc
 import multiprocessing
 import sys
 from collections.abc import Callable
@@ -18,6 +19,8 @@ ResultT = TypeVar("ResultT")
 PARSER_PROCESS_COUNT = 2
 _TIMEOUT_SECONDS = 180
 _MEMORY_LIMIT_BYTES = 1024**3
+# Rows stay alive until the file is read, so frequent collections would only rescan them.
+_GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 # JSON crosses the process boundary several times faster than pickled dataclasses.
 _STATEMENT_ADAPTER = TypeAdapter(ParsedStatement)
@@ -54,7 +57,7 @@ class ParserPool:
                 self.stop_processes()
                 self._pool = ProcessPool(
                     self._process_count,
-                    initializer=_limit_memory,
+                    initializer=_initialize_process,
                     initargs=[self._memory_limit_bytes],
                     # A fork would copy the API's threads, connections and decrypted data.
                     context=multiprocessing.get_context("spawn"),
@@ -89,11 +92,12 @@ class ParserPool:
             raise UnreadableFileError("parse_memory_exceeded", message) from None
 
 
-def _limit_memory(limit_bytes: int) -> None:
+def _initialize_process(memory_limit_bytes: int) -> None:
+    gc.set_threshold(_GARBAGE_COLLECTION_THRESHOLD)
     if sys.platform == "linux":
         import resource
 
-        resource.setrlimit(resource.RLIMIT_DATA, (limit_bytes, limit_bytes))
+        resource.setrlimit(resource.RLIMIT_DATA, (memory_limit_bytes, memory_limit_bytes))
 
 
 def _parse_to_json(content: bytes, broker: Broker | None) -> bytes:

@@ -59,7 +59,10 @@ class Review:
 
 def review_rows(content_by_index: Mapping[int, RowContent], inputs: ReviewInputs) -> Review:
     ledger = inputs.ledger
-    all_items = [ReviewedRow.from_content(*entry) for entry in content_by_index.items()]
+    all_items = [
+        ReviewedRow.from_content(inputs.batch_id, index, content)
+        for index, content in content_by_index.items()
+    ]
     items = [item for item in all_items if item.row.skip_reason is None]
     stored = [item for item in ledger.transactions if item.portfolio_id == inputs.portfolio_id]
 

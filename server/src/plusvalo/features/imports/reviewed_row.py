@@ -1,6 +1,6 @@
 from dataclasses import dataclass, field
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from plusvalo.domain.transactions import Transaction
 from plusvalo.features.imports.fingerprints import Fingerprint, compute_row_fingerprint
@@ -26,7 +26,7 @@ class ReviewedRow:
     content: RowContent
     row: StatementRow
     fingerprints: list[Fingerprint]
-    transaction_id: UUID = field(default_factory=uuid4)
+    transaction_id: UUID
     transactions: list[Transaction] = field(default_factory=list)
     duplicated_id: UUID | None = None
     error: ErrorDetails | None = None
@@ -36,13 +36,17 @@ class ReviewedRow:
     completes_existing: bool = False
 
     @classmethod
-    def from_content(cls, index: int, content: RowContent) -> "ReviewedRow":
+    def from_content(cls, batch_id: UUID, index: int, content: RowContent) -> "ReviewedRow":
         fingerprints = [compute_row_fingerprint(content.source)]
         if content.correction:
             fingerprints.append(compute_row_fingerprint(content.correction.row))
         # A correction shows that the user has checked a flagged row.
         flag = None if content.correction else content.flag
-        return cls(index, content, content.get_current_row(), fingerprints, flag=flag)
+        # A row is written at most once, and adjacent ids are faster to create and to index.
+        transaction_id = UUID(int=batch_id.int ^ (index + 1))
+        return cls(
+            index, content, content.get_current_row(), fingerprints, transaction_id, flag=flag
+        )
 
     @property
     def status(self) -> ImportRowStatus:

@@ -12,7 +12,6 @@ from plusvalo.features.imports import batches, uploads
 from plusvalo.features.imports.commit import commit_batch
 from plusvalo.features.imports.corrections import refresh_unresolved_rows
 from plusvalo.features.imports.dependencies import (
-    LedgerRevisionDependency,
     WorkerDependency,
     run_import_worker,
 )
@@ -30,6 +29,7 @@ from plusvalo.features.imports.values import ImportBroker, ImportStatus
 from plusvalo.features.ledger.dependencies import SnapshotDependency, WriterDependency
 from plusvalo.features.ledger.reader import get_portfolio
 from plusvalo.features.ledger.validation import require_editable_portfolio
+from plusvalo.features.users.service import get_user
 from plusvalo.statements.limits import MAX_FILE_BYTES
 from plusvalo.statements.template_writer import write_blank_template
 
@@ -110,10 +110,13 @@ def get_import(
     user: UserDependency,
     session: SessionDependency,
     context: ContextDependency,
-    ledger_revision: LedgerRevisionDependency,
 ) -> ImportResponse:
-    batches.fail_abandoned_batches(session, user.id, context.clock.get_now())
-    return build_batch_response(batches.get_batch(session, user.id, import_id), ledger_revision)
+    batch = batches.get_batch(session, user.id, import_id)
+    now = context.clock.get_now()
+    if batch.status == ImportStatus.PARSING and batch.lease_expires_at < now:
+        batches.fail_abandoned_batches(session, user.id, now)
+        session.refresh(batch)
+    return build_batch_response(batch, get_user(session, user.id).ledger_revision)
 
 
 @router.post("/imports/{import_id}/commit")
