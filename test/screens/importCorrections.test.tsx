@@ -135,7 +135,7 @@ it('changes the inferred type of a new asset', async () => {
   await app.pressButton(/IE0000000001/);
   await app.user.press(await screen.findByRole('radio', { name: 'ETF' }));
 
-  expect(await screen.findByRole('button', { name: /IE0000000001.*ETF/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'ETF' })).toHaveTextContent(/IE0000000001/);
 });
 
 it('matches a name with no ISIN to an asset of the user', async () => {
