@@ -16,6 +16,9 @@ from plusvalo.domain.transactions import DETAILS_ERROR_CODES
 
 logger = logging.getLogger(__name__)
 
+# Python 3.13 renamed this status.
+BODY_TOO_LARGE_CODE = "request_entity_too_large"
+
 
 class ErrorResponse(ApiModel):
     code: str
@@ -51,7 +54,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        status = HTTPStatus(error.status_code)
+        is_too_large = status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+        code = BODY_TOO_LARGE_CODE if is_too_large else status.name.lower()
         response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response

@@ -4,7 +4,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from plusvalo.core.error_handlers import build_error_response
+from plusvalo.core.error_handlers import BODY_TOO_LARGE_CODE, build_error_response
 
 
 class NoStoreMiddleware:
@@ -39,7 +39,7 @@ class BodyLimitMiddleware:
             if _is_plain_text_refusal(message):
                 is_replaced = True
                 response = build_error_response(
-                    message["status"], "request_entity_too_large", "Content Too Large"
+                    message["status"], BODY_TOO_LARGE_CODE, "Content Too Large"
                 )
                 await response(scope, receive, send)
             elif not is_replaced:
