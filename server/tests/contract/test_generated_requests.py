@@ -16,7 +16,7 @@ from pydantic.alias_generators import to_snake
 from dev.statement_extractor import RuleBasedExtractor
 from tests.support.api_user import ApiUser
 from tests.support.live_api import TIMEOUT_SECONDS
-from tests.support.sample_account import YEAR, SampleAccount, list_get_requests
+from tests.support.sample_account import list_get_requests
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "3"))
 SEED = int(os.environ.get("FUZZ_SEED", "0"))
@@ -38,12 +38,12 @@ def operations(api):
     return [result.ok() for result in schema.get_all_operations()]
 
 
-@pytest.fixture
-def account(pro_user, store_rates):
-    store_rates("USD", {f"{YEAR}-12-15": "1.10"})
-    sample_account = SampleAccount(pro_user)
-    sample_account.add_assets(2)
-    return sample_account
+def select_operations(operations, method):
+    """Return the operations of `method`. One that removes a resource follows those that use it."""
+    selected = [operation for operation in operations if operation.method == method]
+    if method == "delete":
+        return selected[::-1]
+    return sorted(selected, key=lambda operation: operation.path.endswith("/merge"))
 
 
 def replace_values(data, values):
@@ -92,15 +92,14 @@ def list_server_errors(operation, user, values):
 def test_no_generated_request_causes_a_server_error(
     api, client, context, operations, account, method
 ):
+    account.batch = account.upload_new_assets(1)
     values = account.get_parameter_values()
     server_errors = []
 
-    # In reverse order, a resource is deleted before the portfolio or account that holds it.
-    for operation in reversed(operations):
-        if operation.method == method:
-            # An earlier operation may have ended the session.
-            user = ApiUser(client, context, account.user.email)
-            server_errors += list_server_errors(operation, user, values)
+    for operation in select_operations(operations, method):
+        # An earlier operation may have ended the session.
+        user = ApiUser(client, context, account.user.email)
+        server_errors += list_server_errors(operation, user, values)
     # A value that a write accepted must not break a later read.
     for path, params in list_get_requests(api, values):
         if user.get(path.format(**values), params=params).is_server_error:
