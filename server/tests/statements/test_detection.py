@@ -77,3 +77,9 @@ def test_unknown_brokers_file_is_not_taken_for_the_template():
 )
 def test_text_of_an_unknown_table_is_extracted(content):
     assert extract_text_lines(content) == ["Valor\tNeto", "Nube\t1.5"]
+
+
+def test_free_text_keeps_its_decimal_commas():
+    lines = ["Operaciones, cuenta principal", "03/03/2025 Compra Nube 10 45,20 2,00"]
+
+    assert extract_text_lines("\n".join(lines).encode()) == lines

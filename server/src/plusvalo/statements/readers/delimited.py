@@ -9,6 +9,7 @@ from plusvalo.statements.readers.document import Sheet, build_sheet
 _DELIMITERS = ",;\t|"
 _SAMPLE_LENGTH = 20_000
 _SAMPLE_ROW_COUNT = 50
+_MIN_HEADER_LABEL_COUNT = 3
 _LABEL_PATTERN = re.compile(r"\W*[^\W\d]\D*")
 
 
@@ -51,7 +52,10 @@ def _choose_delimiter(text: str) -> str:
         )
         return max(label_counts, default=0)
 
-    return max(_DELIMITERS, key=count_header_labels)
+    delimiter = max(_DELIMITERS, key=count_header_labels)
+    # Text with no header is not a table, and its commas may be decimal marks.
+    is_free_text = delimiter == "," and count_header_labels(delimiter) < _MIN_HEADER_LABEL_COUNT
+    return "\t" if is_free_text else delimiter
 
 
 def _check_closed_quotes(sheet: Sheet) -> None:
