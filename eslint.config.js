@@ -70,6 +70,11 @@ module.exports = defineConfig([
               message: 'Import by subpath: the package root adds every module to the bundle.',
             })),
             {
+              name: 'zod',
+              message:
+                "Import 'zod/v3': the default entry adds 0.5 MB of unused code to the bundle.",
+            },
+            {
               name: 'react-native',
               importNames: ['Alert'],
               message: "Use the app's dialog.",

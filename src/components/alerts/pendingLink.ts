@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { create } from 'zustand';
 
 import { useMarkAlertsRead } from '@/api/alerts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AlertRuleInput } from '@/api/alerts';
 import type { AlertRuleResponse } from '@/api/generated';

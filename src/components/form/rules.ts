@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getSign, getToday } from '@/format';
 
@@ -53,7 +53,7 @@ export function getDecimalError(
   return fractionDigits.length > MAX_FRACTION_DIGITS ? 'tooManyDecimals' : null;
 }
 
-export function createDecimalSchema(rule?: DecimalRule): z.ZodString {
+export function createDecimalSchema(rule?: DecimalRule): z.ZodEffects<z.ZodString> {
   return z.string().superRefine((value, context) => {
     const message = getDecimalError(value, rule);
     if (message) context.addIssue({ code: 'custom', message });
@@ -74,11 +74,12 @@ export function createTextSchema({
     .max(maxLength, 'tooLong');
 }
 
-export const choiceSchema = z.string('choiceRequired').min(1, 'choiceRequired');
+export const choiceSchema = z.string({ message: 'choiceRequired' }).min(1, 'choiceRequired');
 
-export const emailSchema = z.string().trim().min(1, 'required').pipe(z.email('invalidEmail'));
+export const emailSchema = z.string().trim().min(1, 'required').email('invalidEmail');
 
 /** An ISO date up to and including today. */
-export const pastDateSchema = z.iso
+export const pastDateSchema = z
+  .string()
   .date('invalidDate')
   .refine((date) => date <= getToday(), 'futureDate');

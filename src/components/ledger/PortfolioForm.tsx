@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PortfolioKind, PortfolioResponse } from '@/api/generated';
 import { useCreatePortfolio, useDeletePortfolio, useUpdatePortfolio } from '@/api/portfolios';
@@ -21,15 +21,16 @@ import {
 import { convertFractionToPercent, convertPercentToFraction } from '@/format';
 import { i18n, useTranslation } from '@/i18n';
 
-const PORTFOLIO_KINDS = ['real', 'simulated', 'other'] satisfies PortfolioKind[];
+const PORTFOLIO_KINDS = ['real', 'simulated', 'other'] as const satisfies PortfolioKind[];
 
 const portfolioSchema = z.object({
   name: createTextSchema({ maxLength: 40 }),
   kind: z.enum(PORTFOLIO_KINDS),
   includeInTax: z.boolean(),
-  ownershipPercent: createDecimalSchema().refine((percent) => Number(percent) <= 100, {
-    error: () => i18n.t('fieldErrors.percent', { ns: 'ledger' }),
-  }),
+  ownershipPercent: createDecimalSchema().refine(
+    (percent) => Number(percent) <= 100,
+    () => ({ message: i18n.t('fieldErrors.percent', { ns: 'ledger' }) }),
+  ),
 });
 
 interface PortfolioFormProps {

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AssetInput, AssetResponse, AssetType } from '@/api/generated';
 import { choiceSchema, createTextSchema } from '@/components/form';
 import { i18n } from '@/i18n';
 
-export const ASSET_TYPES = ['share', 'etf', 'fund', 'crypto'] satisfies AssetType[];
+export const ASSET_TYPES = ['share', 'etf', 'fund', 'crypto'] as const satisfies AssetType[];
 export const WINDOW_LENGTHS = ['twoMonths', 'oneYear'] as const;
 
 export const assetSchema = z
@@ -16,19 +16,25 @@ export const assetSchema = z
     isin: z
       .string()
       .trim()
-      .regex(/^([A-Z]{2}[A-Z0-9]{9}\d)?$/i, {
-        error: () => i18n.t('fieldErrors.isin', { ns: 'ledger' }),
-      }),
+      .refine(
+        (isin) => /^([A-Z]{2}[A-Z0-9]{9}\d)?$/i.test(isin),
+        () => ({
+          message: i18n.t('fieldErrors.isin', { ns: 'ledger' }),
+        }),
+      ),
     country: z
       .string()
       .trim()
-      .regex(/^([A-Z]{2})?$/i, { error: () => i18n.t('fieldErrors.country', { ns: 'ledger' }) }),
+      .refine(
+        (country) => /^([A-Z]{2})?$/i.test(country),
+        () => ({ message: i18n.t('fieldErrors.country', { ns: 'ledger' }) }),
+      ),
     windowLength: z.enum([...WINDOW_LENGTHS, '']),
   })
   // A coin has no ISIN, so its symbol identifies it.
   .refine(({ type, ticker }) => type !== 'crypto' || ticker !== '', {
     path: ['ticker'],
-    error: 'required',
+    message: 'required',
   });
 
 export type AssetValues = z.infer<typeof assetSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { choiceSchema, getDecimalError, pastDateSchema } from '@/components/form';
 import { i18n } from '@/i18n';

@@ -167,7 +167,7 @@ export const typeDefinitions: Record<FormType, TypeDefinition> = {
   },
 };
 
-export const formTypes = Object.keys(typeDefinitions) as FormType[];
+export const formTypes = Object.keys(typeDefinitions) as [FormType, ...FormType[]];
 
 export const transactionTypes = formTypes.filter((type) => type !== 'crypto_swap');
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FireInputs } from '@/api/generated';
 import { projectFire, type FireProjection } from '@/calc/fire';
@@ -20,14 +20,16 @@ export const fireFormSchema = z.object({
     (amount) => amount || '0',
   ),
   realReturn: createDecimalSchema({ sign: 'any' })
-    .refine((percent) => Math.abs(Number(percent)) < 100, {
-      error: () => i18n.t('fire.realReturnOutOfRange', { ns: 'tracker' }),
-    })
+    .refine(
+      (percent) => Math.abs(Number(percent)) < 100,
+      () => ({ message: i18n.t('fire.realReturnOutOfRange', { ns: 'tracker' }) }),
+    )
     .transform((percent) => convertPercentToFraction(percent)),
   withdrawalRate: createDecimalSchema()
-    .refine((percent) => Number(percent) <= 100, {
-      error: () => i18n.t('fire.withdrawalRateOutOfRange', { ns: 'tracker' }),
-    })
+    .refine(
+      (percent) => Number(percent) <= 100,
+      () => ({ message: i18n.t('fire.withdrawalRateOutOfRange', { ns: 'tracker' }) }),
+    )
     .transform((percent) => convertPercentToFraction(percent)),
 });
 
