@@ -55,6 +55,8 @@ class RowErrorCode(StrEnum):
     TRANSFER_TARGET_MISSING = "transfer_target_missing"
     UNMATCHED_WITHHOLDING = "unmatched_withholding"
     UNMATCHED_CANCELLATION = "unmatched_cancellation"
+    # The row contradicts a recorded transaction.
+    WITHHOLDING_DIFFERS = "withholding_differs"
 
 
 class SkipReason(StrEnum):
@@ -67,7 +69,6 @@ class SkipReason(StrEnum):
     RIGHTS_ALLOCATION = "rights_allocation"
     REPEATED_IN_FILE = "repeated_in_file"
     IN_TRADE_REPORT = "in_trade_report"
-    IN_CASH_REPORT = "in_cash_report"
     NOT_EXECUTED = "not_executed"
     CANCELLED = "cancelled"
     ZERO_AMOUNT = "zero_amount"

@@ -81,7 +81,7 @@ def test_reverse_split_rows_are_one_split():
         ("DEVOL.PRIMA EMISION", "EUR", "capital_return"),
         ("TRASPASO P.P. ENTRADA", "EUR", "pension_plan"),
         ("DIVIDENDO", "EUR", "gross_amount_required"),
-        ("DIVIDENDO", "USD", "in_cash_report"),
+        ("DIVIDENDO", "USD", "gross_amount_required"),
         ("SUSCRIPCION ESPECIAL", "EUR", "unknown_type"),
     ],
 )

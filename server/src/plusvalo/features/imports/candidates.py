@@ -8,10 +8,12 @@ from uuid import UUID
 
 from plusvalo.domain.transactions import Transaction, get_asset_ids
 from plusvalo.features.imports.asset_matching import AssetMatcher
-from plusvalo.features.imports.duplicates import Candidate, Duplicate, RowQuery, find_duplicates
+from plusvalo.features.imports.duplicate_records import Candidate, Duplicate, RowQuery
+from plusvalo.features.imports.duplicates import find_duplicates
 from plusvalo.features.imports.fingerprints import Fingerprint, compute_details_fingerprint
 from plusvalo.features.imports.reviewed_row import ReviewedRow
-from plusvalo.features.imports.values import ImportFile, Report, TransactionLink
+from plusvalo.features.imports.values import ErrorDetails, ImportFile, Report, TransactionLink
+from plusvalo.statements.errors import RowErrorCode
 
 
 class CandidateIndex:
@@ -89,8 +91,13 @@ def mark_duplicates(
     if any(merge_results):
         duplicates = _match_files(items, files, stored_candidates, own_links, matcher)
     for item in items:
-        if duplicate := duplicates.get(item.index):
+        duplicate = duplicates.get(item.index)
+        if duplicate and duplicate.has_other_withholding:
+            # Neither file says which withholding is the final one.
+            item.error = ErrorDetails(RowErrorCode.WITHHOLDING_DIFFERS)
+        elif duplicate:
             item.duplicated_id = duplicate.transaction_id
+            item.regrouped_ids = duplicate.regrouped_ids
 
 
 def _match_files(

@@ -175,7 +175,9 @@ def _resolve_items(
         if item.duplicated_id and item.duplicated_id not in unwritten_ids:
             file_index = item.content.file_index
             links += [
-                TransactionLink(item.duplicated_id, file_index, each) for each in item.fingerprints
+                TransactionLink(transaction_id, file_index, fingerprint)
+                for transaction_id in item.regrouped_ids or [item.duplicated_id]
+                for fingerprint in item.fingerprints
             ]
             excluded_indexes.append(item.index)
         elif batch.status == ImportStatus.REVIEW and item.status is not ImportRowStatus.ERROR:

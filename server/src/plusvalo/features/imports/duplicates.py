@@ -7,10 +7,11 @@ run from the strictest to the loosest, so that a loose match never takes an exac
 from collections import defaultdict
 from collections.abc import Callable, Collection, Hashable, Iterable, Iterator, Reversible, Sequence
 from decimal import Decimal
-from typing import NamedTuple
 from uuid import UUID
 
+from plusvalo.features.imports.duplicate_records import Candidate, Duplicate, RowQuery
 from plusvalo.features.imports.fingerprints import CASH_TYPES, Fingerprint
+from plusvalo.features.imports.order_totals import group_trade_quantities, match_order_totals
 from plusvalo.features.imports.values import Report
 
 # What a row can be when its file states no direction.
@@ -23,30 +24,6 @@ _VALUE_TOLERANCE_RATE = Decimal("0.05")
 _VALUE_TOLERANCE_AMOUNT = 5
 
 
-class Candidate(NamedTuple):
-    """One record of a transaction: its details (`report` is None), or a row that reported it."""
-
-    transaction_id: UUID
-    asset_id: UUID | None
-    fingerprint: Fingerprint
-    report: Report | None
-
-
-class RowQuery(NamedTuple):
-    """One record of a row to match. A corrected row has two: as parsed and as corrected."""
-
-    row_index: int
-    asset_id: UUID | None
-    fingerprint: Fingerprint
-
-
-class Duplicate(NamedTuple):
-    """`asset_id` is the transaction's asset, or None if the row fits several assets."""
-
-    transaction_id: UUID
-    asset_id: UUID | None
-
-
 def find_duplicates(
     queries: Sequence[RowQuery],
     report: Report,
@@ -57,11 +34,13 @@ def find_duplicates(
     if not candidates:
         return {}
     matcher = _Matcher(queries, report, candidates)
+    matcher.match_regrouped_trades()
     matcher.match_within_report()
     matcher.match_by_fingerprint()
     matcher.match_across_reports()
     matcher.match_across_currencies()
     matcher.match_without_isin(asset_ids_with_isin)
+    matcher.match_by_gross_amount()
     return matcher.duplicates
 
 
@@ -78,6 +57,30 @@ class _Matcher:
         self._ids_with_row_id = {
             item.transaction_id for item in self._list_same_report() if item.fingerprint.row_id
         }
+
+    def match_regrouped_trades(self) -> None:
+        """Match the orders of one of the broker's reports to their fills in another."""
+        transaction_ids = {
+            candidate.transaction_id
+            for candidate in self._candidates
+            if (report := candidate.report)
+            and report.broker == self._report.broker
+            and report.kind != self._report.kind
+        }
+        if not transaction_ids:
+            return
+        # The stored details come last and win, because a linked row may itself be regrouped.
+        candidates = sorted(self._candidates, key=lambda candidate: candidate.report is None)
+        stored_groups = group_trade_quantities(
+            (item.transaction_id, item)
+            for item in candidates
+            if item.transaction_id in transaction_ids
+        )
+        row_groups = group_trade_quantities((query.row_index, query) for query in self._queries)
+        for key in row_groups.keys() & stored_groups.keys():
+            for row_index, ids in match_order_totals(row_groups[key], stored_groups[key]).items():
+                self._matched_ids.update(ids)
+                self.duplicates[row_index] = Duplicate(ids[0], None, regrouped_ids=ids)
 
     def match_within_report(self) -> None:
         """Match identical rows, then equal row ids. Brokers reuse an id on another day."""
@@ -181,6 +184,33 @@ class _Matcher:
                 is_ambiguous = len({candidate.asset_id for candidate in matches}) > 1
                 match = unmatched[0]._replace(asset_id=None) if is_ambiguous else unmatched[0]
                 self._record_match(query, match)
+
+    def match_by_gross_amount(self) -> None:
+        """Match income whose withholding was corrected, and mark every match that differs in it."""
+
+        def get_key(item: Candidate | RowQuery, has_row_id: bool) -> Hashable:
+            fingerprint = item.fingerprint
+            gross_size = fingerprint.gross_amount, fingerprint.currency
+            return fingerprint.trade_date, item.asset_id, fingerprint.type, gross_size, has_row_id
+
+        def get_candidate_keys(candidate: Candidate) -> Iterator[Hashable]:
+            yield get_key(candidate, candidate.transaction_id in self._ids_with_row_id)
+
+        def get_query_keys(query: RowQuery) -> Iterator[Hashable]:
+            yield get_key(query, has_row_id=False)
+            if query.fingerprint.row_id is None:
+                yield get_key(query, has_row_id=True)
+
+        payments = [item for item in self._candidates if item.fingerprint.gross_amount]
+        self._match_by_keys(payments, get_candidate_keys, get_query_keys)
+        net_amounts: defaultdict[Hashable, set[Decimal | None]] = defaultdict(set)
+        for transaction_id, _, fingerprint, _ in payments:
+            net_amounts[transaction_id, fingerprint.gross_amount].add(fingerprint.amount)
+        for row_index, _, fingerprint in self._queries:
+            if fingerprint.gross_amount and (duplicate := self.duplicates.get(row_index)):
+                known_amounts = net_amounts[duplicate.transaction_id, fingerprint.gross_amount]
+                is_different = bool(known_amounts) and fingerprint.amount not in known_amounts
+                self.duplicates[row_index] = duplicate._replace(has_other_withholding=is_different)
 
     def _match_by_keys(
         self,

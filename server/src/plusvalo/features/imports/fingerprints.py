@@ -10,18 +10,8 @@ from plusvalo.domain.transactions import TransactionDetails
 from plusvalo.domain.values import ZERO
 from plusvalo.statements.rows import AssetReference, StatementRow
 
-CASH_TYPES = frozenset(
-    {
-        "dividend",
-        "interest",
-        "dividend_reversal",
-        "deposit",
-        "withdrawal",
-        "fee",
-        "rights_sale",
-        "capital_return",
-    }
-)
+_INCOME_TYPES = frozenset({"dividend", "interest", "dividend_reversal"})
+CASH_TYPES = _INCOME_TYPES | {"deposit", "withdrawal", "fee", "rights_sale", "capital_return"}
 
 
 class Fingerprint(NamedTuple):
@@ -29,7 +19,7 @@ class Fingerprint(NamedTuple):
 
     A cash type has no quantity, and its `amount` is net of withholding, because some reports state
     only the net. `unread_text` tells apart rows with an error, whose other fields may all be None.
-    Decimals compare by value, so 10 equals 10.00.
+    Only income has a `gross_amount`. Decimals compare by value, so 10 equals 10.00.
     """
 
     row_id: str | None
@@ -41,6 +31,7 @@ class Fingerprint(NamedTuple):
     amount: Decimal | None
     currency: str | None
     unread_text: str | None = None
+    gross_amount: Decimal | None = None
 
     def get_size(self) -> Hashable:
         """Return the quantity or, without one, the cash amount. A split has neither."""
@@ -73,6 +64,7 @@ def _compute_fingerprint(
 ) -> Fingerprint:
     """Read the fields that rows and details share. Each type of details has only some of them."""
     amount = getattr(record, "amount", None)
+    gross_amount = amount if record.type in _INCOME_TYPES else None
     quantity = unit_price = None
     if record.type not in CASH_TYPES:
         quantity = getattr(record, "quantity", None)
@@ -90,4 +82,5 @@ def _compute_fingerprint(
         unit_price,
         amount,
         currency,
+        gross_amount=gross_amount,
     )

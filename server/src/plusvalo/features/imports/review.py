@@ -108,7 +108,7 @@ def _mark_completions(
     for item in items:
         stored = replaceable.get(item.duplicated_id) if item.duplicated_id else None
         report = inputs.files[item.content.file_index].get_report()
-        if stored and item.transactions and report.is_main_report():
+        if stored and item.transactions and not item.regrouped_ids and report.is_main_report():
             details = item.transactions[-1].details
             if details != stored.details and get_asset_ids(details) == get_asset_ids(
                 stored.details

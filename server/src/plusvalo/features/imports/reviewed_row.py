@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
@@ -29,6 +30,7 @@ class ReviewedRow:
     transaction_id: UUID
     transactions: list[Transaction] = field(default_factory=list)
     duplicated_id: UUID | None = None
+    regrouped_ids: Sequence[UUID] = ()
     error: ErrorDetails | None = None
     flag: ExtractionFlag | None = None
     priced_amount_eur: Decimal | None = None

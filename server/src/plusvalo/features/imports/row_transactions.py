@@ -70,6 +70,7 @@ def build_transactions(
     for item in items:
         if item.row.error:
             item.error = ErrorDetails(item.row.error.code, item.row.error.params)
+        if item.error:
             continue
         try:
             item.transactions = list(generate_transactions(item))

@@ -85,9 +85,6 @@ def _parse_record(record: Record, transfer_legs: list[Leg], action_legs: list[Le
         case "dividend":
             row.type = "dividend"
             row.set_error(RowErrorCode.GROSS_AMOUNT_REQUIRED)
-            if row.currency not in (None, "EUR"):
-                # The cash movements state it in euros, which could not be matched as a duplicate.
-                row.skip_reason = SkipReason.IN_CASH_REPORT
         case _:
             row.type = kind
     return row
