@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ImportAssetResponse } from '@/api/generated';
 import { useChooseImportAsset } from '@/api/imports';
@@ -12,11 +12,10 @@ import { useTranslation } from '@/i18n';
 
 import { ImportAssetField } from './ImportAssetField';
 
-const matchSchema = z.object({
-  assetId: z.string(),
-  type: assetSchema.shape.type,
-  isin: assetSchema.shape.isin,
-});
+const matchSchema = assetSchema
+  .innerType()
+  .pick({ type: true, isin: true })
+  .extend({ assetId: z.string() });
 
 interface AssetMatchFormProps {
   importId: string;

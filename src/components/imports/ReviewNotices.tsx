@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ImportRowFilter, ImportSkipCount, SkipReason } from '@/api/generated';
+import type { ImportRowFilter, ImportSkipCount } from '@/api/generated';
 import { type ButtonAction, Notice } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
@@ -9,14 +9,12 @@ import { FileErrors } from './FileErrors';
 import type { BatchProps } from './ImportStatusScreens';
 import { useImportTexts } from './useImportTexts';
 
-const OTHER_REPORT_REASONS: SkipReason[] = ['in_trade_report', 'in_cash_report'];
-
 /** Calls out the skipped rows that still matter for the tax return. */
 export function SkippedRowNotices({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
   const { formatNumber } = useFormat();
   const taxable = batch.skipped.filter((item) => item.isTaxableOutsideReport);
-  const inOtherReport = batch.skipped.filter((item) => OTHER_REPORT_REASONS.includes(item.reason));
+  const inOtherReport = batch.skipped.filter((item) => item.reason === 'in_trade_report');
 
   function listCounts(counts: ImportSkipCount[]): string {
     return counts

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ImportOpeningLot, ImportRowInput, ImportRowResponse } from '@/api/generated';
 import { choiceSchema, createDecimalSchema, isDecimal, pastDateSchema } from '@/components/form';
@@ -57,7 +57,7 @@ export function getRequiredQuantity(row: ImportRowResponse): string {
 export function createLotsSchema(
   row: ImportRowResponse,
   quantityMessage: string,
-): z.ZodType<LotValues, LotValues> {
+): z.ZodType<LotValues> {
   return z.object({ lots: z.array(lotSchema) }).superRefine(({ lots }, context) => {
     const comparison = sumQuantities(lots).cmp(getRequiredQuantity(row));
     if (comparison < 0 || (comparison > 0 && isTransferIn(row) && row.quantity !== null)) {

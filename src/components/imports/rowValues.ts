@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FeeKind, ImportRowInput, ImportRowResponse } from '@/api/generated';
 import type { TransactionType } from '@/api/transactions';
