@@ -70,6 +70,10 @@ def set_withholding(row: StatementRow, total: Decimal, origin: TaxOrigin | None 
     row.spanish_withholding = (total - foreign_tax) or None
 
 
+def is_spanish_rate(gross_amount: Decimal, withholding: Decimal) -> bool:
+    return abs(gross_amount * SPANISH_RATE - withholding) <= CENT
+
+
 def attach_withholdings(rows: Iterable[StatementRow], entries: list[WithholdingEntry]) -> None:
     """Merge each of `entries` into the dividend or interest of `rows` that it was withheld from."""
     payments_by_key: defaultdict[_GroupKey, list[_Payment]] = defaultdict(list)

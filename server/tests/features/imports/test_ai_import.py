@@ -176,3 +176,14 @@ def test_development_extractor_reads_a_simple_statement(importer):
     assert batch.list_values("type", "tradeDate", "quantity", "unitPrice", "isSelected") == [
         ("buy", "2025-03-03", "10", "1234.50", True)
     ]
+
+
+@pytest.mark.parametrize(("withholding", "expected"), [("19", ("19", None)), ("28", (None, "28"))])
+def test_withholding_on_interest_is_spanish_only_at_the_spanish_rate(
+    importer, extractor, withholding, expected
+):
+    extractor.rows = [build_extracted_row(type="interest", amount="100", withholding=withholding)]
+
+    batch = importer.upload_files(STATEMENT, broker="ai")
+
+    assert batch.list_values("spanishWithholding", "foreignWithholding") == [expected]
