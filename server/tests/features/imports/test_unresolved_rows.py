@@ -22,6 +22,18 @@ def test_error_row_left_out_makes_its_year_incomplete(importer, user):
     assert not is_report_incomplete(user, 2024)
 
 
+@pytest.mark.parametrize(("sale_price", "expected"), [(50, True), (130, False)])
+def test_income_row_marks_the_next_year_only_through_a_carried_loss(
+    importer, user, sale_price, expected
+):
+    sale = build_row("Sell", "2024-09-02", 10, sale_price)
+    dividend = build_row("Dividend", "2024-06-03", columns={"Gross amount": "unknown"})
+
+    importer.import_files(build_template(PURCHASE, dividend, sale))
+
+    assert is_report_incomplete(user, 2025) == expected
+
+
 def test_error_row_in_an_uncommitted_review_marks_no_report(importer, user):
     importer.upload_files(build_template(SALE))
 

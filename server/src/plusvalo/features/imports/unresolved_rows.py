@@ -16,9 +16,9 @@ _FEBRUARY = 2
 
 
 def count_unresolved_rows(
-    session: Session, portfolio_ids: Collection[UUID], year: int
+    session: Session, portfolio_ids: Collection[UUID], first_year: int, last_year: int
 ) -> dict[UUID, int]:
-    """Return, by batch id, the number of unresolved rows that could change the report of `year`."""
+    """Return, by batch id, how many unresolved rows could change `first_year` to `last_year`."""
     counts = session.execute(
         select(ImportRowRecord.batch_id, func.count())
         .join(ImportBatchRecord)
@@ -26,8 +26,8 @@ def count_unresolved_rows(
             ImportBatchRecord.portfolio_id.in_(portfolio_ids),
             ImportBatchRecord.status == ImportStatus.COMMITTED,
             ImportRowRecord.resolution == ImportRowResolution.PENDING,
-            ImportRowRecord.first_tax_year <= year,
-            ImportRowRecord.last_tax_year >= year,
+            ImportRowRecord.first_tax_year <= last_year,
+            ImportRowRecord.last_tax_year >= first_year,
         )
         .group_by(ImportRowRecord.batch_id)
     )

@@ -85,7 +85,11 @@ def load_notices(
     session: Session, calculation: TaxCalculation, assessment: Assessment
 ) -> list[TaxNotice]:
     """Import rows are read on each call, because dismissing one keeps the ledger's revision."""
-    row_counts = count_unresolved_rows(session, list(calculation.scope.portfolios), assessment.year)
+    year = assessment.year
+    # Income missing from an earlier year could have used up the losses brought forward.
+    first_year = min((loss.origin_year for loss in assessment.earlier_losses), default=year)
+    portfolio_ids = list(calculation.scope.portfolios)
+    row_counts = count_unresolved_rows(session, portfolio_ids, first_year, year)
     return list_notices(calculation, assessment) + [
         TaxNotice(TaxNoticeKind.UNRESOLVED_IMPORT_ROWS, import_id=import_id, row_count=row_count)
         for import_id, row_count in sorted(row_counts.items())
