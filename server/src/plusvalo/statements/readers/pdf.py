@@ -1,9 +1,14 @@
 import io
 import logging
+from collections.abc import Iterable, Iterator
 from contextlib import closing
+from typing import Any
 
 import pdfplumber
 import pypdfium2
+from pdfminer.layout import LTChar, LTContainer, LTItem
+from pdfplumber.page import Page
+from pdfplumber.utils.text import chars_to_textmap
 from pypdfium2.raw import FPDF_ERR_PASSWORD
 
 from plusvalo.statements.errors import StatementError, StatementErrorCode
@@ -25,9 +30,7 @@ def read_pdf(content: bytes, page_limit: int | None = None) -> Document:
         with pdfplumber.open(io.BytesIO(content)) as pdf:
             has_unread_pages = page_limit is not None and len(pdf.pages) > page_limit
             for page in pdf.pages[:page_limit]:
-                for line in page.extract_text_lines(
-                    return_chars=False, x_tolerance_ratio=_WORD_GAP_RATIO
-                ):
+                for line in _extract_lines(page):
                     text = " ".join(line["text"].split())
                     lines.append(PdfLine(len(lines) + 1, page.page_number, line["x0"], text))
                 page.close()
@@ -36,6 +39,34 @@ def read_pdf(content: bytes, page_limit: int | None = None) -> Document:
     except Exception as error:  # pdfminer raises arbitrary built-in exceptions on malformed input.
         raise StatementError(StatementErrorCode.CORRUPT_FILE, "The PDF is malformed") from error
     return Document(pdf_lines=lines, has_unread_pages=has_unread_pages)
+
+
+def _extract_lines(page: Page) -> list[dict[str, Any]]:
+    """Equal to `page.extract_text_lines`, which spends most of its time on unused attributes."""
+    characters = list(_iterate_characters(page, page.layout))
+    text_map = chars_to_textmap(
+        characters, layout_bbox=page.bbox, x_tolerance_ratio=_WORD_GAP_RATIO
+    )
+    return text_map.extract_text_lines(return_chars=False)
+
+
+def _iterate_characters(page: Page, items: Iterable[LTItem]) -> Iterator[dict[str, object]]:
+    """Yield pdfminer's characters in pdfplumber's coordinates, whose y axis points down."""
+    left, _, _, bottom = page.mediabox
+    for item in items:
+        if isinstance(item, LTChar):
+            yield {
+                "text": item.get_text(),
+                "upright": item.upright,
+                "size": item.size,
+                "x0": left + item.x0,
+                "x1": left + item.x1,
+                "top": bottom - item.y1,
+                "doctop": bottom - item.y1,
+                "bottom": bottom - item.y0,
+            }
+        elif isinstance(item, LTContainer):
+            yield from _iterate_characters(page, item)
 
 
 def _check_pages(content: bytes) -> None:
