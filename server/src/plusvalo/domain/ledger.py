@@ -58,18 +58,25 @@ class Ledger:
         return TaxScope(scope_id, portfolios, transactions)
 
 
+def group_linked_assets(transactions: Iterable[Transaction]) -> dict[UUID, frozenset[UUID]]:
+    """Map each asset that exchanges lots to the assets so linked, directly or not, and itself."""
+    groups: dict[UUID, frozenset[UUID]] = {}
+    for transaction in transactions:
+        if isinstance(transaction.details, (AssetConversion, SpinOff)):
+            asset_ids = frozenset(get_asset_ids(transaction.details))
+            group = asset_ids.union(*(groups.get(asset_id, ()) for asset_id in asset_ids))
+            groups.update(dict.fromkeys(group, group))
+    return groups
+
+
 def select_related_transactions(
     transactions: Sequence[Transaction], asset_ids: Iterable[UUID]
 ) -> list[Transaction]:
     """Return the transactions of `asset_ids` and of every asset that exchanges lots with them."""
-    links = [
-        {details.asset_id, details.target_asset_id}
-        for transaction in transactions
-        if isinstance(details := transaction.details, (AssetConversion, SpinOff))
-    ]
-    related_ids = set(asset_ids)
-    while new_links := [link for link in links if link & related_ids and link - related_ids]:
-        related_ids.update(*new_links)
+    groups = group_linked_assets(transactions)
+    related_ids = {
+        related_id for asset_id in asset_ids for related_id in groups.get(asset_id, [asset_id])
+    }
     return [
         transaction
         for transaction in transactions

@@ -17,7 +17,7 @@ def patch_evaluation(after_evaluation):
         after_evaluation(evaluation)
         return evaluation
 
-    return patch.object(jobs, "evaluate_user", evaluate_and_call)
+    return patch("plusvalo.features.alerts.evaluation.evaluate_user", evaluate_and_call)
 
 
 @pytest.fixture

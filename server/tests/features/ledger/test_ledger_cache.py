@@ -1,8 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
-from plusvalo.features.ledger.reader import load_ledger
+from plusvalo.features.ledger.reader import iterate_ledgers, load_ledger
 from plusvalo.features.ledger.writer import lock_ledger
+from plusvalo.features.tax.service import load_tax_calculation
 from tests.support.api_user import build_trade_body
 
 
@@ -54,3 +55,29 @@ def test_concurrent_loads_share_one_snapshot(user, second_context, sale_id):
         snapshots = list(executor.map(load_snapshot, range(5)))
 
     assert all(snapshot is snapshots[0] for snapshot in snapshots)
+
+
+def test_write_keeps_the_tax_replay_of_other_assets(user, context, portfolio_id, sale_id):
+    def load_sales():
+        with context.session_factory() as session:
+            snapshot = load_ledger(session, context, user.id)
+            return load_tax_calculation(session, context, snapshot).replay.sales
+
+    (sale,) = load_sales()
+    other_id = user.create_asset(name="Other SA")
+    user.create_transaction(portfolio_id, build_trade_body("buy", other_id, "2025-01-02", "3", "9"))
+
+    assert load_sales()[0] is sale
+
+
+def test_ledgers_read_in_a_batch_equal_those_loaded_singly(
+    user, other_user, pro_user, context, sale_id
+):
+    body = build_trade_body("buy", other_user.create_asset(), "2025-01-02", "3", "9")
+    other_user.create_transaction(other_user.create_portfolio(), body)
+    user_ids = [user.id, other_user.id, pro_user.id]
+
+    with context.session_factory() as session:
+        expected = {user_id: load_ledger(session, context, user_id).ledger for user_id in user_ids}
+
+        assert dict(iterate_ledgers(session, user_ids)) == expected

@@ -2,12 +2,13 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
 from operator import attrgetter
 from uuid import UUID
 
 from plusvalo.domain.fx_rates import FxRateTable
-from plusvalo.domain.ledger import Ledger
+from plusvalo.domain.ledger import Ledger, select_related_transactions
 from plusvalo.domain.performance.charts import ChartRange, PriceChart, build_price_chart
 from plusvalo.domain.performance.dividends import (
     DividendPayment,
@@ -35,16 +36,25 @@ from plusvalo.domain.transactions import Trade
 class Tracker:
     """Replays `ledger` once and memoizes valuations and series.
 
-    A `portfolio_id` of None means all portfolios but the simulated ones.
+    A `portfolio_id` of None means all portfolios but the simulated ones. With `asset_id`, only
+    that asset's transactions are replayed, and only its prices and units are meaningful.
     """
 
     def __init__(
-        self, ledger: Ledger, market_prices: MarketPrices, fx_rates: FxRateTable, today: date
+        self,
+        ledger: Ledger,
+        market_prices: MarketPrices,
+        fx_rates: FxRateTable,
+        today: date,
+        asset_id: UUID | None = None,
     ) -> None:
+        self.rates = ValuationRates(fx_rates, ledger.transactions)
+        if asset_id is not None:
+            transactions = select_related_transactions(ledger.transactions, [asset_id])
+            ledger = replace(ledger, transactions=transactions)
         self.ledger = ledger
         self.market_prices = market_prices
         self.today = today
-        self.rates = ValuationRates(fx_rates, ledger.transactions)
         self.transaction_counts = Counter(map(attrgetter("portfolio_id"), ledger.transactions))
         self._scopes = {
             scope_id: replay_scope(

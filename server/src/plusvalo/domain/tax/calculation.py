@@ -13,11 +13,12 @@ from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import TaxScope
 from plusvalo.domain.tax.arithmetic import ZERO_EUR
 from plusvalo.domain.tax.assessment import Assessment, assess_totals, carry_losses_into_year
+from plusvalo.domain.tax.asset_groups import GroupResult, merge_replays, merge_totals, replay_groups
 from plusvalo.domain.tax.currencies import RateResolver
-from plusvalo.domain.tax.engine import ReplayResult, replay_scope
+from plusvalo.domain.tax.engine import ReplayResult
 from plusvalo.domain.tax.offsets import FiledLosses
 from plusvalo.domain.tax.results import Payment, Sale
-from plusvalo.domain.tax.totals import TotalsByAsset, sum_lines_by_year
+from plusvalo.domain.tax.totals import TotalsByAsset
 
 Line = TypeVar("Line")
 
@@ -36,6 +37,7 @@ class TaxCalculation:
     today: date
     replay: ReplayResult
     totals_by_year: Mapping[int, TotalsByAsset]
+    group_results: Sequence[GroupResult]
 
     def assess_year(self, year: int) -> Assessment:
         earlier_losses = carry_losses_into_year(year, self.totals_by_year, self.filed_losses)
@@ -76,11 +78,13 @@ def calculate_tax(
     fx_rates: FxRateTable,
     filed_losses: FiledLosses,
     today: date,
+    previous_results: Sequence[GroupResult] = (),
 ) -> TaxCalculation:
+    """`previous_results`, the `group_results` of any earlier calculation, only save time."""
     rates = RateResolver(fx_rates, today)
-    replay = replay_scope(scope, assets, rates)
-    totals_by_year = sum_lines_by_year(replay.sales, replay.payments)
-    return TaxCalculation(scope, assets, rates, filed_losses, today, replay, totals_by_year)
+    results = replay_groups(scope, assets, rates, previous_results)
+    replay, totals = merge_replays(scope, results), merge_totals(results)
+    return TaxCalculation(scope, assets, rates, filed_losses, today, replay, totals, results)
 
 
 def _slice_year(

@@ -1,5 +1,6 @@
 """The exchange rate that applies to a transaction."""
 
+from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 
@@ -17,10 +18,12 @@ _EURO_RATE = AppliedRate("EUR", ONE, RateSource.EURO)
 _FRIDAY = 5
 
 
+@dataclass(frozen=True, slots=True)
 class RateResolver:
-    def __init__(self, fx_rates: FxRateTable, today: date) -> None:
-        self._fx_rates = fx_rates
-        self._today = today
+    """Two resolvers are equal if they have the same table object and date."""
+
+    fx_rates: FxRateTable
+    today: date
 
     def resolve_rate(
         self, currency: str, day: date, manual_rate: Decimal | None = None
@@ -30,7 +33,7 @@ class RateResolver:
             return _EURO_RATE
         if manual_rate is not None:
             return AppliedRate(currency, manual_rate, RateSource.MANUAL)
-        fixing = self._fx_rates.find_rate(currency, day)
+        fixing = self.fx_rates.find_rate(currency, day)
         if fixing is None:
             return AppliedRate(currency, None, RateSource.MISSING)
         if fixing.fixing_date == day:
@@ -46,9 +49,9 @@ class RateResolver:
     def _is_newer_fixing_expected(self, fixing: FxRate, day: date) -> bool:
         """Return whether `fixing` is the newest one although a weekday follows it up to `day`."""
         last_weekday = day - timedelta(days=max(0, day.isoweekday() - _FRIDAY))
-        if last_weekday <= fixing.fixing_date or (self._today - day).days > MAX_FALLBACK_DAYS:
+        if last_weekday <= fixing.fixing_date or (self.today - day).days > MAX_FALLBACK_DAYS:
             return False
-        newest_fixing = self._fx_rates.find_rate(fixing.currency, max(day, self._today))
+        newest_fixing = self.fx_rates.find_rate(fixing.currency, max(day, self.today))
         return newest_fixing is None or newest_fixing == fixing
 
 

@@ -6,32 +6,25 @@ A crossing therefore fires once, whatever runs concurrently or is interrupted.
 """
 
 import logging
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
-from typing import TypeVar
-from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
-from plusvalo.core.errors import UnauthorizedError
 from plusvalo.features.alerts.due_users import DueUser, list_due_users
-from plusvalo.features.alerts.evaluation import Evaluation, evaluate_user
+from plusvalo.features.alerts.evaluation import Evaluation, evaluate_users
 from plusvalo.features.alerts.feed import store_alerts
 from plusvalo.features.alerts.models import AlertRuleRecord, AlertStateRecord
-from plusvalo.features.market_data.models import FollowRecord
 from plusvalo.features.push.delivery import enqueue_pushes
 from plusvalo.features.users.models import UserRecord
 
 logger = logging.getLogger(__name__)
 
 _BATCH_SIZE = 200
-
-ValueT = TypeVar("ValueT")
 
 
 def evaluate_alerts(context: AppContext) -> int:
@@ -40,47 +33,24 @@ def evaluate_alerts(context: AppContext) -> int:
     with context.session_factory() as session:
         users = list_due_users(session, context.clock.get_now(), today)
     for start in range(0, len(users), _BATCH_SIZE):
-        with context.session_factory() as session:
-            batch = users[start : start + _BATCH_SIZE]
-            evaluations = _evaluate_batch(session, context, batch, today)
+        evaluations = _evaluate_batch(context, users[start : start + _BATCH_SIZE], today)
         with context.session_factory.begin() as session:
             if current_evaluations := _lock_unchanged_users(session, evaluations):
                 _store_evaluations(session, context, current_evaluations)
     return len(users)
 
 
-def _evaluate_batch(
-    session: Session, context: AppContext, users: Sequence[DueUser], today: date
-) -> list[Evaluation]:
-    user_ids = [user.id for user in users]
-    rule_query = select(AlertRuleRecord.user_id, AlertRuleRecord.rule)
-    rules = _group_by_user(session, rule_query.where(AlertRuleRecord.user_id.in_(user_ids)))
-    follow_query = select(FollowRecord.user_id, FollowRecord.asset_id)
-    follows = _group_by_user(session, follow_query.where(FollowRecord.user_id.in_(user_ids)))
-    evaluations = []
-    for user in users:
-        try:
-            evaluations.append(
-                evaluate_user(session, context, user, rules[user.id], follows[user.id], today)
-            )
-        except SQLAlchemyError:
-            raise
-        except UnauthorizedError:
-            # The account has been deleted since it was selected.
-            continue
-        except Exception:
-            # One user's failure must not withhold the others' alerts. That user stays due.
-            logger.exception("Evaluating user_id=%s failed", user.id)
-    return evaluations
-
-
-def _group_by_user(
-    session: Session, query: Select[UUID, ValueT]
-) -> defaultdict[UUID, list[ValueT]]:
-    values = defaultdict(list)
-    for user_id, value in session.execute(query):
-        values[user_id].append(value)
-    return values
+def _evaluate_batch(context: AppContext, users: Sequence[DueUser], today: date) -> list[Evaluation]:
+    """One user's failure must not withhold the others' alerts. That user stays due."""
+    try:
+        return evaluate_users(context, users, today)
+    except SQLAlchemyError:
+        raise
+    except Exception:
+        if len(users) == 1:
+            logger.exception("Evaluating user_id=%s failed", users[0].id)
+            return []
+    return [item for user in users for item in _evaluate_batch(context, [user], today)]
 
 
 def _lock_unchanged_users(session: Session, evaluations: Sequence[Evaluation]) -> list[Evaluation]:

@@ -1,5 +1,6 @@
 """Decrypted ledgers and the results computed from them, held in memory."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from threading import Lock
 from uuid import UUID
@@ -9,6 +10,7 @@ from cachetools import LRUCache
 
 from plusvalo.core.result_cache import ResultCache
 from plusvalo.domain.ledger import Ledger, TaxScope
+from plusvalo.domain.tax.asset_groups import GroupResult
 
 _RESULTS_PER_SNAPSHOT = 64
 # The memory of a snapshot without transactions, expressed as a transaction count.
@@ -17,12 +19,16 @@ _SNAPSHOT_BASE_SIZE = 200
 
 @dataclass(frozen=True)
 class LedgerSnapshot:
-    """A user's ledger at `revision`. `results` is discarded with it on the next write."""
+    """A user's ledger at `revision`. `results` is discarded with it on the next write.
+
+    `group_results` holds each scope's latest tax replay, and passes to the next snapshot.
+    """
 
     user_id: UUID
     revision: int
     ledger: Ledger
     results: ResultCache = field(default_factory=lambda: ResultCache(_RESULTS_PER_SNAPSHOT))
+    group_results: dict[UUID | None, Sequence[GroupResult]] = field(default_factory=dict)
 
     def get_scope(self, scope_id: UUID | None) -> TaxScope:
         return self.results.get_or_compute(

@@ -1,7 +1,8 @@
 """Loads a user's ledger, decrypting only the transactions that the cache lacks."""
 
-from collections.abc import Collection
-from itertools import starmap
+from collections.abc import Collection, Iterator
+from itertools import groupby, starmap
+from operator import itemgetter
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,7 +12,7 @@ from plusvalo.context import AppContext
 from plusvalo.core.errors import NotFoundError, UnauthorizedError
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.ledger import Ledger
-from plusvalo.domain.ordering import merge_transactions
+from plusvalo.domain.ordering import merge_transactions, sort_transactions
 from plusvalo.domain.portfolios import Portfolio
 from plusvalo.domain.transactions import Transaction
 from plusvalo.features.ledger.cache import LedgerSnapshot
@@ -20,6 +21,17 @@ from plusvalo.features.users.models import UserRecord
 
 # Key in `Session.info`. What such a session reads may be rolled back, so it is never cached.
 HAS_LEDGER_WRITE = "has_ledger_write"
+
+_FETCH_ROW_COUNT = 2000
+# In the order of the fields of `Transaction`.
+_TRANSACTION_COLUMNS = (
+    TransactionRecord.id,
+    TransactionRecord.portfolio_id,
+    TransactionRecord.sequence,
+    TransactionRecord.details,
+    TransactionRecord.import_batch_id,
+    TransactionRecord.original_details,
+)
 
 
 def load_ledger(session: Session, context: AppContext, user_id: UUID) -> LedgerSnapshot:
@@ -36,11 +48,32 @@ def load_ledger(session: Session, context: AppContext, user_id: UUID) -> LedgerS
         snapshot = cached
         revision = _read_revision(session, user_id)
         while snapshot is None or snapshot.revision != revision:
-            snapshot = LedgerSnapshot(user_id, revision, _read_ledger(session, user_id, cached))
+            snapshot = _read_snapshot(session, user_id, revision, cached)
             revision = _read_revision(session, user_id)
         if snapshot is not cached and not session.info.get(HAS_LEDGER_WRITE):
             context.ledger_cache.store_snapshot(snapshot)
         return snapshot
+
+
+def iterate_ledgers(session: Session, user_ids: Collection[UUID]) -> Iterator[tuple[UUID, Ledger]]:
+    """Yield each user's ledger, from three queries in all and without the cache.
+
+    Only one user's transactions are in memory at a time. `session` must be REPEATABLE READ for
+    the three queries to see one state.
+    """
+    portfolios, assets = _read_portfolios(session, user_ids), _read_assets(session, user_ids)
+    query = (
+        select(PortfolioRecord.user_id, *_TRANSACTION_COLUMNS)
+        .join_from(PortfolioRecord, TransactionRecord)
+        .where(PortfolioRecord.user_id.in_(user_ids))
+        .order_by(PortfolioRecord.user_id)
+    )
+    with session.execute(query.execution_options(yield_per=_FETCH_ROW_COUNT)) as rows:
+        for user_id, user_rows in groupby(rows, key=itemgetter(0)):
+            transactions = sort_transactions(Transaction(*row[1:]) for row in user_rows)
+            yield user_id, Ledger(portfolios.pop(user_id), assets[user_id], transactions)
+    for user_id, user_portfolios in portfolios.items():
+        yield user_id, Ledger(user_portfolios, assets[user_id], transactions=[])
 
 
 def _read_revision(session: Session, user_id: UUID) -> int:
@@ -50,36 +83,47 @@ def _read_revision(session: Session, user_id: UUID) -> int:
     return revision
 
 
-def _read_ledger(session: Session, user_id: UUID, cached: LedgerSnapshot | None) -> Ledger:
-    portfolio_query = select(PortfolioRecord.portfolio).order_by(PortfolioRecord.sequence)
-    portfolios = {
-        portfolio.id: portfolio
-        for portfolio in session.scalars(portfolio_query.filter_by(user_id=user_id))
-    }
-    assets = session.scalars(
-        select(AssetRecord.asset).filter_by(user_id=user_id).order_by(AssetRecord.id)
-    )
-    return Ledger(
-        portfolios,
-        {asset.id: asset for asset in assets},
-        _read_transactions(session, portfolios.keys(), cached),
-    )
+def _read_snapshot(
+    session: Session, user_id: UUID, revision: int, cached: LedgerSnapshot | None
+) -> LedgerSnapshot:
+    portfolios = _read_portfolios(session, [user_id])[user_id]
+    assets = _read_assets(session, [user_id])[user_id]
+    ledger = Ledger(portfolios, assets, _read_transactions(session, portfolios.keys(), cached))
+    previous = cached.group_results if cached else {}
+    group_results = {key: previous[key] for key in ledger.list_scope_ids() if key in previous}
+    return LedgerSnapshot(user_id, revision, ledger, group_results=group_results)
+
+
+def _read_portfolios(
+    session: Session, user_ids: Collection[UUID]
+) -> dict[UUID, dict[UUID, Portfolio]]:
+    portfolios: dict[UUID, dict[UUID, Portfolio]] = {user_id: {} for user_id in user_ids}
+    for user_id, portfolio in session.execute(
+        select(PortfolioRecord.user_id, PortfolioRecord.portfolio)
+        .where(PortfolioRecord.user_id.in_(user_ids))
+        .order_by(PortfolioRecord.sequence)
+    ):
+        portfolios[user_id][portfolio.id] = portfolio
+    return portfolios
+
+
+def _read_assets(session: Session, user_ids: Collection[UUID]) -> dict[UUID, dict[UUID, Asset]]:
+    assets: dict[UUID, dict[UUID, Asset]] = {user_id: {} for user_id in user_ids}
+    for user_id, asset in session.execute(
+        select(AssetRecord.user_id, AssetRecord.asset)
+        .where(AssetRecord.user_id.in_(user_ids))
+        .order_by(AssetRecord.id)
+    ):
+        assets[user_id][asset.id] = asset
+    return assets
 
 
 def _read_transactions(
     session: Session, portfolio_ids: Collection[UUID], cached: LedgerSnapshot | None
 ) -> list[Transaction]:
     is_owned = TransactionRecord.portfolio_id.in_(portfolio_ids)
-    changed_rows = session.execute(
-        select(
-            TransactionRecord.id,
-            TransactionRecord.portfolio_id,
-            TransactionRecord.sequence,
-            TransactionRecord.details,
-            TransactionRecord.import_batch_id,
-            TransactionRecord.original_details,
-        ).where(is_owned, TransactionRecord.revision > (cached.revision if cached else 0))
-    )
+    is_changed = TransactionRecord.revision > (cached.revision if cached else 0)
+    changed_rows = session.execute(select(*_TRANSACTION_COLUMNS).where(is_owned, is_changed))
     changed = list(starmap(Transaction, changed_rows))
     changed_ids = {transaction.id for transaction in changed}
     cached_transactions = cached.ledger.transactions if cached else []

@@ -66,7 +66,7 @@ class LedgerWriter:
             statement.on_conflict_do_update(
                 index_elements=[AssetRecord.id], set_=statement.excluded
             ),
-            [self._build_asset_row(asset) for asset in assets],
+            [build_asset_row(self.user_id, asset) for asset in assets],
             execution_options={"render_nulls": True},
         )
 
@@ -96,7 +96,8 @@ class LedgerWriter:
                 delete(TransactionRecord).where(TransactionRecord.id == any_(removed_ids)),
                 execution_options={"synchronize_session": False},
             )
-        copy_rows(self.session, TransactionRecord, map(self._build_transaction_row, saved))
+        rows = (build_transaction_row(transaction, self.revision) for transaction in saved)
+        copy_rows(self.session, TransactionRecord, rows)
 
     def _validate_affected_assets(self, changed: Sequence[Transaction]) -> None:
         asset_ids = {
@@ -105,26 +106,28 @@ class LedgerWriter:
         related = select_related_transactions(self.ledger.transactions, asset_ids)
         validate_ledger(replace(self.ledger, transactions=related))
 
-    def _build_asset_row(self, asset: Asset) -> dict[str, object]:
-        identity = asset.get_identity()
-        return {
-            "id": asset.id,
-            "user_id": self.user_id,
-            "identity_hash": compute_lookup_hash(str(self.user_id), identity) if identity else None,
-            "quote_source_id": asset.quote_source_id,
-            "asset": asset,
-        }
 
-    def _build_transaction_row(self, transaction: Transaction) -> dict[str, object]:
-        return {
-            "id": transaction.id,
-            "portfolio_id": transaction.portfolio_id,
-            "sequence": transaction.sequence,
-            "revision": self.revision,
-            "details": transaction.details,
-            "import_batch_id": transaction.import_batch_id,
-            "original_details": transaction.original_details,
-        }
+def build_asset_row(user_id: UUID, asset: Asset) -> dict[str, object]:
+    identity = asset.get_identity()
+    return {
+        "id": asset.id,
+        "user_id": user_id,
+        "identity_hash": compute_lookup_hash(str(user_id), identity) if identity else None,
+        "quote_source_id": asset.quote_source_id,
+        "asset": asset,
+    }
+
+
+def build_transaction_row(transaction: Transaction, revision: int) -> dict[str, object]:
+    return {
+        "id": transaction.id,
+        "portfolio_id": transaction.portfolio_id,
+        "sequence": transaction.sequence,
+        "revision": revision,
+        "details": transaction.details,
+        "import_batch_id": transaction.import_batch_id,
+        "original_details": transaction.original_details,
+    }
 
 
 def lock_ledger(session: Session, context: AppContext, user_id: UUID) -> LedgerWriter:

@@ -1,6 +1,7 @@
 """A user's manual prices and follows."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
@@ -16,11 +17,11 @@ from plusvalo.features.ledger.writer import LedgerWriter
 from plusvalo.features.market_data.models import FollowRecord, ManualPrice, ManualPriceRecord
 
 
-def load_manual_prices(session: Session, user_id: UUID) -> dict[UUID, list[Price]]:
-    """Return the user's manual prices by asset id, newest first."""
+def load_manual_prices(session: Session, user_ids: Collection[UUID]) -> dict[UUID, list[Price]]:
+    """Return the users' manual prices by asset id, newest first."""
     records = session.scalars(
         select(ManualPriceRecord)
-        .filter_by(user_id=user_id)
+        .where(ManualPriceRecord.user_id.in_(user_ids))
         .order_by(ManualPriceRecord.price_date.desc())
     )
     prices: defaultdict[UUID, list[Price]] = defaultdict(list)

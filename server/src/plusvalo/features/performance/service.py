@@ -1,6 +1,10 @@
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
 from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
+from plusvalo.domain.assets import Asset
 from plusvalo.domain.performance.history import MarketPrices
 from plusvalo.domain.performance.prices import CloseSeries
 from plusvalo.domain.performance.tracker import Tracker
@@ -10,29 +14,36 @@ from plusvalo.features.market_data.closes import load_close_series
 from plusvalo.features.market_data.user_data import load_manual_prices
 
 
-def load_tracker(session: Session, context: AppContext, snapshot: LedgerSnapshot) -> Tracker:
-    """Return the user's figures from stored prices, without contacting the provider.
+def load_tracker(
+    session: Session, context: AppContext, snapshot: LedgerSnapshot, asset_id: UUID | None = None
+) -> Tracker:
+    """Return the user's figures, or those of `asset_id` alone, without contacting the provider.
 
     The result is cached until the ledger, a rate, one of its closes or the date changes.
     """
     today = context.clock.get_today()
     fx_rates = load_fx_rates(session, context)
     assets = snapshot.ledger.assets.values()
-    source_ids = {asset.id: asset.quote_source_id for asset in assets if asset.quote_source_id}
-    series = load_close_series(session, context, set(source_ids.values()))
-    closes = {
-        asset_id: series[source_id]
-        for asset_id, source_id in source_ids.items()
-        if source_id in series
-    }
+    source_ids = {asset.quote_source_id for asset in assets if asset.quote_source_id}
+    closes = select_asset_closes(assets, load_close_series(session, context, source_ids))
 
     def build_tracker() -> Tracker:
-        market_prices = MarketPrices(closes, load_manual_prices(session, snapshot.user_id))
-        return Tracker(snapshot.ledger, market_prices, fx_rates, today)
+        market_prices = MarketPrices(closes, load_manual_prices(session, [snapshot.user_id]))
+        return Tracker(snapshot.ledger, market_prices, fx_rates, today, asset_id)
 
     # A series compares by identity, and each revision of a source is a new object.
     version = (today, fx_rates.revision, *closes.values())
-    return snapshot.results.get_or_compute("tracker", build_tracker, version)
+    return snapshot.results.get_or_compute(("tracker", asset_id), build_tracker, version)
+
+
+def select_asset_closes(
+    assets: Iterable[Asset], series_by_source_id: Mapping[str, CloseSeries]
+) -> dict[UUID, CloseSeries]:
+    return {
+        asset.id: series_by_source_id[asset.quote_source_id]
+        for asset in assets
+        if asset.quote_source_id and asset.quote_source_id in series_by_source_id
+    }
 
 
 def load_benchmark_closes(session: Session, context: AppContext) -> dict[str, CloseSeries]:

@@ -1,6 +1,6 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from functools import cached_property
 from typing import Annotated
 from uuid import UUID
 
@@ -10,7 +10,6 @@ from plusvalo.dependencies import ContextDependency, SessionDependency
 from plusvalo.domain.holdings import Holdings
 from plusvalo.domain.ledger import TaxScope
 from plusvalo.domain.performance.prices import Price
-from plusvalo.domain.performance.tracker import Tracker
 from plusvalo.domain.planning.simulator import SaleSimulator
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.notices import NoticeSeverity
@@ -32,8 +31,15 @@ class PlanningData:
         return load_tax_calculation(self.session, self.context, self.snapshot, portfolio_id)
 
     def find_price(self, scope: TaxScope, asset_id: UUID) -> Price | None:
-        quote = self._tracker.find_quote(asset_id, next(iter(scope.portfolios), None))
-        return quote.price if quote else None
+        return self.load_prices(scope, [asset_id])[asset_id]
+
+    def load_prices(self, scope: TaxScope, asset_ids: Sequence[UUID]) -> dict[UUID, Price | None]:
+        """For a single asset, only its own transactions are replayed."""
+        single_asset_id = asset_ids[0] if len(asset_ids) == 1 else None
+        tracker = load_tracker(self.session, self.context, self.snapshot, single_asset_id)
+        portfolio_id = next(iter(scope.portfolios), None)
+        quotes = {asset_id: tracker.find_quote(asset_id, portfolio_id) for asset_id in asset_ids}
+        return {asset_id: quote.price if quote else None for asset_id, quote in quotes.items()}
 
     def get_held_quantities(self, scope: TaxScope, asset_id: UUID) -> dict[UUID, Decimal]:
         """Return the units of each portfolio of `scope` that holds the asset."""
@@ -49,10 +55,6 @@ class PlanningData:
     def is_report_incomplete(self, simulator: SaleSimulator) -> bool:
         notices = load_notices(self.session, simulator.calculation, simulator.baseline)
         return any(notice.severity == NoticeSeverity.INCOMPLETE for notice in notices)
-
-    @cached_property
-    def _tracker(self) -> Tracker:
-        return load_tracker(self.session, self.context, self.snapshot)
 
 
 PlanningDependency = Annotated[PlanningData, Depends()]

@@ -73,14 +73,17 @@ def _price_holdings(
     data: PlanningData, calculation: TaxCalculation, asset_ids: set[UUID]
 ) -> dict[UUID, PricedHolding | None]:
     """Return the held ones among `asset_ids`; None for one that lacks a price or a rate."""
-    holdings: dict[UUID, PricedHolding | None] = {}
-    for asset_id, position in calculation.replay.positions.items():
-        quantities = data.get_held_quantities(calculation.scope, asset_id)
-        if asset_id not in asset_ids or not quantities:
-            continue
-        holdings[asset_id] = None
-        price = data.find_price(calculation.scope, asset_id)
-        if price is None or position.has_unknown_cost():
+    scope, positions = calculation.scope, calculation.replay.positions
+    quantities_by_asset_id = {
+        asset_id: quantities
+        for asset_id in positions
+        if asset_id in asset_ids and (quantities := data.get_held_quantities(scope, asset_id))
+    }
+    prices = data.load_prices(scope, list(quantities_by_asset_id))
+    holdings: dict[UUID, PricedHolding | None] = dict.fromkeys(quantities_by_asset_id)
+    for asset_id, quantities in quantities_by_asset_id.items():
+        price = prices[asset_id]
+        if price is None or positions[asset_id].has_unknown_cost():
             continue
         eur_rate = calculation.rates.resolve_rate(price.currency, calculation.today).eur_rate
         if eur_rate is not None:

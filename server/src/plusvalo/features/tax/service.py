@@ -10,7 +10,6 @@ from plusvalo.context import AppContext
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.planning.repurchases import find_replacement_purchases
-from plusvalo.domain.portfolios import PortfolioKind
 from plusvalo.domain.tax.calculation import TaxCalculation, calculate_tax
 from plusvalo.domain.tax.currencies import RateResolver
 from plusvalo.domain.transactions import Transaction
@@ -40,23 +39,14 @@ def load_tax_calculation(
 
     def calculate_scope() -> TaxCalculation:
         filed_losses = load_filed_losses(session, snapshot.user_id, scope_id)
-        scope = snapshot.get_scope(scope_id)
-        return calculate_tax(scope, snapshot.ledger.assets, fx_rates, filed_losses, today)
+        scope, assets = snapshot.get_scope(scope_id), snapshot.ledger.assets
+        previous_results = snapshot.group_results.get(scope_id, ())
+        calculation = calculate_tax(scope, assets, fx_rates, filed_losses, today, previous_results)
+        snapshot.group_results[scope_id] = calculation.group_results
+        return calculation
 
     version = (today, fx_rates.revision)
     return snapshot.results.get_or_compute(("tax", scope_id), calculate_scope, version)
-
-
-def load_real_calculations(
-    session: Session, context: AppContext, snapshot: LedgerSnapshot
-) -> list[TaxCalculation]:
-    """Return the calculation of every scope, except simulated portfolios outside the tax."""
-    ledger = snapshot.ledger
-    return [
-        load_tax_calculation(session, context, snapshot, scope_id)
-        for scope_id in ledger.list_scope_ids()
-        if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED
-    ]
 
 
 def find_deferring_purchases(
