@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findRecordedBody } from '@/demo/recording';
 
 import { InMemoryApi } from '../api';
-import { renderApp } from '../renderApp';
+import { advanceTime, renderApp } from '../renderApp';
 
 const MONEY_PATTERN = /\d\s€/;
 const PERCENT_PATTERN = /\d\s%/;
@@ -12,6 +12,8 @@ async function renderPortfolios() {
   const api = new InMemoryApi({ listPortfolios: () => findRecordedBody('GET', '/portfolios', {}) });
   const app = await renderApp({ api });
   await screen.findAllByText(MONEY_PATTERN);
+  // Lets the cards that load after the list appear.
+  await advanceTime(1000);
   return app;
 }
 
