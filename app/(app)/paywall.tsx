@@ -19,7 +19,7 @@ import { PaywallTerms } from '@/components/account/PaywallTerms';
 import { PlanPicker } from '@/components/account/PlanPicker';
 import { ProBenefits } from '@/components/account/ProBenefits';
 import { useCheckout } from '@/components/account/useCheckout';
-import { useProGate } from '@/components/account/useProGate';
+import { useIsPro } from '@/components/account/proGate';
 import { useTranslation } from '@/i18n';
 import type { PlanId } from '@/services/billing';
 import { useIsOffline } from '@/state/connectivity';
@@ -29,7 +29,7 @@ import { useIsCompact } from '@/theme';
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { request: feature, closeSheet } = usePaywallRequest();
-  const { isPro } = useProGate();
+  const isPro = useIsPro();
   const isDemo = useIsDemo();
   const isOffline = useIsOffline();
   const isCompact = useIsCompact();

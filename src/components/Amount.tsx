@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getSign, useFormat, type DecimalValue } from '@/format';
+import { useFormat, type DecimalValue } from '@/format';
 import type { TextTone } from '@/theme';
 
+import { getChangeTone, getPercentTone } from './changeTone';
 import { Text, type TextProps } from './Text';
 
 /**
@@ -11,39 +12,37 @@ import { Text, type TextProps } from './Text';
  */
 export type FigureKind = 'balance' | 'change' | 'estimate' | 'tax';
 
-interface FigureProps extends Omit<TextProps, 'children'> {
+interface ValueProps extends Omit<TextProps, 'children'> {
   /** Null and undefined show a dash. */
   value: DecimalValue | null | undefined;
+}
+
+interface FigureProps extends ValueProps {
+  text: string;
   kind?: FigureKind;
+  changeTone?: TextTone;
 }
-
-export function getChangeTone(
-  value: DecimalValue | null | undefined,
-): 'positive' | 'negative' | 'neutral' {
-  const sign = value == null ? 0 : getSign(value);
-  if (sign === 0) return 'neutral';
-  return sign > 0 ? 'positive' : 'negative';
-}
-
-const tonesByKind = { balance: undefined, estimate: 'secondary', tax: 'tax' } as const;
 
 function Figure({
   value,
-  kind = 'balance',
   text,
+  kind = 'balance',
+  changeTone,
   variant = 'bodyStrong',
   tone,
   ...props
-}: FigureProps & { text: string }): ReactElement {
-  const kindTone: TextTone | undefined =
-    kind === 'change' ? getChangeTone(value) : tonesByKind[kind];
+}: FigureProps): ReactElement {
+  const tonesByKind: Partial<Record<FigureKind, TextTone>> = {
+    change: changeTone,
+    estimate: 'secondary',
+    tax: 'tax',
+  };
   return (
     <Text
       variant={variant}
-      tone={tone ?? kindTone}
+      tone={tone ?? tonesByKind[kind]}
       numberOfLines={1}
       adjustsFontSizeToFit
-      minimumFontScale={0.5}
       {...props}
     >
       {kind === 'estimate' && value != null ? `~${text}` : text}
@@ -51,7 +50,8 @@ function Figure({
   );
 }
 
-interface AmountProps extends FigureProps {
+interface AmountProps extends ValueProps {
+  kind?: FigureKind;
   /** An ISO 4217 code. Defaults to EUR. */
   currency?: string;
   hideCents?: boolean;
@@ -59,32 +59,26 @@ interface AmountProps extends FigureProps {
 
 export function Amount({ currency, hideCents, ...props }: AmountProps): ReactElement {
   const { formatMoney } = useFormat();
-  const showSign = props.kind === 'change';
-  return <Figure {...props} text={formatMoney(props.value, { currency, hideCents, showSign })} />;
-}
-
-/** The price of one unit, with as many decimals as it needs. */
-export function Price({ currency, ...props }: Omit<AmountProps, 'hideCents'>): ReactElement {
-  const { formatPrice } = useFormat();
+  const text = formatMoney(props.value, { currency, hideCents, showSign: props.kind === 'change' });
   return (
-    <Figure
-      {...props}
-      text={formatPrice(props.value, { currency, showSign: props.kind === 'change' })}
-    />
-  );
-}
-
-export function Quantity(props: FigureProps): ReactElement {
-  const { formatQuantity } = useFormat();
-  return (
-    <Figure {...props} text={formatQuantity(props.value, { showSign: props.kind === 'change' })} />
+    <Figure {...props} text={text} changeTone={getChangeTone(props.value, hideCents ? 0 : 2)} />
   );
 }
 
 /** `value` is a fraction: 0.0725 shows as 7.25%. Stays visible in privacy mode. */
-export function Percent(props: FigureProps): ReactElement {
+export function Percent(props: ValueProps & { kind?: FigureKind }): ReactElement {
   const { formatPercent } = useFormat();
-  return (
-    <Figure {...props} text={formatPercent(props.value, { showSign: props.kind === 'change' })} />
-  );
+  const text = formatPercent(props.value, { showSign: props.kind === 'change' });
+  return <Figure {...props} text={text} changeTone={getPercentTone(props.value)} />;
+}
+
+/** The price of one unit, with as many decimals as it needs. */
+export function Price({ currency, ...props }: ValueProps & { currency?: string }): ReactElement {
+  const { formatPrice } = useFormat();
+  return <Figure {...props} text={formatPrice(props.value, { currency })} />;
+}
+
+export function Quantity(props: ValueProps): ReactElement {
+  const { formatQuantity } = useFormat();
+  return <Figure {...props} text={formatQuantity(props.value)} />;
 }

@@ -13,12 +13,15 @@ export interface TextProps extends NativeTextProps {
 const MIN_LARGE_FONT_SIZE = 20;
 
 export function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactElement {
-  const variantStyle = textVariants[variant];
+  const { lineHeight, ...variantStyle } = textVariants[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={variantStyle.fontSize >= MIN_LARGE_FONT_SIZE ? 1.4 : 2}
       style={[
         variantStyle,
+        // A line height does not shrink with the font. Where layout rounds the box below it, no font
+        // size fits and iOS draws the text at 4 points.
+        !props.adjustsFontSizeToFit && { lineHeight },
         tone && { color: getTextColor(tone) },
         align && { textAlign: align },
         style,

@@ -1,8 +1,9 @@
-export { Amount, getChangeTone, Percent, Price, Quantity, type FigureKind } from './Amount';
+export { Amount, Percent, Price, Quantity, type FigureKind } from './Amount';
 export { AssetMonogram } from './AssetMonogram';
 export { BrandMark } from './BrandMark';
 export { Button, type ButtonAction } from './Button';
 export { Card } from './Card';
+export { getChangeTone, getPercentTone } from './changeTone';
 export { Checkbox } from './Checkbox';
 export { Chip, ChipTrack } from './Chip';
 export type { Choice } from './ChoiceTrack';

@@ -10,6 +10,8 @@ export {
   getSign,
   type MoneyOptions,
   type NumberOptions,
+  PERCENT_FRACTION_DIGITS,
   type PriceOptions,
+  roundDecimal,
 } from './numbers';
 export { useFormat } from './useFormat';

@@ -29,6 +29,8 @@ interface NumberParts {
   digits: string;
 }
 
+export const PERCENT_FRACTION_DIGITS = 2;
+
 const MINUS_SIGN = '\u2212';
 const PRICE_FRACTION_DIGITS = 4;
 const COMPACT_UNITS = [
@@ -38,6 +40,10 @@ const COMPACT_UNITS = [
 
 export function getSign(value: DecimalValue): -1 | 0 | 1 {
   return new Big(value).cmp(0);
+}
+
+export function roundDecimal(value: DecimalValue, fractionDigits: number): string {
+  return new Big(value).toFixed(fractionDigits, Big.roundHalfUp);
 }
 
 function formatParts(value: Big, language: Language, options: NumberOptions): NumberParts {
@@ -122,7 +128,7 @@ export function formatPercent(
   options: NumberOptions = {},
 ): string {
   const { sign, digits } = formatParts(new Big(fraction).times(100), language, {
-    maximumFractionDigits: 2,
+    maximumFractionDigits: PERCENT_FRACTION_DIGITS,
     ...options,
   });
   return sign + numberConventions[language].percentPattern.replace('#', digits);

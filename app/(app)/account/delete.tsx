@@ -6,14 +6,14 @@ import { useDeleteAccount } from '@/api/account';
 import { useSubscription } from '@/api/billing';
 import { Button, Card, Notice, showToast, Text } from '@/components';
 import { deviceStore, openStoreSubscriptions, stores } from '@/components/account/stores';
-import { useProGate } from '@/components/account/useProGate';
+import { useIsPro } from '@/components/account/proGate';
 import { FormScreen, FormSection, TextField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 import { useIsOffline } from '@/state/connectivity';
 
 function SubscriptionNotice(): ReactElement {
   const { t } = useTranslation('account');
-  const { isPro } = useProGate();
+  const isPro = useIsPro();
   const store = useSubscription().data?.store ?? deviceStore;
   const manageAction = {
     label: t('subscription.manage', { store: stores[store].name }),

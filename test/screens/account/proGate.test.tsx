@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/api/errors';
-import { runLimitedAction, runProAction } from '@/components/account/useProGate';
+import { runLimitedAction, runProAction } from '@/components/account/proGate';
 
 import { InMemoryApi } from '../../api';
 import { completePurchase } from '../../purchase';
