@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useImports } from '@/api/imports';
 import { EmptyState, QueryState, ScreenFrame, ScreenList } from '@/components';
-import { ImportHistoryCard } from '@/components/imports/ImportHistoryCard';
+import { ImportHistoryCard } from '@/components/imports/batch/ImportHistoryCard';
 import { useTranslation } from '@/i18n';
 
 export default function ImportHistoryScreen(): ReactElement {

@@ -13,11 +13,11 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { describeSource, parseSource, pickSource } from '@/components/imports/brokers';
-import { ExportGuide } from '@/components/imports/ExportGuide';
-import { TemplateRow } from '@/components/imports/TemplateRow';
+import { describeSource, parseSource, pickSource } from '@/components/imports/sources';
+import { ExportGuide } from '@/components/imports/upload/ExportGuide';
+import { TemplateRow } from '@/components/imports/upload/TemplateRow';
 import { usePortfolioName } from '@/components/imports/usePortfolioName';
-import { useUpload } from '@/components/imports/useUpload';
+import { useUpload } from '@/components/imports/upload/useUpload';
 import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 

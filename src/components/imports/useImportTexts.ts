@@ -4,7 +4,7 @@ import { useTranslation } from '@/i18n';
 import { translateErrorCode } from '@/i18n/errorMessage';
 import { useSettings } from '@/state/settings';
 
-import { describeSource, parseSource } from './brokers';
+import { describeSource, parseSource } from './sources';
 
 /** A batch, a file or a row. */
 interface ErrorSource {

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useImportAssets } from '@/api/imports';
-import { AssetMatchForm } from '@/components/imports/AssetMatchForm';
+import { AssetMatchForm } from '@/components/imports/matching/AssetMatchForm';
 import { PendingFormScreen } from '@/components/ledger/PendingFormScreen';
 import { useTranslation } from '@/i18n';
 

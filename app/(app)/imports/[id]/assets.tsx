@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useImportAssets } from '@/api/imports';
 import { ListGroup, Notice, QueryState, ScreenFrame, ScreenList } from '@/components';
-import { ImportAssetRow, needsConfirmation } from '@/components/imports/ImportAssets';
+import { ImportAssetRow, needsConfirmation } from '@/components/imports/matching/ImportAssets';
 import { useTranslation } from '@/i18n';
 
 export default function ImportAssetsScreen(): ReactElement {

@@ -4,14 +4,14 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 import type { ImportResponse, ImportStatus } from '@/api/generated';
 import { useImport, useRefreshImport } from '@/api/imports';
 import { QueryState, Screen } from '@/components';
-import { CommittedScreen } from '@/components/imports/CommittedScreen';
+import { CommittedScreen } from '@/components/imports/batch/CommittedScreen';
 import {
   type BatchProps,
   DiscardedScreen,
   FailedScreen,
   ParsingScreen,
-} from '@/components/imports/ImportStatusScreens';
-import { ReviewScreen } from '@/components/imports/ReviewScreen';
+} from '@/components/imports/batch/ImportStatusScreens';
+import { ReviewScreen } from '@/components/imports/review/ReviewScreen';
 import { useTranslation } from '@/i18n';
 
 const SCREENS: Record<ImportStatus, ComponentType<BatchProps>> = {

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useImport, useImportRow } from '@/api/imports';
-import { needsOriginalLots } from '@/components/imports/lotValues';
-import { MarketValueForm } from '@/components/imports/MarketValueForm';
-import { OriginalLotsForm } from '@/components/imports/OriginalLotsForm';
-import { RowFieldsForm } from '@/components/imports/RowFieldsForm';
+import { needsOriginalLots } from '@/components/imports/correction/lotValues';
+import { MarketValueForm } from '@/components/imports/correction/MarketValueForm';
+import { OriginalLotsForm } from '@/components/imports/correction/OriginalLotsForm';
+import { RowFieldsForm } from '@/components/imports/correction/RowFieldsForm';
 import { PendingFormScreen } from '@/components/ledger/PendingFormScreen';
 import { useTranslation } from '@/i18n';
 

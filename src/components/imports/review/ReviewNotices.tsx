@@ -5,9 +5,9 @@ import { type ButtonAction, Notice } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { FileErrors } from './FileErrors';
-import type { BatchProps } from './ImportStatusScreens';
-import { useImportTexts } from './useImportTexts';
+import { FileErrors } from '../batch/FileErrors';
+import type { BatchProps } from '../batch/ImportStatusScreens';
+import { useImportTexts } from '../useImportTexts';
 
 /** Calls out the skipped rows that still matter for the tax return. */
 export function SkippedRowNotices({ batch }: BatchProps): ReactElement {

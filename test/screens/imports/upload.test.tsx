@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { InMemoryApi } from '../api';
-import { buildPortfolio } from '../api/fixtures/ledger';
-import { advanceTime, renderApp } from '../renderApp';
+import { InMemoryApi } from '../../api';
+import { buildPortfolio } from '../../api/fixtures/ledger';
+import { advanceTime, renderApp } from '../../renderApp';
 
 function buildDocument(name = 'Transactions.csv', sizeBytes = 1000) {
   return { name, sizeBytes, uploadPart: name };

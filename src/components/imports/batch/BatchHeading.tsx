@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Column, IconBadge, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 
-import { describeBrokers, describeSource, parseSource } from './brokers';
+import { describeBrokers, describeSource, parseSource } from '../sources';
 import type { BatchProps } from './ImportStatusScreens';
-import { useImportTexts } from './useImportTexts';
+import { useImportTexts } from '../useImportTexts';
 
 /** The broker, the files and the dates that they cover. */
 export function BatchHeading({ batch }: BatchProps): ReactElement {

@@ -2,10 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 
 import type { ImportResponse, ImportRowResponse } from '@/api/generated';
 
-import { InMemoryApi } from './api';
-import { buildImport, buildImportRow } from './api/fixtures/imports';
-import { buildPortfolio } from './api/fixtures/ledger';
-import { renderApp } from './renderApp';
+import { InMemoryApi } from '../../api';
+import { buildImport, buildImportRow } from '../../api/fixtures/imports';
+import { buildPortfolio } from '../../api/fixtures/ledger';
+import { renderApp } from '../../renderApp';
 
 export const EXCESSIVE_SALE = {
   status: 'error',

@@ -7,14 +7,14 @@ import { Column, QueryState, ScreenFrame, ScreenList, SectionTitle, Text } from 
 import { useTranslation } from '@/i18n';
 
 import { CommitFooter } from './CommitFooter';
-import { DiscardButton } from './DiscardButton';
-import { ImportAssetsPreview } from './ImportAssets';
+import { DiscardButton } from '../batch/DiscardButton';
+import { ImportAssetsPreview } from '../matching/ImportAssets';
 import { ImportRowCard } from './ImportRowCard';
-import type { BatchProps } from './ImportStatusScreens';
+import type { BatchProps } from '../batch/ImportStatusScreens';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewSummary } from './ReviewSummary';
 import { RowFilters } from './RowFilters';
-import { usePortfolioName } from './usePortfolioName';
+import { usePortfolioName } from '../usePortfolioName';
 import { useRowSelection } from './useRowSelection';
 
 export function ReviewScreen({ batch }: BatchProps): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Chip, Column, Pill, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { describeSource, type ImportSource, namedBrokers } from './brokers';
+import { describeSource, type ImportSource, namedBrokers } from '../sources';
 
 const GUIDED_SOURCES: ImportSource[] = [...namedBrokers, 'ai'];
 

@@ -17,9 +17,9 @@ import { useDependentFieldReset } from '@/components/ledger/useDependentFieldRes
 import { useTranslation } from '@/i18n';
 
 import { CorrectionFormScreen, type CorrectionProps } from './CorrectionFormScreen';
-import { ImportAssetField } from './ImportAssetField';
+import { ImportAssetField } from '../matching/ImportAssetField';
 import { buildRowInput, convertRowToValues, getFormLines, rowSchema } from './rowValues';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 const DIRECTION_ERROR_CODE = 'direction_required';
 

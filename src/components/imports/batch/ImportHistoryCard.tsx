@@ -9,8 +9,8 @@ import type { Tone } from '@/theme';
 
 import { BatchHeading } from './BatchHeading';
 import type { BatchProps } from './ImportStatusScreens';
-import { useImportTexts } from './useImportTexts';
-import { usePortfolioName } from './usePortfolioName';
+import { useImportTexts } from '../useImportTexts';
+import { usePortfolioName } from '../usePortfolioName';
 
 const STATUS_TONES: Record<ImportStatus, Tone> = {
   parsing: 'accent',

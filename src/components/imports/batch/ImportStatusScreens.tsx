@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 
 import { DiscardButton } from './DiscardButton';
 import { FileErrors } from './FileErrors';
-import { useImportTexts } from './useImportTexts';
+import { useImportTexts } from '../useImportTexts';
 
 export interface BatchProps {
   batch: ImportResponse;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { HttpError } from '../api';
-import { buildWashWindow } from '../api/fixtures/tax';
-import { createReviewApi, EXCESSIVE_SALE, findRow, renderReview } from '../importReview';
-import { renderApp } from '../renderApp';
+import { HttpError } from '../../api';
+import { buildWashWindow } from '../../api/fixtures/tax';
+import { createReviewApi, EXCESSIVE_SALE, findRow, renderReview } from './importReview';
+import { renderApp } from '../../renderApp';
 
 const COMMITTED = { status: 'committed', committedAt: '2026-04-10T09:05:00Z' };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ImportFileResponse } from '@/api/generated';
 import { Notice } from '@/components';
 
-import { useImportTexts } from './useImportTexts';
+import { useImportTexts } from '../useImportTexts';
 
 /** One notice for each cause, with the files that it rejected. */
 export function FileErrors({ files }: { files: ImportFileResponse[] }): ReactElement {

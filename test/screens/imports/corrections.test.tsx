@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildImportAsset } from '../api/fixtures/imports';
-import { buildAsset } from '../api/fixtures/ledger';
-import { createReviewApi, EXCESSIVE_SALE, findRow, renderReview } from '../importReview';
+import { buildImportAsset } from '../../api/fixtures/imports';
+import { buildAsset } from '../../api/fixtures/ledger';
+import { createReviewApi, EXCESSIVE_SALE, findRow, renderReview } from './importReview';
 
 const TRANSFER_IN = { status: 'error', type: null, unitPrice: null, errorCode: 'cost_required' };
 

@@ -4,8 +4,8 @@ import { Card, Column, Divider, LabelValue, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { BatchHeading } from './BatchHeading';
-import type { BatchProps } from './ImportStatusScreens';
+import { BatchHeading } from '../batch/BatchHeading';
+import type { BatchProps } from '../batch/ImportStatusScreens';
 
 export function ReviewSummary({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');

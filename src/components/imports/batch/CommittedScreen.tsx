@@ -14,16 +14,16 @@ import {
 } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { describeBrokers } from './brokers';
-import { CommitFooter } from './CommitFooter';
+import { describeBrokers } from '../sources';
+import { CommitFooter } from '../review/CommitFooter';
 import { FileErrors } from './FileErrors';
-import { ImportAssetsPreview } from './ImportAssets';
-import { ImportRowCard } from './ImportRowCard';
+import { ImportAssetsPreview } from '../matching/ImportAssets';
+import { ImportRowCard } from '../review/ImportRowCard';
 import type { BatchProps } from './ImportStatusScreens';
-import { SkippedRowNotices } from './ReviewNotices';
-import { useConfirmedAction } from './useConfirmedAction';
-import { useImportTexts } from './useImportTexts';
-import { useRowSelection } from './useRowSelection';
+import { SkippedRowNotices } from '../review/ReviewNotices';
+import { useConfirmedAction } from '../useConfirmedAction';
+import { useImportTexts } from '../useImportTexts';
+import { useRowSelection } from '../review/useRowSelection';
 
 function ImportResult({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');

@@ -9,8 +9,8 @@ import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { playHaptic } from '@/theme';
 
-import type { BatchProps } from './ImportStatusScreens';
-import { useImportTexts } from './useImportTexts';
+import type { BatchProps } from '../batch/ImportStatusScreens';
+import { useImportTexts } from '../useImportTexts';
 import type { RowSelection } from './useRowSelection';
 
 export function CommitFooter({

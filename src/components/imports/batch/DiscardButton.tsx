@@ -4,7 +4,7 @@ import { useDiscardImport } from '@/api/imports';
 import { IconButton, navigateBack } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function DiscardButton({ importId }: { importId: string }): ReactElement {
   const { t } = useTranslation('imports');

@@ -11,7 +11,7 @@ import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import type { PickedDocument } from '@/services/documentPicker';
 
-import type { ImportSource } from './brokers';
+import type { ImportSource } from '../sources';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 

@@ -5,7 +5,7 @@ import { Amount, Column, Pill, PillRow, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { useImportTexts } from './useImportTexts';
+import { useImportTexts } from '../useImportTexts';
 
 const CHARGE_FIELDS = ['fees', 'foreignWithholding', 'spanishWithholding'] as const;
 

@@ -7,8 +7,8 @@ import { Button, Card, confirmAction, navigateBack, showToast, Text } from '@/co
 import { FormScreen } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
-import { ImportRowSummary } from './ImportRowSummary';
-import { useImportTexts } from './useImportTexts';
+import { ImportRowSummary } from '../review/ImportRowSummary';
+import { useImportTexts } from '../useImportTexts';
 
 export interface CorrectionProps {
   batch: ImportResponse;
