@@ -4,7 +4,7 @@ import pytest
 
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.withholding import set_withholding
+from plusvalo.statements.rules.withholding import set_withholding
 from tests.support.statement_files import (
     format_fields,
 )

@@ -5,7 +5,7 @@ import unicodedata
 from functools import lru_cache
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.labels import normalize_label
+from plusvalo.statements.fields.labels import normalize_label
 from plusvalo.statements.rows import AssetReference
 
 # The check digit is not verified: brokers' files contain well-formed ISINs that fail it.

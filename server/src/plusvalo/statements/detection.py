@@ -1,8 +1,8 @@
 """Detection of a document's broker and report from its content."""
 
 from plusvalo.statements.errors import StatementError, StatementErrorCode
+from plusvalo.statements.fields.layouts import build_missing_columns_error
 from plusvalo.statements.formats import ReportFormat, SheetFormat, TableFormat
-from plusvalo.statements.layouts import build_missing_columns_error
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.registry import FORMATS_BY_BROKER
 from plusvalo.statements.rows import Broker

@@ -5,11 +5,11 @@ from abc import ABC, abstractmethod
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Table
 from plusvalo.statements.limits import check_row_count
 from plusvalo.statements.readers.document import Document, Sheet
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Table
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -3,10 +3,10 @@
 from plusvalo.statements.details import find_row_error
 from plusvalo.statements.detection import detect_format
 from plusvalo.statements.errors import StatementError, StatementErrorCode
-from plusvalo.statements.ordering import move_purchases_first, sort_oldest_first
 from plusvalo.statements.readers.file_types import read_document
-from plusvalo.statements.rights import convert_rights
 from plusvalo.statements.rows import Broker, ParsedStatement
+from plusvalo.statements.rules.ordering import move_purchases_first, sort_oldest_first
+from plusvalo.statements.rules.rights import convert_rights
 
 # Reading a PDF is slow, so the wrong document is rejected after its first pages.
 _DETECTION_PAGE_COUNT = 2

@@ -17,7 +17,7 @@ from plusvalo.domain.transactions import (
     get_asset_ids,
 )
 from plusvalo.domain.values import format_decimal
-from plusvalo.statements.numbers import is_ambiguous_number
+from plusvalo.statements.fields.numbers import is_ambiguous_number
 from plusvalo.statements.template_columns import (
     ASSET_TYPES,
     BOOLEANS,

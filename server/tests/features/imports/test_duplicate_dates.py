@@ -6,9 +6,9 @@ from uuid import uuid4
 
 import pytest
 
-from plusvalo.features.imports.duplicate_records import Candidate, RowQuery
-from plusvalo.features.imports.duplicates import find_duplicates
-from plusvalo.features.imports.fingerprints import Fingerprint
+from plusvalo.features.imports.duplicates.fingerprints import Fingerprint
+from plusvalo.features.imports.duplicates.matching import find_duplicates
+from plusvalo.features.imports.duplicates.records import Candidate, RowQuery
 from plusvalo.features.imports.values import Report
 from plusvalo.statements.rows import Broker
 

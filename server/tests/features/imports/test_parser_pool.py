@@ -4,7 +4,7 @@ import time
 
 import pytest
 
-from plusvalo.features.imports.parser_pool import ParserPool, UnreadableFileError
+from plusvalo.features.imports.parsing.parser_pool import ParserPool, UnreadableFileError
 
 
 @pytest.fixture(scope="module")

@@ -9,14 +9,14 @@ from plusvalo.context import AppContext
 from plusvalo.core.errors import ApiError, ConflictError
 from plusvalo.domain.transactions import CustodyTransfer
 from plusvalo.features.auth.sessions import CurrentUser
-from plusvalo.features.imports import review_store
 from plusvalo.features.imports.batches import require_status
-from plusvalo.features.imports.fingerprints import compute_row_fingerprint
+from plusvalo.features.imports.duplicates.fingerprints import compute_row_fingerprint
 from plusvalo.features.imports.models import ImportBatchRecord
-from plusvalo.features.imports.review import Review
-from plusvalo.features.imports.review_store import StoredRow
-from plusvalo.features.imports.reviewed_row import ReviewedRow
-from plusvalo.features.imports.row_transactions import list_opening_rows
+from plusvalo.features.imports.review import store
+from plusvalo.features.imports.review.pipeline import Review
+from plusvalo.features.imports.review.reviewed_row import ReviewedRow
+from plusvalo.features.imports.review.row_transactions import list_opening_rows
+from plusvalo.features.imports.review.store import StoredRow
 from plusvalo.features.imports.schemas import ImportCommitInput
 from plusvalo.features.imports.values import (
     ImportRowResolution,
@@ -42,7 +42,7 @@ def commit_batch(
     session = writer.session
     require_status(batch, ImportStatus.REVIEW, ImportStatus.COMMITTED)
     require_editable_portfolio(writer.ledger, user, batch.portfolio_id)
-    stored_rows = review_store.load_pending_rows(session, batch.id)
+    stored_rows = store.load_pending_rows(session, batch.id)
     selected_indexes = set(body.row_indexes)
     if batch.status == ImportStatus.COMMITTED:
         selected_indexes &= stored_rows.keys()
@@ -54,7 +54,7 @@ def commit_batch(
     _resolve_items(session, batch, review, selected_items)
     batch.status = ImportStatus.COMMITTED
     batch.committed_at = batch.committed_at or context.clock.get_now()
-    review_store.publish_row_counts(session, batch)
+    store.publish_row_counts(session, batch)
 
 
 def _repeat_review(
@@ -71,7 +71,7 @@ def _repeat_review(
     repurchase_indexes = {
         index for index, row in stored_rows.items() if row.findings and row.findings.is_repurchase
     }
-    review = review_store.compute_review(
+    review = store.compute_review(
         session,
         context,
         batch,
@@ -82,7 +82,7 @@ def _repeat_review(
     is_stale = expected_revision not in (None, batch.review_revision) or any(
         item.status != stored_rows[item.index].status for item in review.items
     )
-    review_store.store_review(session, batch, review, stored_rows)
+    store.store_review(session, batch, review, stored_rows)
     batch.ledger_revision = writer.revision
     if is_stale:
         finish_review(session, batch, review)
@@ -96,7 +96,7 @@ def finish_review(session: Session, batch: ImportBatchRecord, review: Review) ->
     """Update the counts. In a committed batch, a row that has become a duplicate is resolved."""
     if batch.status == ImportStatus.COMMITTED:
         _resolve_items(session, batch, review, selected_items=[])
-    review_store.publish_row_counts(session, batch)
+    store.publish_row_counts(session, batch)
 
 
 def _select_items(review: Review, selected_indexes: Collection[int]) -> list[ReviewedRow]:
@@ -188,7 +188,7 @@ def _resolve_items(
         (selected_indexes, ImportRowResolution.IMPORTED),
         (excluded_indexes, ImportRowResolution.EXCLUDED),
     ):
-        review_store.resolve_rows(session, review_store.match_rows(batch.id, indexes), resolution)
+        store.resolve_rows(session, store.match_rows(batch.id, indexes), resolution)
 
 
 def _generate_links(item: ReviewedRow) -> Iterator[TransactionLink]:

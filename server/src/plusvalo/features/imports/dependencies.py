@@ -10,8 +10,8 @@ from plusvalo.features.auth.dependencies import UserDependency
 from plusvalo.features.imports import batches
 from plusvalo.features.imports.corrections import ReviewEditor
 from plusvalo.features.imports.models import ImportBatchRecord
+from plusvalo.features.imports.parsing.worker import ImportWorker
 from plusvalo.features.imports.values import ImportStatus
-from plusvalo.features.imports.worker import ImportWorker
 from plusvalo.features.ledger.reader import load_ledger
 from plusvalo.features.ledger.validation import require_editable_portfolio
 

@@ -3,9 +3,9 @@ from decimal import Decimal
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.values import round_to_cents
 from plusvalo.features.assets.schemas import AssetResponse
-from plusvalo.features.imports.asset_matching import derive_reference_id
-from plusvalo.features.imports.fingerprints import get_reference_key
+from plusvalo.features.imports.duplicates.fingerprints import get_reference_key
 from plusvalo.features.imports.models import ImportBatchRecord, ImportRowRecord
+from plusvalo.features.imports.review.asset_matching import derive_reference_id
 from plusvalo.features.imports.schemas import (
     ImportAssetResponse,
     ImportFileResponse,

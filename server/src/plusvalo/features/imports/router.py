@@ -8,14 +8,15 @@ from plusvalo.core.pagination import Page, PageDependency, PageRequest
 from plusvalo.dependencies import ContextDependency, SessionDependency
 from plusvalo.domain.languages import Language
 from plusvalo.features.auth.dependencies import UserDependency
-from plusvalo.features.imports import batches, uploads
+from plusvalo.features.imports import batches
 from plusvalo.features.imports.commit import commit_batch
 from plusvalo.features.imports.corrections import refresh_unresolved_rows
 from plusvalo.features.imports.dependencies import (
     WorkerDependency,
     run_import_worker,
 )
-from plusvalo.features.imports.processing import ImportJob
+from plusvalo.features.imports.parsing import uploads
+from plusvalo.features.imports.parsing.job import ImportJob
 from plusvalo.features.imports.responses import build_batch_response, get_broker
 from plusvalo.features.imports.review_router import router as review_router
 from plusvalo.features.imports.schemas import (

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.transactions import TransactionDetails
-from plusvalo.features.imports.fingerprints import Fingerprint
+from plusvalo.features.imports.duplicates.fingerprints import Fingerprint
 from plusvalo.statements.errors import SkipReason
 from plusvalo.statements.rows import AssetReference, Broker, StatementRow
 

@@ -5,14 +5,19 @@ from decimal import Decimal
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.transactions import FeeKind
 from plusvalo.domain.values import round_to_cents
-from plusvalo.statements.amounts import check_gross_amount, derive_fees, set_figures, sum_amounts
 from plusvalo.statements.assets import ISIN_REGEX, build_asset_reference
-from plusvalo.statements.cash import reconcile_income
 from plusvalo.statements.errors import RowErrorCode
+from plusvalo.statements.fields.notices import DATE_REGEX, NUMBER_REGEX, Notice, split_notices
 from plusvalo.statements.formats import PdfFormat
-from plusvalo.statements.notices import DATE_REGEX, NUMBER_REGEX, Notice, split_notices
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import (
+    check_gross_amount,
+    derive_fees,
+    set_figures,
+    sum_amounts,
+)
+from plusvalo.statements.rules.cash import reconcile_income
 
 _TITLE_REGEX = (
     r"(?:COMPRA|VENTA)\sDE\sVALORES[\s\S]{0,200}DATOS DE LA OPERACIÓN"

@@ -1,13 +1,13 @@
 """Indexa Capital's fund transactions. The file has amounts but no prices, fees or row ids."""
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import remove_sign, set_figures
-from plusvalo.statements.corporate_actions import Leg
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.formats import TableFormat
-from plusvalo.statements.fund_transfers import classify_fund_operation, pair_fund_transfers
-from plusvalo.statements.layouts import TableLayout
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import remove_sign, set_figures
+from plusvalo.statements.rules.corporate_actions import Leg
+from plusvalo.statements.rules.fund_transfers import classify_fund_operation, pair_fund_transfers
 
 _LAYOUT = TableLayout(
     required={

@@ -3,20 +3,25 @@
 import re
 from decimal import Decimal
 
-from plusvalo.statements.amounts import check_gross_amount, derive_fees, set_figures, sum_amounts
 from plusvalo.statements.assets import ISIN_REGEX, build_asset_reference
-from plusvalo.statements.cash import reconcile_income
 from plusvalo.statements.errors import RowErrorCode
-from plusvalo.statements.formats import PdfFormat
-from plusvalo.statements.notices import (
+from plusvalo.statements.fields.notices import (
     DATE_REGEX,
     NUMBER_REGEX,
     Notice,
     parse_spanish_decimal,
     split_notices,
 )
+from plusvalo.statements.formats import PdfFormat
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import (
+    check_gross_amount,
+    derive_fees,
+    set_figures,
+    sum_amounts,
+)
+from plusvalo.statements.rules.cash import reconcile_income
 
 _BANK_MARKER = r"(?i)ING BANK N\.?V\.?,? Sucursal en España"
 _TITLE_REGEX = r"(Operaciones Cuenta de Valores|Abono de Dividendos)"

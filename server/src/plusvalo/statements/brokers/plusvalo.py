@@ -7,7 +7,6 @@ from typing import TypeVar
 
 from plusvalo.domain.values import ZERO
 from plusvalo.statements import template_columns
-from plusvalo.statements.amounts import is_close, remove_sign
 from plusvalo.statements.assets import build_asset_reference, is_isin
 from plusvalo.statements.errors import (
     MAX_PARAM_LENGTH,
@@ -15,14 +14,15 @@ from plusvalo.statements.errors import (
     StatementError,
     StatementErrorCode,
 )
+from plusvalo.statements.fields.labels import normalize_label
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.formats import SheetFormat
-from plusvalo.statements.labels import normalize_label
-from plusvalo.statements.layouts import TableLayout
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import AssetReference, StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import is_close, remove_sign
+from plusvalo.statements.rules.withholding import set_withholding
 from plusvalo.statements.template_columns import COLUMNS, DECIMAL_KEYS, Term, unescape_text
-from plusvalo.statements.withholding import set_withholding
 
 _Value = TypeVar("_Value")
 

@@ -3,21 +3,21 @@
 from decimal import Decimal
 
 from plusvalo.domain.values import CENT, ZERO, round_to_cents
-from plusvalo.statements.amounts import convert_minor_units, set_figures
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.corporate_actions import (
+from plusvalo.statements.errors import RowErrorCode, SkipReason
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
+from plusvalo.statements.formats import TableFormat
+from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import convert_minor_units, set_figures
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.corporate_actions import (
     Leg,
     append_leg,
     pair_corporate_actions,
     set_delivery,
 )
-from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.formats import TableFormat
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
-from plusvalo.statements.withholding import (
+from plusvalo.statements.rules.withholding import (
     SPANISH_RATE,
     USUAL_SOURCE_RATES,
     TaxOrigin,

@@ -10,15 +10,15 @@ from decimal import Decimal
 from itertools import pairwise
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import is_close, set_figures, sum_amounts
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.numbers import find_currency
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.formats import TableFormat
-from plusvalo.statements.labels import LabelClassifier, normalize_label
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.numbers import find_currency
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import is_close, set_figures, sum_amounts
+from plusvalo.statements.rules.cash import CashKind, CashRows
 
 _LAYOUT = TableLayout(
     required={

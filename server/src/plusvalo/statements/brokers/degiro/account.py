@@ -3,18 +3,18 @@
 import re
 from decimal import Decimal
 
-from plusvalo.statements.amounts import check_gross_amount, remove_sign, set_figures
 from plusvalo.statements.brokers.degiro.transactions import ORDER_ID_HEADERS, get_order_id
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.commissions import merge_commissions
-from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import InvalidRowError, RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.numbers import DecimalMark, find_decimal_marks, parse_decimal
-from plusvalo.statements.products import classify_product_name, classify_trade
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.numbers import DecimalMark, find_decimal_marks, parse_decimal
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import check_gross_amount, remove_sign, set_figures
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.commissions import merge_commissions
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.products import classify_product_name, classify_trade
 
 # The column named Variación holds the currency, and the unnamed one after it the amount.
 LAYOUT = TableLayout(

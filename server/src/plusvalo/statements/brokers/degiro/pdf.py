@@ -10,11 +10,11 @@ from dataclasses import dataclass, field
 from plusvalo.statements.assets import ISIN_REGEX
 from plusvalo.statements.brokers.degiro import account, transactions
 from plusvalo.statements.errors import RowError, RowErrorCode
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.notices import NUMBER_REGEX
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.notices import NUMBER_REGEX
+from plusvalo.statements.fields.tables import Table
 from plusvalo.statements.readers.document import Document, SheetRow
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Table
 
 _ROW_START_PATTERN = re.compile(r"(\d\d-\d\d-\d{4}) (\d\d:\d\d) (.*)")
 _FOOTER_PATTERN = re.compile(r"DEGIRO B\.V\.|DEGIRO Bank Dutch|www\.degiro|Página \d")

@@ -2,13 +2,13 @@
 
 from datetime import time
 
-from plusvalo.statements.amounts import check_gross_amount, set_figures, sum_amounts
-from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import RowErrorCode
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.products import classify_trade
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.products import classify_trade
 
 ORDER_ID_HEADERS = "ID Orden|Order ID|ID da Ordem"
 

@@ -4,7 +4,6 @@ from collections import defaultdict
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.values import ZERO
-from plusvalo.statements.amounts import check_gross_amount, set_figures
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.brokers.interactive_brokers.corporate_actions import (
     parse_corporate_actions,
@@ -15,16 +14,17 @@ from plusvalo.statements.brokers.interactive_brokers.records import (
     complete_assets,
     set_commission,
 )
-from plusvalo.statements.cancellations import apply_cancellations
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.corporate_actions import set_delivery
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier, normalize_label
-from plusvalo.statements.layouts import TableLayout, build_missing_columns_error
-from plusvalo.statements.numbers import find_decimal_marks
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.layouts import TableLayout, build_missing_columns_error
+from plusvalo.statements.fields.numbers import find_decimal_marks
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import AssetReference, Broker, StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import check_gross_amount, set_figures
+from plusvalo.statements.rules.cancellations import apply_cancellations
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.corporate_actions import set_delivery
 
 _CURRENCY = "Currency|Divisa"
 _CATEGORY = "Asset Category|Categoría de activo"

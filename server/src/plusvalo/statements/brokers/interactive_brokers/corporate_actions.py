@@ -4,16 +4,16 @@ import re
 from fractions import Fraction
 
 from plusvalo.domain.values import ZERO
-from plusvalo.statements.amounts import set_figures
 from plusvalo.statements.assets import ISIN_REGEX, build_asset_reference
 from plusvalo.statements.brokers.interactive_brokers.records import (
     SKIP_REASONS_BY_ASSET_CLASS,
     find_described_asset,
 )
-from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import RowErrorCode
+from plusvalo.statements.fields.tables import Record
 from plusvalo.statements.rows import AssetReference, StatementRow
-from plusvalo.statements.tables import Record
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
 
 # The description ends with the security whose units the row moves: (TICKER, NAME, ISIN).
 _MOVED_SECURITY_PATTERN = re.compile(rf"\(([^(),]+), ([^()]+), ({ISIN_REGEX})\)$")

@@ -1,7 +1,6 @@
 """Flex queries. The user chooses the sections and columns; each section has its own header row."""
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import check_gross_amount, set_figures, sum_amounts
 from plusvalo.statements.brokers.interactive_brokers.corporate_actions import (
     parse_corporate_actions,
 )
@@ -12,14 +11,15 @@ from plusvalo.statements.brokers.interactive_brokers.records import (
     set_commission,
     set_side,
 )
-from plusvalo.statements.cancellations import apply_cancellations
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier, normalize_header
-from plusvalo.statements.layouts import TableLayout, build_missing_columns_error
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_header
+from plusvalo.statements.fields.layouts import TableLayout, build_missing_columns_error
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import Broker, StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
+from plusvalo.statements.rules.cancellations import apply_cancellations
+from plusvalo.statements.rules.cash import CashKind, CashRows
 
 _COMMON_COLUMNS = {
     "isin": "ISIN",

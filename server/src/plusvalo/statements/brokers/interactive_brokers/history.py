@@ -1,6 +1,5 @@
 """The transaction history. Amounts are in the base currency; prices are in the security's."""
 
-from plusvalo.statements.amounts import is_close, set_figures
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.brokers.interactive_brokers.records import (
     add_cash_record,
@@ -10,14 +9,15 @@ from plusvalo.statements.brokers.interactive_brokers.records import (
     set_commission,
     set_side,
 )
-from plusvalo.statements.cancellations import apply_cancellations
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier, normalize_label
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.numbers import find_currency
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.numbers import find_currency
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import is_close, set_figures
+from plusvalo.statements.rules.cancellations import apply_cancellations
+from plusvalo.statements.rules.cash import CashKind, CashRows
 
 LAYOUT = TableLayout(
     required={

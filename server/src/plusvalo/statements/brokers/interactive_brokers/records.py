@@ -6,12 +6,12 @@ from dataclasses import replace
 from decimal import Decimal
 
 from plusvalo.statements.assets import ISIN_REGEX, build_asset_reference
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.tables import Record
 from plusvalo.statements.rows import AssetReference, StatementRow
-from plusvalo.statements.tables import Record
-from plusvalo.statements.withholding import TaxOrigin
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.withholding import TaxOrigin
 
 SKIP_REASONS_BY_ASSET_CLASS = LabelClassifier(
     {

@@ -6,9 +6,9 @@ from decimal import Decimal
 from plusvalo.domain.assets import AssetType
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.brokers.kraken.symbols import FIAT_CURRENCIES
-from plusvalo.statements.coins import require_market_value
 from plusvalo.statements.errors import SkipReason
 from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.coins import require_market_value
 
 
 @dataclass(slots=True)

@@ -6,14 +6,14 @@ from dataclasses import replace
 from plusvalo.domain.values import ZERO
 from plusvalo.statements.brokers.kraken.exchanges import Side, set_exchange
 from plusvalo.statements.brokers.kraken.symbols import normalize_asset_code
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.coins import require_market_value, resolve_wallet_transfers
-from plusvalo.statements.corporate_actions import Leg, append_leg
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.coins import require_market_value, resolve_wallet_transfers
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg
 
 LAYOUT = TableLayout(
     required={

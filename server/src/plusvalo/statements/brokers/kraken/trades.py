@@ -6,9 +6,9 @@ from plusvalo.domain.values import ZERO
 from plusvalo.statements.brokers.kraken.exchanges import Side, set_exchange
 from plusvalo.statements.brokers.kraken.symbols import split_pair
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
 
 LAYOUT = TableLayout(
     required={

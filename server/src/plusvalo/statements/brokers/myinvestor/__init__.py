@@ -1,8 +1,8 @@
 """MyInvestor and its custodian, Inversis. The operations list is the main report."""
 
 from plusvalo.statements.brokers.myinvestor import movements, operations, orders
+from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.formats import TableFormat
-from plusvalo.statements.layouts import TableLayout
 
 # A fund order placed after the cut-off time is executed on the next business day.
 _ORDER_DELAY_DAYS = 5

@@ -2,15 +2,15 @@
 
 from decimal import Decimal
 
-from plusvalo.statements.amounts import set_figures
 from plusvalo.statements.assets import build_asset_reference
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import InvalidRowError, RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.numbers import parse_decimal
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.numbers import parse_decimal
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.cash import CashKind, CashRows
 
 # In the seven-cell layout the amount's header spans a C or A marker and the amount.
 LAYOUT = TableLayout(

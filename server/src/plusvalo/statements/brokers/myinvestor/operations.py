@@ -4,14 +4,14 @@ from enum import Enum, auto
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.transactions import TransactionType
-from plusvalo.statements.amounts import set_figures
-from plusvalo.statements.corporate_actions import Leg, append_leg, pair_corporate_actions
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.fund_transfers import classify_fund_operation, pair_fund_transfers
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.fund_transfers import classify_fund_operation, pair_fund_transfers
 
 # Three columns are named Operación: the trade date under Fechas, the number and the type.
 LAYOUT = TableLayout(

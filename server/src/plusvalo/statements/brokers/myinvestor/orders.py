@@ -1,13 +1,13 @@
 """The list of fund orders. Amounts are estimates, and the five-column form has no direction."""
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import set_figures
-from plusvalo.statements.corporate_actions import Leg
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.fund_transfers import classify_fund_operation, pair_fund_transfers
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.corporate_actions import Leg
+from plusvalo.statements.rules.fund_transfers import classify_fund_operation, pair_fund_transfers
 
 LAYOUT = TableLayout(
     required={

@@ -1,8 +1,8 @@
 """Revolut's statements of shares and of crypto. Neither has an ISIN or a row id."""
 
 from plusvalo.statements.brokers.revolut import crypto, stocks
+from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.formats import TableFormat
-from plusvalo.statements.layouts import TableLayout
 
 _CLOSED_POSITIONS_LAYOUT = TableLayout(
     required={

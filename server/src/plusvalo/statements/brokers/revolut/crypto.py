@@ -1,13 +1,13 @@
 """The crypto statement. Each amount names its own currency."""
 
 from plusvalo.domain.assets import AssetType
-from plusvalo.statements.amounts import remove_sign, set_figures
-from plusvalo.statements.coins import require_market_value, resolve_wallet_transfers
-from plusvalo.statements.corporate_actions import Leg, append_leg
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.layouts import TableLayout
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import remove_sign, set_figures
+from plusvalo.statements.rules.coins import require_market_value, resolve_wallet_transfers
+from plusvalo.statements.rules.corporate_actions import Leg, append_leg
 
 LAYOUT = TableLayout(
     required={

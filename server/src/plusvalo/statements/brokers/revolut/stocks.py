@@ -4,16 +4,16 @@ from collections import defaultdict
 from decimal import Decimal
 
 from plusvalo.domain.values import ZERO
-from plusvalo.statements.amounts import set_figures
 from plusvalo.statements.assets import get_asset_key
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.corporate_actions import set_split
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.ordering import sort_oldest_first
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.corporate_actions import set_split
+from plusvalo.statements.rules.ordering import sort_oldest_first
 
 LAYOUT = TableLayout(
     required={

@@ -3,7 +3,7 @@
 from plusvalo.statements.assets import ISIN_REGEX
 from plusvalo.statements.brokers.trade_republic.assets import build_asset
 from plusvalo.statements.errors import RowErrorCode
-from plusvalo.statements.notices import DATE_REGEX, NUMBER_REGEX, Notice, split_notices
+from plusvalo.statements.fields.notices import DATE_REGEX, NUMBER_REGEX, Notice, split_notices
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
 

@@ -1,19 +1,19 @@
 """Trade confirmations: one PDF for each execution."""
 
-from plusvalo.statements.amounts import check_gross_amount, derive_fees, set_figures
 from plusvalo.statements.assets import ISIN_REGEX
 from plusvalo.statements.brokers.trade_republic.assets import build_asset
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.notices import (
+from plusvalo.statements.fields.notices import (
     DATE_REGEX,
     NUMBER_REGEX,
     Notice,
     parse_spanish_decimal,
     split_notices,
 )
-from plusvalo.statements.products import classify_product_name
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import check_gross_amount, derive_fees, set_figures
+from plusvalo.statements.rules.products import classify_product_name
 
 TITLE_REGEX = r"(LIQUIDACIÓN DE VALORES.*)"
 

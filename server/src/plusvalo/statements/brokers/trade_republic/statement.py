@@ -3,17 +3,17 @@
 import re
 from decimal import Decimal
 
-from plusvalo.statements.amounts import set_figures
 from plusvalo.statements.assets import ISIN_REGEX
 from plusvalo.statements.brokers.trade_republic.assets import build_asset
 from plusvalo.statements.brokers.trade_republic.statement_entries import Entry, find_entries
-from plusvalo.statements.cash import CashKind, CashRows
 from plusvalo.statements.errors import RowErrorCode
-from plusvalo.statements.labels import LabelClassifier
-from plusvalo.statements.notices import NUMBER_REGEX, Notice, parse_spanish_decimal
-from plusvalo.statements.products import classify_product_name
+from plusvalo.statements.fields.labels import LabelClassifier
+from plusvalo.statements.fields.notices import NUMBER_REGEX, Notice, parse_spanish_decimal
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import set_figures
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.products import classify_product_name
 
 _OPENING_BALANCE_PATTERN = re.compile(rf"BALANCE INICIAL.*\n(?:.*\n)??\D*?({NUMBER_REGEX}) ?€")
 _AMOUNTS_PATTERN = re.compile(

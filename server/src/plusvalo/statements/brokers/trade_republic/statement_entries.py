@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from plusvalo.statements.dates import MONTH_BY_NAME
+from plusvalo.statements.fields.dates import MONTH_BY_NAME
 from plusvalo.statements.readers.document import PdfLine
 
 _DESCRIPTION_START_REGEX = r"(?:Buy|Sell) trade|Savings plan execution|Ejecución |Cash Dividend"

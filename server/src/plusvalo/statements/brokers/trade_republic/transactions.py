@@ -3,24 +3,24 @@
 from decimal import Decimal
 
 from plusvalo.domain.values import ZERO
-from plusvalo.statements.amounts import check_gross_amount, set_figures, sum_amounts
 from plusvalo.statements.assets import get_asset_key
 from plusvalo.statements.brokers.trade_republic.assets import build_asset
-from plusvalo.statements.cancellations import apply_cancellations
-from plusvalo.statements.cash import CashKind, CashRows
-from plusvalo.statements.corporate_actions import (
+from plusvalo.statements.errors import RowErrorCode, SkipReason
+from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
+from plusvalo.statements.fields.layouts import TableLayout
+from plusvalo.statements.fields.tables import Record, Table
+from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
+from plusvalo.statements.rules.cancellations import apply_cancellations
+from plusvalo.statements.rules.cash import CashKind, CashRows
+from plusvalo.statements.rules.corporate_actions import (
     Leg,
     append_leg,
     pair_corporate_actions,
     set_delivery,
 )
-from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.labels import LabelClassifier, normalize_label
-from plusvalo.statements.layouts import TableLayout
-from plusvalo.statements.rights import is_subscription_right
-from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.tables import Record, Table
-from plusvalo.statements.withholding import set_withholding
+from plusvalo.statements.rules.rights import is_subscription_right
+from plusvalo.statements.rules.withholding import set_withholding
 
 _COLUMNS = "date category type asset_class name symbol shares price amount fee tax currency"
 LAYOUT = TableLayout(

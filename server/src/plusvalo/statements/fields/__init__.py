@@ -1,0 +1,1 @@
+"""Reads numbers, dates and labels from tables and PDF notices."""

@@ -1,0 +1,1 @@
+"""The interpretation of rows that the brokers' parsers share."""
