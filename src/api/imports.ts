@@ -195,7 +195,10 @@ export function useCorrectImportRow(
   return useApiMutation({
     send: (body) => correctImportRow({ path, body }),
     invalidatedKeys: getReviewKeys(importId),
-    onSuccess: (row) => queryClient.setQueryData(getImportRowQueryKey({ path }), row),
+    onSuccess(row) {
+      // Only a row that still has an error stays on screen.
+      if (row.status === 'error') queryClient.setQueryData(getImportRowQueryKey({ path }), row);
+    },
   });
 }
 

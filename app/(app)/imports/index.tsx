@@ -7,7 +7,7 @@ import { ImportHistoryCard } from '@/components/imports/batch/ImportHistoryCard'
 import { useTranslation } from '@/i18n';
 
 export default function ImportHistoryScreen(): ReactElement {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'ledger']);
   const batches = useImports();
 
   return (
@@ -22,7 +22,10 @@ export default function ImportHistoryScreen(): ReactElement {
             icon="history"
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage')}
-            action={{ label: t('history.import'), onPress: () => router.dismissTo('/imports/new') }}
+            action={{
+              label: t('ledger:transactionList.import'),
+              onPress: () => router.dismissTo('/imports/new'),
+            }}
           />
         }
         pagination={batches}

@@ -13,10 +13,10 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { describeSource, parseSource, pickSource } from '@/components/imports/sources';
+import { describeSource, parseSource } from '@/components/imports/sources';
 import { ExportGuide } from '@/components/imports/upload/ExportGuide';
+import { pickSource } from '@/components/imports/upload/pickSource';
 import { TemplateRow } from '@/components/imports/upload/TemplateRow';
-import { usePortfolioName } from '@/components/imports/usePortfolioName';
 import { useUpload } from '@/components/imports/upload/useUpload';
 import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
@@ -25,10 +25,9 @@ export default function NewImportScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { portfolioId, broker } = useLocalSearchParams<{ portfolioId?: string; broker?: string }>();
   const { offlineMessage, checkCanWrite } = useWriteGuard('import');
-  const { startUpload, progress, error } = useUpload(portfolioId);
+  const { portfolioName, startUpload, progress, error } = useUpload(portfolioId);
   const [source, setSource] = useState(parseSource(broker));
   const getErrorMessage = useErrorMessage();
-  const portfolioName = usePortfolioName(portfolioId);
   const settings = useUploadSettings().data;
   const isAiBlocked = source === 'ai' && settings?.isAiAvailable === false;
 

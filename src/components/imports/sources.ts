@@ -1,6 +1,6 @@
 import type { ImportResponse } from '@/api/generated';
 import type { ImportBroker } from '@/api/imports';
-import { type IconName, type PickerOption, pickOption } from '@/components';
+import type { IconName } from '@/components';
 import { i18n } from '@/i18n';
 
 /** What the user says that the files are. */
@@ -28,9 +28,9 @@ const OTHER_SOURCE_ICONS: Record<Exclude<ImportSource, NamedBroker>, IconName> =
   ai: 'creation-outline',
 };
 
-export const namedBrokers = Object.keys(BROKERS) as NamedBroker[];
+export const NAMED_BROKERS = Object.keys(BROKERS) as NamedBroker[];
 
-const ALL_SOURCES: ImportSource[] = ['automatic', ...namedBrokers, 'plusvalo', 'ai'];
+export const ALL_SOURCES: ImportSource[] = ['automatic', ...NAMED_BROKERS, 'plusvalo', 'ai'];
 
 function isNamedBroker(source: ImportSource): source is NamedBroker {
   return source in BROKERS;
@@ -57,20 +57,4 @@ export function describeSource(source: ImportSource): {
 export function describeBrokers({ broker, files }: ImportResponse): string {
   const brokers = new Set([broker, ...files.map((file) => file.broker)]);
   return [...brokers].flatMap((item) => (item ? [describeSource(item).label] : [])).join(', ');
-}
-
-/** Opens the broker picker, with `recentBrokers` first after automatic detection. */
-export function pickSource(
-  value: ImportSource,
-  recentBrokers: ImportSource[],
-): Promise<ImportSource | undefined> {
-  const sources = new Set<ImportSource>(['automatic', ...recentBrokers, ...ALL_SOURCES]);
-  const recentLabel = i18n.t('sources.recent', { ns: 'imports' });
-  const options = [...sources].map((source): PickerOption<ImportSource> => {
-    const option = { value: source, ...describeSource(source) };
-    return recentBrokers.includes(source)
-      ? { ...option, icon: 'history', description: `${recentLabel} · ${option.description}` }
-      : option;
-  });
-  return pickOption({ title: i18n.t('new.broker', { ns: 'imports' }), value, options });
 }

@@ -2,7 +2,7 @@ import { useWriteGuard } from '@/api/useWriteGuard';
 import { confirmAction, showMessage } from '@/components';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 
-type Confirmation = Parameters<typeof confirmAction>[0];
+export type Confirmation = Parameters<typeof confirmAction>[0];
 
 /** Returns a function that asks for confirmation, runs `write`, and shows its failure in a dialog. */
 export function useConfirmedAction(): (

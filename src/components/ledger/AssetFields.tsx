@@ -1,33 +1,22 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
-import {
-  CurrencyField,
-  FormSection,
-  SegmentedField,
-  SelectField,
-  TextField,
-} from '@/components/form';
+import { CurrencyField, FormSection, SelectField, TextField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
-import { ASSET_TYPES, type AssetValues, WINDOW_LENGTHS } from './assetValues';
+import { AssetTypeField } from './AssetTypeField';
+import { type AssetValues, WINDOW_LENGTHS } from './assetValues';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 export function AssetFields({ control }: { control: Control<AssetValues> }): ReactElement {
-  const { t } = useTranslation(['ledger', 'ui']);
+  const { t } = useTranslation('ledger');
   const isSecurity = useWatch({ control, name: 'type' }) !== 'crypto';
 
   return (
     <>
       <FormSection>
-        <SegmentedField
-          control={control}
-          name="type"
-          label={t('assetForm.type')}
-          hint={t('assetForm.typeHint')}
-          options={ASSET_TYPES.map((value) => ({ value, label: t(`ui:assetTypes.${value}`) }))}
-        />
+        <AssetTypeField control={control} name="type" />
         <TextField control={control} name="name" label={t('fields.name')} />
         {isSecurity && (
           <TextField

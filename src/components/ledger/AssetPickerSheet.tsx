@@ -5,6 +5,7 @@ import { useAssets, useCreateAsset, useListingSearch } from '@/api/assets';
 import type { AssetResponse, ListingResponse } from '@/api/generated';
 import {
   ListRow,
+  LoadingState,
   Notice,
   QueryState,
   SearchField,
@@ -58,11 +59,15 @@ export function AssetPickerSheet(): ReactElement {
         onEndReached={() => assets.hasNextPage && !assets.isFetching && assets.fetchNextPage()}
         ListEmptyComponent={
           <QueryState query={assets}>
-            {() => (
-              <Text variant="description">
-                {t(query ? 'assetPicker.noResults' : 'assetPicker.empty')}
-              </Text>
-            )}
+            {() =>
+              listings.isLoading ? (
+                <LoadingState />
+              ) : (
+                <Text variant="description">
+                  {t(query ? 'assetPicker.noResults' : 'assetPicker.empty')}
+                </Text>
+              )
+            }
           </QueryState>
         }
         ListFooterComponent={
@@ -70,7 +75,7 @@ export function AssetPickerSheet(): ReactElement {
             <ListRow
               icon="plus"
               label={t('assetPicker.create')}
-              onPress={() => closeSheet({ newAssetName: searchText.trim() })}
+              onPress={() => closeSheet({ searchText: searchText.trim() })}
             />
           )
         }

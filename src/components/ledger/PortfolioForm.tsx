@@ -7,7 +7,7 @@ import { z } from 'zod/v3';
 import type { PortfolioKind, PortfolioResponse } from '@/api/generated';
 import { useCreatePortfolio, useDeletePortfolio, useUpdatePortfolio } from '@/api/portfolios';
 import { confirmAction, navigateBack, showToast } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runLimitedAction } from '@/components/account/proGate';
 import {
   createDecimalSchema,
   createTextSchema,
@@ -21,10 +21,11 @@ import {
 import { convertFractionToPercent, convertPercentToFraction } from '@/format';
 import { i18n, useTranslation } from '@/i18n';
 
+const MAX_NAME_LENGTH = 40;
 const PORTFOLIO_KINDS = ['real', 'simulated', 'other'] as const satisfies PortfolioKind[];
 
 const portfolioSchema = z.object({
-  name: createTextSchema({ maxLength: 40 }),
+  name: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
   kind: z.enum(PORTFOLIO_KINDS),
   includeInTax: z.boolean(),
   ownershipPercent: createDecimalSchema().refine(
@@ -41,7 +42,6 @@ interface PortfolioFormProps {
 
 export function PortfolioForm({ title, original }: PortfolioFormProps): ReactElement {
   const { t } = useTranslation(['ledger', 'ui']);
-  const { runLimitedAction } = useProGate();
   const createPortfolio = useCreatePortfolio();
   const updatePortfolio = useUpdatePortfolio();
   const deletePortfolio = useDeletePortfolio();
@@ -116,7 +116,7 @@ export function PortfolioForm({ title, original }: PortfolioFormProps): ReactEle
           name="name"
           label={t('fields.name')}
           placeholder={t('portfolioForm.namePlaceholder')}
-          maxLength={40}
+          maxLength={MAX_NAME_LENGTH}
         />
         <SegmentedField
           control={control}

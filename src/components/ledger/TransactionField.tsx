@@ -2,15 +2,23 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import type { AssetResponse, FeeKind, PortfolioResponse } from '@/api/generated';
+import { Notice } from '@/components';
 import { CurrencyField, DecimalField, SelectField, TextField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
 import { AssetField } from './AssetField';
+import { EurRateField } from './EurRateField';
+import { getFieldLabel } from './getFieldLabel';
 import type { TransactionValues } from './transactionSchema';
-import { type DecimalFieldName, type FieldName, typeDefinitions } from './transactionTypes';
+import {
+  type DecimalFieldName,
+  type FieldName,
+  isAssetOptional,
+  typeDefinitions,
+} from './transactionTypes';
 
 const FEE_KINDS: FeeKind[] = ['custody', 'transaction_tax', 'other'];
-const PUBLIC_FIELDS: DecimalFieldName[] = ['eurRate', 'oldUnits', 'newUnits', 'costPercent'];
+const PUBLIC_FIELDS: DecimalFieldName[] = ['oldUnits', 'newUnits', 'costPercent'];
 
 interface TransactionFieldProps {
   control: Control<TransactionValues>;
@@ -26,35 +34,42 @@ export function TransactionField({
   onAssetSelect,
 }: TransactionFieldProps): ReactElement {
   const { t } = useTranslation('ledger');
-  const [type, portfolioId, currency, feeCurrency] = useWatch({
+  const [type, feeKind, portfolioId, currency, feeCurrency] = useWatch({
     control,
-    name: ['type', 'portfolioId', 'currency', 'feeCurrency'],
+    name: ['type', 'kind', 'portfolioId', 'currency', 'feeCurrency'],
   });
   const hints: Partial<Record<FieldName, string>> = t('fieldHints', { returnObjects: true });
-  const labelsByType: Partial<Record<string, Partial<Record<FieldName, string>>>> = t(
-    'fieldsByType',
-    { returnObjects: true },
-  );
   const props = {
     control,
     name,
-    label: labelsByType[type]?.[name] ?? t(`fields.${name}`),
+    label: getFieldLabel(name, type),
     hint: hints[name],
   };
   const { assetType } = typeDefinitions[type];
 
   switch (name) {
     case 'assetId':
-      return <AssetField {...props} assetType={assetType} onSelect={onAssetSelect} />;
+      return (
+        <AssetField
+          {...props}
+          label={isAssetOptional(type, feeKind) ? t('transactionForm.optionalAsset') : props.label}
+          assetType={assetType}
+          onSelect={onAssetSelect}
+        />
+      );
     case 'targetAssetId':
       return <AssetField {...props} assetType={assetType} />;
     case 'currency':
     case 'feeCurrency':
       return <CurrencyField {...props} />;
+    case 'eurRate':
+      return <EurRateField control={control} />;
     case 'executionTime':
       return <TextField {...props} placeholder="09:30" keyboardType="numbers-and-punctuation" />;
     case 'targetPortfolioId': {
       const targets = portfolios.filter(({ id }) => id !== portfolioId);
+      if (targets.length === 0)
+        return <Notice kind="warning" message={t('transactionForm.noTargetPortfolio')} />;
       return (
         <SelectField
           {...props}
@@ -94,7 +109,6 @@ function getUnit(
     fees: feeCurrency || currency,
     feesEur: 'EUR',
     marketValueEur: 'EUR',
-    eurRate: `${currency}/EUR`,
     costPercent: '%',
   };
   return units[name];

@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { AssetResponse, PortfolioResponse, TransactionResponse } from '@/api/generated';
 import { useDeleteTransaction } from '@/api/transactions';
-import { Column, confirmAction, ExpandableCard, navigateBack, showToast, Text } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { confirmAction, navigateBack, showToast } from '@/components';
+import { runLimitedAction } from '@/components/account/proGate';
 import { DateField, FieldRow, FormScreen, FormSection, SelectField } from '@/components/form';
 import { RepurchaseWarning } from '@/components/planning/RepurchaseWarning';
 import { useLossSaleAnnouncement } from '@/components/tax/useLossSaleAnnouncement';
 import { useTranslation } from '@/i18n';
 
+import { DetailFieldsCard } from './DetailFieldsCard';
+import { NetAmountLine } from './NetAmountLine';
 import { TransactionField } from './TransactionField';
 import { transactionSchema, type TransactionValues } from './transactionSchema';
 import { TransactionTypeField } from './TransactionTypeField';
@@ -18,6 +20,7 @@ import {
   type FieldName,
   type FormLine,
   formTypes,
+  getVisibleDetailFields,
   transactionTypes,
   typeDefinitions,
 } from './transactionTypes';
@@ -39,26 +42,20 @@ export function TransactionForm({
   original,
 }: TransactionFormProps): ReactElement {
   const { t } = useTranslation(['ledger', 'ui']);
-  const { runLimitedAction } = useProGate();
   const saveTransaction = useSaveTransaction(original);
   const deleteTransaction = useDeleteTransaction();
   const announceLossSales = useLossSaleAnnouncement();
   const form = useForm({ resolver: zodResolver(transactionSchema), defaultValues });
-  const { control, formState } = form;
+  const { control } = form;
   useDependentFieldReset(form);
 
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
-  const { mainFields, detailFields } = typeDefinitions[type];
-  const visibleDetailFields = detailFields.filter(
-    (name) => name !== 'eurRate' || currency !== 'EUR',
-  );
-  const [isDetailsOpen, setIsDetailsOpen] = useState(
-    detailFields.some((name) => defaultValues[name] !== ''),
-  );
+  const detailFields = getVisibleDetailFields(type, currency);
 
   function adoptAssetCurrency(asset: AssetResponse): void {
-    if (!original && !form.getFieldState('currency').isDirty)
+    if (!original && !form.getFieldState('currency').isDirty) {
       form.setValue('currency', asset.currency);
+    }
   }
 
   function renderField(name: FieldName): ReactElement {
@@ -80,11 +77,7 @@ export function TransactionForm({
     );
     return (
       <Fragment key={names.join()}>
-        {typeof line === 'string' ? (
-          renderField(line)
-        ) : (
-          <FieldRow>{line.map(renderField)}</FieldRow>
-        )}
+        <FieldRow>{names.map(renderField)}</FieldRow>
         {hasBoughtQuantity && <RepurchaseWarning control={control} transactionId={original?.id} />}
       </Fragment>
     );
@@ -142,16 +135,14 @@ export function TransactionForm({
           />
         )}
         <DateField control={control} name="tradeDate" label={t('fields.tradeDate')} />
-        {mainFields.map(renderLine)}
+        {typeDefinitions[type].mainFields.map(renderLine)}
+        <NetAmountLine control={control} />
       </FormSection>
-      {visibleDetailFields.length > 0 && (
-        <ExpandableCard
-          summary={<Text variant="bodyMedium">{t('transactionForm.details')}</Text>}
-          isExpanded={isDetailsOpen || visibleDetailFields.some((name) => name in formState.errors)}
-          onToggle={() => setIsDetailsOpen(!isDetailsOpen)}
-        >
-          <Column gap="lg">{visibleDetailFields.map(renderField)}</Column>
-        </ExpandableCard>
+      {detailFields.length > 0 && (
+        // The key reveals a value that was typed under another type and would be saved unseen.
+        <DetailFieldsCard key={type} control={control} names={detailFields}>
+          {detailFields.map(renderField)}
+        </DetailFieldsCard>
       )}
     </FormScreen>
   );

@@ -69,6 +69,7 @@ export function TransactionList({
       renderItem={({ item }) => (
         <TransactionRow
           transaction={item}
+          showsPortfolio={assetId !== undefined}
           onPress={() =>
             router.push({ pathname: '/transactions/form', params: { transactionId: item.id } })
           }
@@ -106,6 +107,10 @@ export function TransactionList({
             title={t('transactionList.emptyTitle')}
             message={t('transactionList.emptyMessage')}
             action={{
+              label: t('transactionList.import'),
+              onPress: () => router.push({ pathname: '/imports/new', params: { portfolioId } }),
+            }}
+            secondaryAction={{
               label: t('transactionList.add'),
               onPress: () =>
                 router.push({ pathname: '/transactions/form', params: { portfolioId, assetId } }),

@@ -1,60 +1,56 @@
 import type { ReactElement } from 'react';
 
 import type { TransactionResponse } from '@/api/generated';
-import { Amount, Card, Column, IconBadge, Row, Text } from '@/components';
-import { type Formatter, useFormat } from '@/format';
+import { Card, Column, IconBadge, Row } from '@/components';
+import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { TransactionSummary } from './TransactionSummary';
 import { typeDefinitions } from './transactionTypes';
+import { usePortfolioName } from './usePortfolioName';
 
-function describeUnits(
-  transaction: TransactionResponse,
-  { formatQuantity, formatPrice }: Formatter,
-): string | null {
-  if ('unitPrice' in transaction) {
-    const { quantity, unitPrice, currency } = transaction;
-    return `${formatQuantity(quantity)} × ${formatPrice(unitPrice, { currency })}`;
+function useTypeLabel(transaction: TransactionResponse): string {
+  const { t } = useTranslation('ledger');
+  const targetPortfolioName = usePortfolioName(
+    transaction.type === 'custody_transfer' ? transaction.targetPortfolioId : undefined,
+  );
+  // A fee's kind decides its tax treatment, so it is more informative than its type.
+  if (transaction.type === 'fee' && transaction.kind && transaction.kind !== 'other') {
+    return t(`feeKinds.${transaction.kind}.label`);
   }
-  if ('targetQuantity' in transaction) {
-    const source = 'quantity' in transaction ? `${formatQuantity(transaction.quantity)} ` : '';
-    return `${source}→ ${formatQuantity(transaction.targetQuantity)} ${transaction.targetAssetName}`;
-  }
-  if (transaction.type === 'split') return `${transaction.oldUnits} → ${transaction.newUnits}`;
-  return 'quantity' in transaction ? formatQuantity(transaction.quantity) : null;
+  const label = t(`types.${transaction.type}.label`);
+  return targetPortfolioName ? `${label} → ${targetPortfolioName}` : label;
 }
 
 interface TransactionRowProps {
   transaction: TransactionResponse;
+  /** Replaces the asset's name with the portfolio's, for a list of one asset. */
+  showsPortfolio: boolean;
   onPress: () => void;
 }
 
-export function TransactionRow({ transaction, onPress }: TransactionRowProps): ReactElement {
-  const { t } = useTranslation('ledger');
-  const formatter = useFormat();
+export function TransactionRow({
+  transaction,
+  showsPortfolio,
+  onPress,
+}: TransactionRowProps): ReactElement {
+  const { formatDate } = useFormat();
+  const typeLabel = useTypeLabel(transaction);
+  const portfolioName = usePortfolioName(transaction.portfolioId);
   const { icon, tone } = typeDefinitions[transaction.type];
-  const typeLabel = t(`types.${transaction.type}.label`);
-  const date = formatter.formatDate(transaction.tradeDate);
-  const units = describeUnits(transaction, formatter);
+  const name = showsPortfolio ? portfolioName : transaction.assetName;
+  const date = formatDate(transaction.tradeDate);
 
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
         <IconBadge name={icon} tone={tone} />
-        <Column fill gap="xxs">
-          <Row align="flex-start" gap="sm">
-            <Column fill>
-              <Text variant="bodyMedium" numberOfLines={2}>
-                {transaction.assetName ?? typeLabel}
-              </Text>
-            </Column>
-            {'currency' in transaction && (
-              <Amount value={transaction.totalAmount} currency={transaction.currency} />
-            )}
-          </Row>
-          <Row wrap justify="space-between" gap="xxs">
-            <Text variant="caption">{transaction.assetName ? `${typeLabel} · ${date}` : date}</Text>
-            {units !== null && <Text variant="caption">{units}</Text>}
-          </Row>
+        <Column fill>
+          <TransactionSummary
+            title={name ?? typeLabel}
+            subtitle={name ? `${typeLabel} · ${date}` : date}
+            figures={transaction}
+          />
         </Column>
       </Row>
     </Card>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { Chip, Column, pickOption, Row, Text } from '@/components';
+import { Chip, Column, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 
+import { pickTransactionType } from './pickTransactionType';
 import type { TransactionValues } from './transactionSchema';
-import { type FormType, typeDefinitions } from './transactionTypes';
+import type { FormType } from './transactionTypes';
 
 const COMMON_TYPES: FormType[] = ['buy', 'sell', 'dividend', 'fund_transfer'];
 
@@ -21,19 +22,8 @@ export function TransactionTypeField({ control, types }: TransactionTypeFieldPro
   const isCommonType = COMMON_TYPES.includes(selectedType);
 
   async function pickOtherType(): Promise<void> {
-    const options = types
-      .filter((type) => !COMMON_TYPES.includes(type))
-      .map((type) => ({
-        value: type,
-        icon: typeDefinitions[type].icon,
-        label: t(`types.${type}.label`),
-        description: t(`types.${type}.description`),
-      }));
-    const type = await pickOption({
-      title: t('transactionForm.type'),
-      value: selectedType,
-      options,
-    });
+    const otherTypes = types.filter((type) => !COMMON_TYPES.includes(type));
+    const type = await pickTransactionType(otherTypes, selectedType);
     if (type !== undefined) onChange(type);
   }
 

@@ -3,7 +3,13 @@ import { z } from 'zod/v3';
 import { choiceSchema, getDecimalError, pastDateSchema } from '@/components/form';
 import { i18n } from '@/i18n';
 
-import { type FieldName, formTypes, getFieldNames, typeDefinitions } from './transactionTypes';
+import {
+  type FieldName,
+  formTypes,
+  getFieldNames,
+  isAssetOptional,
+  typeDefinitions,
+} from './transactionTypes';
 
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?$/;
 const SPLIT_UNITS_PATTERN = /^[1-9]\d{0,5}$/;
@@ -40,14 +46,11 @@ export type TransactionValues = z.infer<typeof valuesSchema>;
 
 function getFieldError(name: FieldName, values: TransactionValues): string | null {
   const value = values[name];
-  const { detailFields, isAssetOptional } = typeDefinitions[values.type];
-  if (value === '' && detailFields.includes(name)) return null;
+  if (value === '' && typeDefinitions[values.type].detailFields.includes(name)) return null;
 
   switch (name) {
     case 'assetId':
-      return value !== '' || (isAssetOptional && values.kind !== 'transaction_tax')
-        ? null
-        : 'choiceRequired';
+      return value !== '' || isAssetOptional(values.type, values.kind) ? null : 'choiceRequired';
     case 'targetAssetId':
       if (value === '') return 'choiceRequired';
       return value === values.assetId ? i18n.t('errors.same_asset', { ns: 'ledger' }) : null;

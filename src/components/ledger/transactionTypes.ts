@@ -42,17 +42,19 @@ interface TypeDefinition {
   mainFields: FormLine[];
   /** Optional fields under "More details". */
   detailFields: FieldName[];
-  isAssetOptional?: boolean;
   /** Restricts the asset picker. */
   assetType?: AssetType;
 }
+
+/** Amounts that are zero when left empty. */
+export const CHARGE_FIELDS = ['fees', 'foreignWithholding', 'spanishWithholding'] as const;
 
 const TRADE_FIELDS: FormLine[] = ['assetId', ['quantity', 'unitPrice'], ['currency', 'fees']];
 const TRADE_DETAIL_FIELDS: FieldName[] = ['eurRate', 'feeCurrency', 'grossAmount', 'executionTime'];
 const INCOME_FIELDS: FormLine[] = [
   ['amount', 'currency'],
-  'spanishWithholding',
   'foreignWithholding',
+  'spanishWithholding',
 ];
 const CONVERSION_FIELDS: FieldName[] = ['assetId', 'quantity', 'targetAssetId', 'targetQuantity'];
 
@@ -95,7 +97,6 @@ export const typeDefinitions: Record<FormType, TypeDefinition> = {
     tone: 'neutral',
     mainFields: ['kind', ['amount', 'currency'], 'assetId'],
     detailFields: ['eurRate'],
-    isAssetOptional: true,
   },
   interest: {
     icon: 'percent-outline',
@@ -174,4 +175,15 @@ export const transactionTypes = formTypes.filter((type) => type !== 'crypto_swap
 export function getFieldNames(type: FormType): FieldName[] {
   const { mainFields, detailFields } = typeDefinitions[type];
   return [...mainFields.flat(), ...detailFields];
+}
+
+export function getVisibleDetailFields(type: FormType, currency: string): FieldName[] {
+  return typeDefinitions[type].detailFields.filter(
+    (name) => name !== 'eurRate' || currency !== 'EUR',
+  );
+}
+
+/** A transaction tax is added to its asset's cost. Any other fee may belong to the whole account. */
+export function isAssetOptional(type: FormType, feeKind: string): boolean {
+  return type === 'fee' && feeKind !== 'transaction_tax';
 }

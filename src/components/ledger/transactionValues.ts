@@ -2,10 +2,7 @@ import type { CryptoSwapInput, TransactionInput, TransactionResponse } from '@/a
 import { convertFractionToPercent, convertPercentToFraction, getToday } from '@/format';
 
 import type { TransactionValues } from './transactionSchema';
-import { type FieldName, getFieldNames } from './transactionTypes';
-
-/** The API defaults these to zero, which the form shows as an empty field. */
-const ZERO_DEFAULT_FIELDS: FieldName[] = ['fees', 'spanishWithholding', 'foreignWithholding'];
+import { CHARGE_FIELDS, type FieldName, getFieldNames } from './transactionTypes';
 
 export function createEmptyValues(): TransactionValues {
   return {
@@ -41,8 +38,10 @@ export function convertToValues(transaction: TransactionResponse): TransactionVa
   const storedFields: Partial<Record<FieldName, string | number | null>> = transaction;
   const values = { ...createEmptyValues(), type, portfolioId, tradeDate };
   for (const name of getFieldNames(type)) {
-    const value = String(storedFields[name] ?? '');
-    values[name] = value === '0' && ZERO_DEFAULT_FIELDS.includes(name) ? '' : value;
+    values[name] = String(storedFields[name] ?? '');
+  }
+  for (const name of CHARGE_FIELDS) {
+    if (Number(values[name]) === 0) values[name] = '';
   }
   if (type === 'spin_off') values.costPercent = convertFractionToPercent(transaction.costFraction);
   return values;

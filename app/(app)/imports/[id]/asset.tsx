@@ -10,8 +10,9 @@ export default function ImportAssetScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { id, referenceId } = useLocalSearchParams<{ id: string; referenceId: string }>();
   const query = useImportAssets(id);
-  if (query.data === undefined)
+  if (query.data === undefined) {
     return <PendingFormScreen title={t('assets.title')} query={query} />;
+  }
 
   const reference = query.data.find((item) => item.id === referenceId);
   return reference ? (

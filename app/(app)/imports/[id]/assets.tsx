@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useImportAssets } from '@/api/imports';
 import { ListGroup, Notice, QueryState, ScreenFrame, ScreenList } from '@/components';
-import { ImportAssetRow, needsConfirmation } from '@/components/imports/matching/ImportAssets';
+import { ImportAssetRow } from '@/components/imports/matching/ImportAssetRow';
+import { needsConfirmation } from '@/components/imports/matching/needsConfirmation';
 import { useTranslation } from '@/i18n';
 
 export default function ImportAssetsScreen(): ReactElement {

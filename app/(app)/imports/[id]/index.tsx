@@ -5,12 +5,10 @@ import type { ImportResponse, ImportStatus } from '@/api/generated';
 import { useImport, useRefreshImport } from '@/api/imports';
 import { QueryState, Screen } from '@/components';
 import { CommittedScreen } from '@/components/imports/batch/CommittedScreen';
-import {
-  type BatchProps,
-  DiscardedScreen,
-  FailedScreen,
-  ParsingScreen,
-} from '@/components/imports/batch/ImportStatusScreens';
+import { DiscardedScreen } from '@/components/imports/batch/DiscardedScreen';
+import { FailedScreen } from '@/components/imports/batch/FailedScreen';
+import { ParsingScreen } from '@/components/imports/batch/ParsingScreen';
+import type { BatchProps } from '@/components/imports/BatchProps';
 import { ReviewScreen } from '@/components/imports/review/ReviewScreen';
 import { useTranslation } from '@/i18n';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Column, IconBadge, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 
+import type { BatchProps } from '../BatchProps';
 import { describeBrokers, describeSource, parseSource } from '../sources';
-import type { BatchProps } from './ImportStatusScreens';
 import { useImportTexts } from '../useImportTexts';
 
 /** The broker, the files and the dates that they cover. */

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useDismissImportRows, useImportRows, useUndoImport } from '@/api/imports';
-import { usePortfolios } from '@/api/portfolios';
 import {
   Button,
-  EmptyState,
+  ListGroup,
+  ListRow,
   Notice,
   QueryState,
   ScreenFrame,
@@ -14,55 +14,22 @@ import {
 } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { describeBrokers } from '../sources';
+import type { BatchProps } from '../BatchProps';
+import { buildDismissalConfirmation } from '../buildDismissalConfirmation';
+import { ImportAssetsPreview } from '../matching/ImportAssetsPreview';
 import { CommitFooter } from '../review/CommitFooter';
-import { FileErrors } from './FileErrors';
-import { ImportAssetsPreview } from '../matching/ImportAssets';
 import { ImportRowCard } from '../review/ImportRowCard';
-import type { BatchProps } from './ImportStatusScreens';
-import { SkippedRowNotices } from '../review/ReviewNotices';
-import { useConfirmedAction } from '../useConfirmedAction';
-import { useImportTexts } from '../useImportTexts';
+import { SkippedRowNotices } from '../review/SkippedRowNotices';
 import { useRowSelection } from '../review/useRowSelection';
-
-function ImportResult({ batch }: BatchProps): ReactElement {
-  const { t } = useTranslation('imports');
-  const { buildCount, describeFiles } = useImportTexts();
-  const id = batch.portfolioId;
-  const portfolio = usePortfolios().data?.items.find((item) => item.id === id);
-
-  function openPortfolio(tab?: 'tax'): void {
-    router.dismissTo({ pathname: '/portfolios/[id]', params: { id, tab } });
-  }
-
-  function openTaxReport(): void {
-    // A portfolio outside the tax scope has a report of its own.
-    if (portfolio?.includeInTax === false) openPortfolio('tax');
-    else router.dismissTo('/tax');
-  }
-
-  return (
-    <EmptyState
-      icon="check-circle-outline"
-      tone="positive"
-      title={t('result.imported', buildCount(batch.importedCount))}
-      message={`${describeBrokers(batch)} · ${describeFiles(batch)}`}
-      action={{ label: t('result.taxReport'), onPress: openTaxReport }}
-      secondaryAction={{ label: t('result.portfolio'), onPress: () => openPortfolio() }}
-    />
-  );
-}
+import { useConfirmedAction } from '../useConfirmedAction';
+import { FileErrors } from './FileErrors';
+import { ImportResult } from './ImportResult';
 
 function PendingRowsHeading({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
   const dismissRows = useDismissImportRows(batch.id);
   const runConfirmedAction = useConfirmedAction();
-  const confirmation = {
-    title: t('result.dismissAll'),
-    message: t('correction.dismissMessage'),
-    confirmLabel: t('review.discardConfirm'),
-    isDestructive: true,
-  };
+  const confirmation = buildDismissalConfirmation(t('result.dismissAll'));
   const dismissAction = {
     label: t('result.dismissAll'),
     onPress: () => void runConfirmedAction(confirmation, () => dismissRows.mutateAsync({})),
@@ -132,6 +99,14 @@ export function CommittedScreen({ batch }: BatchProps): ReactElement {
         footer={
           <>
             {hasPendingRows && <ImportAssetsPreview importId={batch.id} />}
+            <ListGroup>
+              <ListRow
+                icon="file-upload-outline"
+                label={t('result.importAnother')}
+                description={t('result.importAnotherHint')}
+                onPress={() => router.replace('/imports/new')}
+              />
+            </ListGroup>
             <UndoButton batch={batch} />
           </>
         }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import type { ImportStatus } from '@/api/generated';
 import { Card, Pill, PillRow, Text } from '@/components';
+import { usePortfolioName } from '@/components/ledger/usePortfolioName';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 import type { Tone } from '@/theme';
 
-import { BatchHeading } from './BatchHeading';
-import type { BatchProps } from './ImportStatusScreens';
+import type { BatchProps } from '../BatchProps';
 import { useImportTexts } from '../useImportTexts';
-import { usePortfolioName } from '../usePortfolioName';
+import { BatchHeading } from './BatchHeading';
 
 const STATUS_TONES: Record<ImportStatus, Tone> = {
   parsing: 'accent',

@@ -1,21 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import type { ImportResponse, ImportRowInput, ImportRowResponse } from '@/api/generated';
+import type { ImportRowInput } from '@/api/generated';
 import { useCorrectImportRow, useDismissImportRows } from '@/api/imports';
-import { Button, Card, confirmAction, navigateBack, showToast, Text } from '@/components';
+import { Button, confirmAction, navigateBack, showToast } from '@/components';
 import { FormScreen } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
-import { ImportRowSummary } from '../review/ImportRowSummary';
+import { buildDismissalConfirmation } from '../buildDismissalConfirmation';
 import { useImportTexts } from '../useImportTexts';
-
-export interface CorrectionProps {
-  batch: ImportResponse;
-  row: ImportRowResponse;
-  /** Switches from a form that asks one question to the form with every field. */
-  onEditAll?: () => void;
-}
+import type { CorrectionProps } from './CorrectionProps';
+import { SourceRowCard } from './SourceRowCard';
 
 interface CorrectionFormScreenProps<Values extends FieldValues> extends CorrectionProps {
   title: string;
@@ -45,13 +40,7 @@ export function CorrectionFormScreen<Values extends FieldValues>({
   }
 
   async function confirmDismissal(): Promise<boolean> {
-    const isConfirmed = await confirmAction({
-      title: t('correction.dismiss'),
-      message: t('correction.dismissMessage'),
-      confirmLabel: t('review.discardConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return false;
+    if (!(await confirmAction(buildDismissalConfirmation(t('correction.dismiss'))))) return false;
     await dismissRows.mutateAsync({ rowIndexes: [row.index] });
     navigateBack();
     return true;
@@ -68,10 +57,7 @@ export function CorrectionFormScreen<Values extends FieldValues>({
           : undefined
       }
     >
-      <Card>
-        <ImportRowSummary row={row} />
-        <Text variant="caption">{`${row.fileName} · ${t('row.line', { line: row.lineNumber })}`}</Text>
-      </Card>
+      <SourceRowCard row={row} />
       {children}
       {onEditAll && <Button label={t('correction.editAll')} variant="text" onPress={onEditAll} />}
     </FormScreen>

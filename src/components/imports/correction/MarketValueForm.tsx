@@ -6,7 +6,8 @@ import { z } from 'zod/v3';
 import { createDecimalSchema, DecimalField, FormSection } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
-import { CorrectionFormScreen, type CorrectionProps } from './CorrectionFormScreen';
+import { CorrectionFormScreen } from './CorrectionFormScreen';
+import type { CorrectionProps } from './CorrectionProps';
 
 const valueSchema = z.object({ amount: createDecimalSchema() });
 

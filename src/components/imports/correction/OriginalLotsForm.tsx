@@ -1,37 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components';
 import { CurrencyField, DateField, DecimalField, FieldRow, FormSection } from '@/components/form';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { CorrectionFormScreen, type CorrectionProps } from './CorrectionFormScreen';
+import { CorrectionFormScreen } from './CorrectionFormScreen';
+import type { CorrectionProps } from './CorrectionProps';
 import {
   buildLotsInput,
   createDefaultLots,
   createEmptyLot,
   createLotsSchema,
-  getRequiredQuantity,
-  isTransferIn,
+  needsOriginalLots,
 } from './lotValues';
 
 /** Asks when and for how much the user bought units that were moved in or sold beyond holdings. */
 export function OriginalLotsForm(props: CorrectionProps): ReactElement {
   const { row } = props;
   const { t } = useTranslation(['imports', 'ledger']);
-  const { formatQuantity } = useFormat();
-  const quantityMessage = t(
-    isTransferIn(row) ? 'correction.exactQuantity' : 'correction.minimumQuantity',
-    { quantity: formatQuantity(getRequiredQuantity(row)) },
-  );
   const form = useForm({
-    resolver: zodResolver(createLotsSchema(row, quantityMessage)),
+    resolver: zodResolver(createLotsSchema(row, useFormat())),
     defaultValues: { lots: createDefaultLots(row) },
   });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lots' });
+  const lots = useWatch({ control, name: 'lots' });
   const hasSeveralLots = fields.length > 1;
 
   return (
@@ -68,8 +64,9 @@ export function OriginalLotsForm(props: CorrectionProps): ReactElement {
             control={control}
             name={`lots.${index}.cost`}
             label={t('correction.cost')}
+            unit={lots[index]?.currency}
           />
-          {hasSeveralLots && (
+          {(hasSeveralLots || !needsOriginalLots(row)) && (
             <Button
               label={t('correction.removeLot')}
               variant="destructiveText"

@@ -2,59 +2,38 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useCorrectImportRows } from '@/api/imports';
 import { usePortfolios } from '@/api/portfolios';
-import { Button, navigateBack } from '@/components';
 import { DateField, FieldRow, FormSection } from '@/components/form';
+import { getFieldLabel } from '@/components/ledger/getFieldLabel';
+import { NetAmountLine } from '@/components/ledger/NetAmountLine';
 import { TransactionField } from '@/components/ledger/TransactionField';
 import { TransactionTypeField } from '@/components/ledger/TransactionTypeField';
 import {
   type FieldName,
-  type FormLine,
+  type FormType,
   transactionTypes,
 } from '@/components/ledger/transactionTypes';
 import { useDependentFieldReset } from '@/components/ledger/useDependentFieldReset';
+import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { CorrectionFormScreen, type CorrectionProps } from './CorrectionFormScreen';
 import { ImportAssetField } from '../matching/ImportAssetField';
-import { buildRowInput, convertRowToValues, getFormLines, rowSchema } from './rowValues';
-import { useConfirmedAction } from '../useConfirmedAction';
-
-const DIRECTION_ERROR_CODE = 'direction_required';
-
-function AllPurchasesButton({ importId }: { importId: string }): ReactElement {
-  const { t } = useTranslation(['imports', 'ui']);
-  const correctRows = useCorrectImportRows(importId, DIRECTION_ERROR_CODE);
-  const runConfirmedAction = useConfirmedAction();
-  const confirmation = {
-    title: t('correction.allPurchases'),
-    message: t('correction.allPurchasesMessage'),
-    confirmLabel: t('ui:actions.save'),
-  };
-
-  return (
-    <Button
-      label={t('correction.allPurchases')}
-      icon="playlist-check"
-      variant="secondary"
-      isLoading={correctRows.isPending}
-      onPress={() =>
-        void runConfirmedAction(confirmation, () =>
-          correctRows.mutateAsync({ type: 'buy' }).then(navigateBack),
-        )
-      }
-    />
-  );
-}
+import { CorrectionFormScreen } from './CorrectionFormScreen';
+import type { CorrectionProps } from './CorrectionProps';
+import { createRowSchema } from './rowSchema';
+import { buildRowInput, convertRowToValues, getFormLines } from './rowValues';
 
 /** Edits every field of a row, with the fields and rules of the transaction form. */
-export function RowFieldsForm({ batch, row }: CorrectionProps): ReactElement {
+export function RowFieldsForm({
+  batch,
+  row,
+  defaultType,
+}: CorrectionProps & { defaultType: FormType }): ReactElement {
   const { t } = useTranslation(['imports', 'ledger']);
   const portfolios = usePortfolios().data?.items ?? [];
   const form = useForm({
-    resolver: zodResolver(rowSchema),
-    defaultValues: convertRowToValues(row, batch.portfolioId),
+    resolver: zodResolver(createRowSchema(row, useFormat())),
+    defaultValues: convertRowToValues(row, defaultType, batch.portfolioId),
   });
   const { control } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
@@ -67,16 +46,11 @@ export function RowFieldsForm({ batch, row }: CorrectionProps): ReactElement {
         control={control}
         name={name}
         importId={batch.id}
-        label={t(`ledger:fields.${name}`)}
+        label={getFieldLabel(name, type)}
       />
     ) : (
       <TransactionField key={name} control={control} name={name} portfolios={portfolios} />
     );
-  }
-
-  function renderLine(line: FormLine): ReactElement {
-    if (typeof line === 'string') return renderField(line);
-    return <FieldRow key={line.join()}>{line.map(renderField)}</FieldRow>;
   }
 
   return (
@@ -87,11 +61,13 @@ export function RowFieldsForm({ batch, row }: CorrectionProps): ReactElement {
       form={form}
       buildInput={buildRowInput}
     >
-      {row.errorCode === DIRECTION_ERROR_CODE && <AllPurchasesButton importId={batch.id} />}
       <TransactionTypeField control={control} types={transactionTypes} />
       <FormSection>
         <DateField control={control} name="tradeDate" label={t('ledger:fields.tradeDate')} />
-        {getFormLines(type, currency).map(renderLine)}
+        {getFormLines(type, currency).map((line) => (
+          <FieldRow key={String(line)}>{[line].flat().map(renderField)}</FieldRow>
+        ))}
+        <NetAmountLine control={control} />
       </FormSection>
     </CorrectionFormScreen>
   );

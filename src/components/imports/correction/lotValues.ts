@@ -3,8 +3,10 @@ import { z } from 'zod/v3';
 
 import type { ImportOpeningLot, ImportRowInput, ImportRowResponse } from '@/api/generated';
 import { choiceSchema, createDecimalSchema, isDecimal, pastDateSchema } from '@/components/form';
+import type { Formatter } from '@/format';
+import { i18n } from '@/i18n';
 
-export interface LotValues {
+interface LotValues {
   lots: ImportOpeningLot[];
 }
 
@@ -24,7 +26,7 @@ const lotSchema = z.object({
   currency: choiceSchema,
 });
 
-export function isTransferIn({ errorCode }: ImportRowResponse): boolean {
+function isTransferIn({ errorCode }: ImportRowResponse): boolean {
   return TRANSFER_CODES.includes(errorCode ?? '');
 }
 
@@ -44,26 +46,30 @@ export function createEmptyLot(row: ImportRowResponse, quantity = ''): ImportOpe
 
 /** The lots already given, and one for the units that are still missing. */
 export function createDefaultLots(row: ImportRowResponse): ImportOpeningLot[] {
+  if (!needsOriginalLots(row)) return row.openingLots;
   const missingQuantity = new Big(row.errorParams.missingQuantity ?? row.quantity ?? 0);
   const quantity = missingQuantity.gt(0) ? missingQuantity.toFixed() : '';
   return [...row.openingLots, createEmptyLot(row, quantity)];
 }
 
-export function getRequiredQuantity(row: ImportRowResponse): string {
-  return sumQuantities(createDefaultLots(row)).toFixed();
-}
-
 /** Transferred units must be accounted for exactly. A sale may leave some of its lots unsold. */
 export function createLotsSchema(
   row: ImportRowResponse,
-  quantityMessage: string,
+  { formatQuantity }: Formatter,
 ): z.ZodType<LotValues> {
+  const requiredQuantity = needsOriginalLots(row)
+    ? sumQuantities(createDefaultLots(row))
+    : new Big(0);
+  const isExact = isTransferIn(row) && row.quantity !== null;
+
   return z.object({ lots: z.array(lotSchema) }).superRefine(({ lots }, context) => {
-    const comparison = sumQuantities(lots).cmp(getRequiredQuantity(row));
-    if (comparison < 0 || (comparison > 0 && isTransferIn(row) && row.quantity !== null)) {
-      const path = ['lots', lots.length - 1, 'quantity'];
-      context.addIssue({ code: 'custom', path, message: quantityMessage });
-    }
+    const totalQuantity = sumQuantities(lots);
+    if (isExact ? totalQuantity.eq(requiredQuantity) : totalQuantity.gte(requiredQuantity)) return;
+    const message = i18n.t(isExact ? 'correction.exactQuantity' : 'correction.minimumQuantity', {
+      ns: 'imports',
+      quantity: formatQuantity(requiredQuantity.toFixed()),
+    });
+    context.addIssue({ code: 'custom', path: ['lots', lots.length - 1, 'quantity'], message });
   });
 }
 
@@ -75,8 +81,10 @@ export function buildLotsInput(row: ImportRowResponse, { lots }: LotValues): Imp
     ...purchase,
     type: 'buy',
     amount: cost,
+    // The file's figures belong to the day of the transfer, not to the purchase.
     unitPrice: null,
     fees: null,
+    eurRate: null,
     openingLots: otherLots,
   };
 }

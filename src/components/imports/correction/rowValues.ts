@@ -1,11 +1,11 @@
-import { z } from 'zod/v3';
-
 import type { FeeKind, ImportRowInput, ImportRowResponse } from '@/api/generated';
 import type { TransactionType } from '@/api/transactions';
-import { transactionSchema, type TransactionValues } from '@/components/ledger/transactionSchema';
+import type { TransactionValues } from '@/components/ledger/transactionSchema';
 import {
   type FieldName,
   type FormLine,
+  type FormType,
+  getVisibleDetailFields,
   typeDefinitions,
 } from '@/components/ledger/transactionTypes';
 import { createEmptyValues } from '@/components/ledger/transactionValues';
@@ -26,33 +26,27 @@ const SHARED_FIELDS = [
 ] as const;
 
 /** A row of these types keeps its total in `amount`, which the form calls `grossAmount`. */
-const PRICED_TYPES: (string | null)[] = ['buy', 'sell', 'staking_reward'];
+const PRICED_TYPES: FormType[] = ['buy', 'sell', 'staking_reward'];
 const HIDDEN_DETAIL_FIELDS: FieldName[] = ['executionTime', 'marketValueEur', 'grossAmount'];
 
-/** The transaction form's rules, except that a total can stand in for the unit price. */
-export const rowSchema = z.custom<TransactionValues>().superRefine((values, context) => {
-  const unitPrice = values.unitPrice || values.grossAmount;
-  const { error } = transactionSchema.safeParse({ ...values, unitPrice });
-  for (const { path, message } of error?.issues ?? []) {
-    context.addIssue({ code: 'custom', path, message });
-  }
-});
-
-export function getFormLines(type: TransactionValues['type'], currency: string): FormLine[] {
-  const { mainFields, detailFields } = typeDefinitions[type];
+export function getFormLines(type: FormType, currency: string): FormLine[] {
   const totalFields: FieldName[] = PRICED_TYPES.includes(type) ? ['grossAmount'] : [];
-  const otherFields = detailFields.filter(
-    (name) => !HIDDEN_DETAIL_FIELDS.includes(name) && (name !== 'eurRate' || currency !== 'EUR'),
+  const otherFields = getVisibleDetailFields(type, currency).filter(
+    (name) => !HIDDEN_DETAIL_FIELDS.includes(name),
   );
-  return [...mainFields, ...totalFields, ...otherFields];
+  return [...typeDefinitions[type].mainFields, ...totalFields, ...otherFields];
 }
 
-export function convertRowToValues(row: ImportRowResponse, portfolioId: string): TransactionValues {
+export function convertRowToValues(
+  row: ImportRowResponse,
+  type: FormType,
+  portfolioId: string,
+): TransactionValues {
   return {
     ...createEmptyValues(),
     ...Object.fromEntries(SHARED_FIELDS.map((name) => [name, row[name] ?? ''])),
     portfolioId,
-    type: row.type ?? 'buy',
+    type,
     tradeDate: row.tradeDate ?? '',
     assetId: row.asset?.id ?? '',
     targetAssetId: row.targetAsset?.id ?? '',

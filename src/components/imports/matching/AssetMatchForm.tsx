@@ -6,16 +6,18 @@ import { z } from 'zod/v3';
 import type { ImportAssetResponse } from '@/api/generated';
 import { useChooseImportAsset } from '@/api/imports';
 import { navigateBack } from '@/components';
-import { FormScreen, FormSection, SegmentedField, TextField } from '@/components/form';
-import { ASSET_TYPES, assetSchema } from '@/components/ledger/assetValues';
+import { FormScreen, FormSection, TextField } from '@/components/form';
+import { AssetTypeField } from '@/components/ledger/AssetTypeField';
+import { ASSET_TYPES, checkIsin } from '@/components/ledger/assetValues';
 import { useTranslation } from '@/i18n';
 
 import { ImportAssetField } from './ImportAssetField';
 
-const matchSchema = assetSchema
-  .innerType()
-  .pick({ type: true, isin: true })
-  .extend({ assetId: z.string() });
+const matchSchema = z
+  .object({ assetId: z.string(), type: z.enum(ASSET_TYPES), isin: z.string().trim() })
+  .superRefine((values, context) => {
+    if (values.assetId === '') checkIsin(values, context);
+  });
 
 interface AssetMatchFormProps {
   importId: string;
@@ -60,16 +62,7 @@ export function AssetMatchForm({ importId, reference }: AssetMatchFormProps): Re
       </FormSection>
       {selectedAssetId === '' && (
         <FormSection>
-          <SegmentedField
-            control={control}
-            name="type"
-            label={t('ledger:assetForm.type')}
-            hint={t('ledger:assetForm.typeHint')}
-            options={ASSET_TYPES.map((type) => ({
-              value: type,
-              label: t(`ui:assetTypes.${type}`),
-            }))}
-          />
+          <AssetTypeField control={control} name="type" />
           {selectedType !== 'crypto' && (
             <TextField
               control={control}

@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { playHaptic } from '@/theme';
 
-import type { BatchProps } from '../batch/ImportStatusScreens';
+import type { BatchProps } from '../BatchProps';
 import { useImportTexts } from '../useImportTexts';
 import type { RowSelection } from './useRowSelection';
 

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportRowResponse } from '@/api/generated';
 import { Card, Checkbox, Chevron, Column, Icon, Row, Text, Touchable } from '@/components';
 import { useTranslation } from '@/i18n';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-import { ImportRowSummary, useRowLabels } from './ImportRowSummary';
+import { ImportRowSummary } from './ImportRowSummary';
+import { useRowLabels } from './useRowLabels';
 import type { RowSelection } from './useRowSelection';
 
 interface ImportRowCardProps {
@@ -76,5 +77,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
   },
   content: { justifyContent: 'center', gap: spacing.sm },
-  control: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  control: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

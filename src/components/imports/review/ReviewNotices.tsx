@@ -1,42 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { ImportRowFilter, ImportSkipCount } from '@/api/generated';
+import type { ImportRowFilter } from '@/api/generated';
 import { type ButtonAction, Notice } from '@/components';
-import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { FileErrors } from '../batch/FileErrors';
-import type { BatchProps } from '../batch/ImportStatusScreens';
+import type { BatchProps } from '../BatchProps';
 import { useImportTexts } from '../useImportTexts';
-
-/** Calls out the skipped rows that still matter for the tax return. */
-export function SkippedRowNotices({ batch }: BatchProps): ReactElement {
-  const { t } = useTranslation('imports');
-  const { formatNumber } = useFormat();
-  const taxable = batch.skipped.filter((item) => item.isTaxableOutsideReport);
-  const inOtherReport = batch.skipped.filter((item) => item.reason === 'in_trade_report');
-
-  function listCounts(counts: ImportSkipCount[]): string {
-    return counts
-      .map(({ reason, rowCount }) => `${t(`skipReasons.${reason}`)} (${formatNumber(rowCount)})`)
-      .join(', ');
-  }
-
-  return (
-    <>
-      {taxable.length > 0 && (
-        <Notice
-          kind="warning"
-          title={t('review.outsideReportTitle')}
-          message={t('review.outsideReportMessage', { list: listCounts(taxable) })}
-        />
-      )}
-      {inOtherReport.length > 0 && (
-        <Notice title={t('review.otherReportTitle')} message={listCounts(inOtherReport)} />
-      )}
-    </>
-  );
-}
+import { SkippedRowNotices } from './SkippedRowNotices';
 
 export function ReviewNotices({
   batch,

@@ -4,17 +4,17 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { ImportRowFilter, ImportRowResponse } from '@/api/generated';
 import { useImportRows } from '@/api/imports';
 import { Column, QueryState, ScreenFrame, ScreenList, SectionTitle, Text } from '@/components';
+import { usePortfolioName } from '@/components/ledger/usePortfolioName';
 import { useTranslation } from '@/i18n';
 
-import { CommitFooter } from './CommitFooter';
 import { DiscardButton } from '../batch/DiscardButton';
-import { ImportAssetsPreview } from '../matching/ImportAssets';
+import type { BatchProps } from '../BatchProps';
+import { ImportAssetsPreview } from '../matching/ImportAssetsPreview';
+import { CommitFooter } from './CommitFooter';
 import { ImportRowCard } from './ImportRowCard';
-import type { BatchProps } from '../batch/ImportStatusScreens';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewSummary } from './ReviewSummary';
 import { RowFilters } from './RowFilters';
-import { usePortfolioName } from '../usePortfolioName';
 import { useRowSelection } from './useRowSelection';
 
 export function ReviewScreen({ batch }: BatchProps): ReactElement {

@@ -5,7 +5,7 @@ import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { BatchHeading } from '../batch/BatchHeading';
-import type { BatchProps } from '../batch/ImportStatusScreens';
+import type { BatchProps } from '../BatchProps';
 
 export function ReviewSummary({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');

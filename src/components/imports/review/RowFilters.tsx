@@ -5,7 +5,7 @@ import { Card, ChipTrack, LabelValue } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import type { BatchProps } from '../batch/ImportStatusScreens';
+import type { BatchProps } from '../BatchProps';
 
 interface RowFiltersProps extends BatchProps {
   /** Null shows every row that is not skipped. */

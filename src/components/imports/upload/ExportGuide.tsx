@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Card, Chip, Column, Pill, Row, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { describeSource, type ImportSource, namedBrokers } from '../sources';
+import { describeSource, type ImportSource, NAMED_BROKERS } from '../sources';
 
-const GUIDED_SOURCES: ImportSource[] = [...namedBrokers, 'ai'];
+const GUIDED_SOURCES: ImportSource[] = [...NAMED_BROKERS, 'ai'];
 
 interface ExportGuideProps {
   source: ImportSource;

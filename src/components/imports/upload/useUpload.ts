@@ -1,39 +1,20 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ApiError } from '@/api/errors';
-import type { UploadSettingsResponse } from '@/api/generated';
 import { useCreateImport, useUploadSettings } from '@/api/imports';
 import { useCreatePortfolio, usePortfolios } from '@/api/portfolios';
 import { pickOption } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runLimitedAction } from '@/components/account/proGate';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import type { PickedDocument } from '@/services/documentPicker';
 
 import type { ImportSource } from '../sources';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-/** Throws the refusal that the server would give, without the wait for the upload. */
-function checkLimits(documents: PickedDocument[], limits: UploadSettingsResponse): void {
-  const sizes = documents.map(({ sizeBytes }) => sizeBytes ?? 0);
-  const message = `The files exceed a limit: sizes=${sizes.join()}`;
-  if (documents.length > limits.maxFileCount) {
-    const params = { maxFiles: limits.maxFileCount };
-    throw new ApiError({ code: 'too_many_files', message, params });
-  }
-  if (Math.max(...sizes) > limits.maxFileBytes) {
-    const params = { maxMegabytes: limits.maxFileBytes / BYTES_PER_MEGABYTE };
-    throw new ApiError({ code: 'file_too_large', message, params });
-  }
-  if (sizes.reduce((total, size) => total + size) > limits.maxUploadBytes) {
-    const params = { maxMegabytes: limits.maxUploadBytes / BYTES_PER_MEGABYTE };
-    throw new ApiError({ code: 'upload_too_large', message, params });
-  }
-}
+import { checkUploadLimits } from './checkUploadLimits';
 
 interface Upload {
+  /** The portfolio that receives the files. Undefined if it is still to be chosen or created. */
+  portfolioName: string | undefined;
   /** Asks for the files and, if needed, the portfolio; then uploads and opens the review. */
   startUpload: (source: ImportSource) => Promise<void>;
   /** The fraction sent, or null when no upload is in progress. */
@@ -44,13 +25,15 @@ interface Upload {
 export function useUpload(givenPortfolioId: string | undefined): Upload {
   const { t } = useTranslation('imports');
   const { documentPicker, fileStorage } = useServices();
-  const { runLimitedAction } = useProGate();
   const [progress, setProgress] = useState<number | null>(null);
   const [error, setError] = useState<unknown>(null);
   const limits = useUploadSettings().data;
   const portfolios = usePortfolios();
   const createPortfolio = useCreatePortfolio();
   const createImport = useCreateImport(setProgress);
+  const items = portfolios.data?.items ?? [];
+  const knownPortfolio =
+    items.length === 1 ? items[0] : items.find(({ id }) => id === givenPortfolioId);
 
   async function resolvePortfolioId(): Promise<string | undefined> {
     const list = portfolios.data ?? (await portfolios.refetch({ throwOnError: true })).data;
@@ -62,7 +45,7 @@ export function useUpload(givenPortfolioId: string | undefined): Upload {
   }
 
   async function uploadDocuments(documents: PickedDocument[], source: ImportSource): Promise<void> {
-    if (limits) checkLimits(documents, limits);
+    if (limits) checkUploadLimits(documents, limits);
     setProgress(0);
     const portfolioId = givenPortfolioId ?? (await resolvePortfolioId());
     if (portfolioId === undefined) return;
@@ -80,9 +63,9 @@ export function useUpload(givenPortfolioId: string | undefined): Upload {
     setError(null);
     try {
       const documents = await documentPicker.pickDocuments();
-      if (documents.length > 0) await uploadDocuments(documents, source);
+      if (documents.length === 0) return;
       // The picker leaves readable copies of the statements in the cache directory.
-      await fileStorage.deleteAllFiles();
+      await uploadDocuments(documents, source).finally(() => fileStorage.deleteAllFiles());
     } catch (uploadError) {
       setError(uploadError);
     } finally {
@@ -90,5 +73,5 @@ export function useUpload(givenPortfolioId: string | undefined): Upload {
     }
   }
 
-  return { startUpload, progress, error };
+  return { portfolioName: knownPortfolio?.name, startUpload, progress, error };
 }

@@ -1,29 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ImportAssetResponse } from '@/api/generated';
-import { useChooseImportAsset, useImportAssets } from '@/api/imports';
+import { useChooseImportAsset } from '@/api/imports';
 import { useWriteGuard } from '@/api/useWriteGuard';
-import {
-  ListGroup,
-  ListRow,
-  pickOption,
-  Pill,
-  SectionTitle,
-  Text,
-  useErrorToast,
-} from '@/components';
+import { ListRow, pickOption, Pill, useErrorToast } from '@/components';
 import { ASSET_TYPES } from '@/components/ledger/assetValues';
 import { useTranslation } from '@/i18n';
-import { spacing } from '@/theme';
-
-const PREVIEW_COUNT = 4;
-
-/** A match by ISIN or coin symbol is certain. A new asset or a match by name is not. */
-export function needsConfirmation({ isNew, isin, asset }: ImportAssetResponse): boolean {
-  return isNew || (isin === null && asset.type !== 'crypto');
-}
 
 interface ImportAssetRowProps {
   importId: string;
@@ -66,36 +49,3 @@ export function ImportAssetRow({ importId, reference }: ImportAssetRowProps): Re
     />
   );
 }
-
-/** The first assets to confirm, with a link to the rest. */
-export function ImportAssetsPreview({ importId }: { importId: string }): ReactElement | null {
-  const { t } = useTranslation(['imports', 'ui']);
-  const references = useImportAssets(importId).data?.filter(needsConfirmation) ?? [];
-  if (references.length === 0) return null;
-
-  const seeAllAction = {
-    label: t('ui:actions.seeAll'),
-    onPress: () => router.push({ pathname: '/imports/[id]/assets', params: { id: importId } }),
-  };
-  return (
-    <>
-      <SectionTitle
-        title={t('assets.title')}
-        count={references.length}
-        action={references.length > PREVIEW_COUNT ? seeAllAction : undefined}
-      />
-      <Text variant="description" style={styles.hint}>
-        {t('assets.hint')}
-      </Text>
-      <ListGroup>
-        {references.slice(0, PREVIEW_COUNT).map((reference) => (
-          <ImportAssetRow key={reference.id} importId={importId} reference={reference} />
-        ))}
-      </ListGroup>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  hint: { marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
-});

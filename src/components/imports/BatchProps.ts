@@ -1,0 +1,5 @@
+import type { ImportResponse } from '@/api/generated';
+
+export interface BatchProps {
+  batch: ImportResponse;
+}

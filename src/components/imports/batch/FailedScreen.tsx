@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useUploadSettings } from '@/api/imports';
+import { EmptyState, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+
+import type { BatchProps } from '../BatchProps';
+import { useImportTexts } from '../useImportTexts';
+import { FileErrors } from './FileErrors';
+
+export function FailedScreen({ batch }: BatchProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { describeError, describeFiles } = useImportTexts();
+  const isAiAvailable = useUploadSettings().data?.isAiAvailable;
+  const { errorParams, portfolioId } = batch;
+  const retryBroker = errorParams.detectedBroker ?? errorParams.broker ?? batch.broker;
+  const aiAction = { label: t('failed.tryAi'), onPress: () => restartImport('ai') };
+
+  function restartImport(broker: string | null): void {
+    router.replace({ pathname: '/imports/new', params: { portfolioId, broker } });
+  }
+
+  return (
+    <Screen title={t('result.title')} subtitle={describeFiles(batch)}>
+      <EmptyState
+        icon="file-alert-outline"
+        tone="negative"
+        title={t('failed.title')}
+        message={describeError(batch)}
+        action={{ label: t('failed.retry'), onPress: () => restartImport(retryBroker) }}
+        secondaryAction={
+          isAiAvailable && batch.errorCode === 'unknown_format' ? aiAction : undefined
+        }
+      />
+      {batch.files.length > 1 && <FileErrors files={batch.files} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { usePortfolios } from '@/api/portfolios';
+import { EmptyState } from '@/components';
+import { useTranslation } from '@/i18n';
+
+import type { BatchProps } from '../BatchProps';
+import { describeBrokers } from '../sources';
+import { useImportTexts } from '../useImportTexts';
+
+export function ImportResult({ batch }: BatchProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { buildCount, describeFiles } = useImportTexts();
+  const id = batch.portfolioId;
+  const portfolio = usePortfolios().data?.items.find((item) => item.id === id);
+
+  function openPortfolio(tab?: 'tax'): void {
+    router.dismissTo({ pathname: '/portfolios/[id]', params: { id, tab } });
+  }
+
+  function openTaxReport(): void {
+    // A portfolio outside the tax scope has a report of its own.
+    if (portfolio?.includeInTax === false) openPortfolio('tax');
+    else router.dismissTo('/tax');
+  }
+
+  return (
+    <EmptyState
+      icon="check-circle-outline"
+      tone="positive"
+      title={t('result.imported', buildCount(batch.importedCount))}
+      message={`${describeBrokers(batch)} · ${describeFiles(batch)}`}
+      action={{ label: t('result.taxReport'), onPress: openTaxReport }}
+      secondaryAction={{ label: t('result.portfolio'), onPress: () => openPortfolio() }}
+    />
+  );
+}
