@@ -50,3 +50,10 @@ def test_merging_equals_sorting_everything(days_and_hours, stored_count):
     stored, added = transactions[:stored_count], transactions[stored_count:]
 
     assert merge_transactions(sort_transactions(stored), added) == sort_transactions(transactions)
+
+
+def test_removal_sorts_its_day_again():
+    removed = build_deposit(1, hour=15)
+    kept = [build_deposit(2), build_deposit(3, hour=10)]
+
+    assert merge_transactions(sort_transactions([removed, *kept]), [], [removed]) == kept

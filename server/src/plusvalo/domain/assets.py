@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
-from uuid import UUID
+
+from plusvalo.domain.values import AssetId
 
 
 class AssetType(StrEnum):
@@ -19,7 +20,7 @@ class Asset:
     income. `aliases` are the tickers and names that imports matched to this asset.
     """
 
-    id: UUID
+    id: AssetId
     type: AssetType
     name: str
     currency: str

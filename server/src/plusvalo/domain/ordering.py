@@ -25,17 +25,28 @@ def sort_transactions(transactions: Iterable[Transaction]) -> list[Transaction]:
 
 
 def merge_transactions(
-    sorted_transactions: Sequence[Transaction], added: Sequence[Transaction]
+    sorted_transactions: Sequence[Transaction],
+    added: Sequence[Transaction],
+    removed: Sequence[Transaction] = (),
 ) -> list[Transaction]:
-    """Return `sorted_transactions` with `added`, sorting only the dates that `added` spans."""
-    if not added:
+    """Return `sorted_transactions` without `removed` and with `added`.
+
+    Only the dates that the two span are sorted again. A removal can change the order of its day.
+    """
+    changed_dates = list(map(_get_trade_date, [*added, *removed]))
+    if not changed_dates:
         return list(sorted_transactions)
-    added_dates = list(map(_get_trade_date, added))
-    start_index = bisect_left(sorted_transactions, min(added_dates), key=_get_trade_date)
-    end_index = bisect_right(sorted_transactions, max(added_dates), key=_get_trade_date)
+    start_index = bisect_left(sorted_transactions, min(changed_dates), key=_get_trade_date)
+    end_index = bisect_right(sorted_transactions, max(changed_dates), key=_get_trade_date)
+    removed_ids = {transaction.id for transaction in removed}
+    kept = [
+        transaction
+        for transaction in sorted_transactions[start_index:end_index]
+        if transaction.id not in removed_ids
+    ]
     return [
         *sorted_transactions[:start_index],
-        *sort_transactions([*sorted_transactions[start_index:end_index], *added]),
+        *sort_transactions([*kept, *added]),
         *sorted_transactions[end_index:],
     ]
 

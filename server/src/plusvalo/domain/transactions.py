@@ -24,8 +24,10 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from plusvalo.domain.values import (
+    INTERNED,
     JSON_CONFIG,
     ZERO,
+    AssetId,
     CurrencyCode,
     Fraction,
     NonNegativeDecimal,
@@ -42,7 +44,7 @@ def _discard_rate_for_euros(eur_rate: Decimal | None, info: ValidationInfo) -> D
     return None if info.data.get("currency") == "EUR" else eur_rate
 
 
-TradeDate = Annotated[date, Field(ge=date(1950, 1, 1), le=date(2100, 12, 31))]
+TradeDate = Annotated[date, Field(ge=date(1950, 1, 1), le=date(2100, 12, 31)), INTERNED]
 ExecutionTime = Annotated[time, AfterValidator(_remove_time_zone)]
 SplitUnits = Annotated[int, Field(ge=1, le=1_000_000)]
 
@@ -81,7 +83,7 @@ class Trade(_MonetaryDetails):
     """
 
     type: Literal["buy", "sell"]
-    asset_id: UUID
+    asset_id: AssetId
     quantity: PositiveDecimal
     unit_price: NonNegativeDecimal
     gross_amount: NonNegativeDecimal | None = None
@@ -96,7 +98,7 @@ class Trade(_MonetaryDetails):
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class _IncomeDetails(_MonetaryDetails):
-    asset_id: UUID | None = None
+    asset_id: AssetId | None = None
     amount: PositiveDecimal
     spanish_withholding: NonNegativeDecimal = ZERO
     foreign_withholding: NonNegativeDecimal = ZERO
@@ -137,7 +139,7 @@ class Fee(_MonetaryDetails):
 
     type: Literal["fee"]
     kind: FeeKind = FeeKind.OTHER
-    asset_id: UUID | None = None
+    asset_id: AssetId | None = None
     amount: PositiveDecimal
 
     def __post_init__(self) -> None:
@@ -150,7 +152,7 @@ class Split(_Details):
     """Every `old_units` units become `new_units` units."""
 
     type: Literal["split"]
-    asset_id: UUID
+    asset_id: AssetId
     new_units: SplitUnits
     old_units: SplitUnits
 
@@ -160,8 +162,8 @@ class Split(_Details):
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class _TwoAssetDetails(_Details):
-    asset_id: UUID
-    target_asset_id: UUID
+    asset_id: AssetId
+    target_asset_id: AssetId
     target_quantity: PositiveDecimal
 
 
@@ -191,7 +193,7 @@ class CustodyTransfer(_Details):
     """Units move to another portfolio of the same tax scope."""
 
     type: Literal["custody_transfer"]
-    asset_id: UUID
+    asset_id: AssetId
     quantity: PositiveDecimal
     target_portfolio_id: UUID
 
@@ -201,7 +203,7 @@ class BonusShares(_Details):
     """Free shares, spread over the open lots."""
 
     type: Literal["bonus_shares"]
-    asset_id: UUID
+    asset_id: AssetId
     quantity: PositiveDecimal
 
 
@@ -210,7 +212,7 @@ class RightsSale(_MonetaryDetails):
     """A sale of the subscription rights that the shares `asset_id` received."""
 
     type: Literal["rights_sale"]
-    asset_id: UUID
+    asset_id: AssetId
     amount: PositiveDecimal
     fees: NonNegativeDecimal = ZERO
     spanish_withholding: NonNegativeDecimal = ZERO
@@ -221,7 +223,7 @@ class CapitalReturn(_MonetaryDetails):
     """A refund of capital or share premium."""
 
     type: Literal["capital_return"]
-    asset_id: UUID
+    asset_id: AssetId
     amount: PositiveDecimal
 
 
@@ -230,7 +232,7 @@ class StakingReward(_MonetaryDetails):
     """Coins received as income, valued at `unit_price`."""
 
     type: Literal["staking_reward"]
-    asset_id: UUID
+    asset_id: AssetId
     quantity: PositiveDecimal
     unit_price: PositiveDecimal
 

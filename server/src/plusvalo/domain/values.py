@@ -1,9 +1,13 @@
 """Value types shared by the domain and the API, with the constraints that Pydantic enforces."""
 
+from collections.abc import Hashable
 from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal
+from functools import lru_cache
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import (
+    AfterValidator,
     BeforeValidator,
     ConfigDict,
     Field,
@@ -72,6 +76,16 @@ PositiveFraction = Annotated[
     _BoundedDecimal, Field(gt=0, le=1), _FLOAT_CHECK, _SERIALIZER, _INPUT_SCHEMA
 ]
 
+
+@lru_cache(maxsize=16_384)
+def _intern_value(value: Hashable) -> Hashable:
+    """Return one shared object for equal values, which saves memory and equality checks."""
+    return value
+
+
+INTERNED = AfterValidator(_intern_value)
+
+AssetId = Annotated[UUID, INTERNED]
 CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 # The check digit is not verified: brokers' files contain well-formed ISINs that fail it.

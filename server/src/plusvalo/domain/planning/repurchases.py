@@ -103,9 +103,10 @@ def _collect_replacement_ids(sales: Iterable[Sale]) -> set[UUID]:
 def _build_related_scope(scope: TaxScope, added: Sequence[Transaction]) -> TaxScope:
     """Return `scope` with `added`, reduced to the assets whose lots they can change."""
     added_ids = {transaction.id for transaction in added}
-    related = select_related_transactions(scope.transactions, _collect_asset_ids(added))
-    kept = [transaction for transaction in related if transaction.id not in added_ids]
-    return replace(scope, transactions=remove_repeated_splits(merge_transactions(kept, added)))
+    replaced = [transaction for transaction in scope.transactions if transaction.id in added_ids]
+    merged = merge_transactions(scope.transactions, added, replaced)
+    related = select_related_transactions(merged, _collect_asset_ids(added))
+    return replace(scope, transactions=remove_repeated_splits(related))
 
 
 def _collect_asset_ids(transactions: Iterable[Transaction]) -> set[UUID]:
