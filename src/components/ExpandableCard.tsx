@@ -6,12 +6,14 @@ import { durationsMs, playHaptic, spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Column, Divider } from './Layout';
+import { Column, Divider, Row } from './Layout';
 import { Touchable } from './Touchable';
 
 interface ExpandableCardProps {
   /** Always visible and part of the toggle button, so it must hold no other control. */
   summary: ReactNode;
+  /** Part of the toggle button, below the summary and its chevron at the card's full width. */
+  summaryFooter?: ReactNode;
   /** Pass with `onToggle` in a virtualised list, where recycled rows would share local state. */
   isExpanded?: boolean;
   onToggle?: () => void;
@@ -21,6 +23,7 @@ interface ExpandableCardProps {
 
 export function ExpandableCard({
   summary,
+  summaryFooter,
   isExpanded,
   onToggle,
   testID,
@@ -43,12 +46,15 @@ export function ExpandableCard({
   return (
     <Card style={styles.card} testID={testID}>
       <Touchable aria-expanded={isOpen} onPress={toggleDetails} style={styles.summary}>
-        <Column fill gap="sm">
-          {summary}
-        </Column>
-        <Animated.View style={chevronStyle}>
-          <Icon name="chevron-down" tone="outline" />
-        </Animated.View>
+        <Row gap="sm" align="flex-start">
+          <Column fill gap="sm">
+            {summary}
+          </Column>
+          <Animated.View style={chevronStyle}>
+            <Icon name="chevron-down" tone="outline" />
+          </Animated.View>
+        </Row>
+        {summaryFooter}
       </Touchable>
       {isOpen && (
         <Column style={styles.details}>
@@ -62,6 +68,6 @@ export function ExpandableCard({
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, padding: spacing.lg },
+  summary: { gap: spacing.sm, padding: spacing.lg },
   details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

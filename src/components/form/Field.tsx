@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   activeBox: { borderColor: colors.accent, boxShadow: `0px 0px 0px 3px ${tones.accent.tint}` },
   invalidBox: { borderColor: tones.negative.fill },
-  pickerValue: { flex: 1, paddingVertical: spacing.sm, fontSize: 16 },
+  pickerValue: { flex: 1, marginVertical: spacing.sm, fontSize: 16 },
 });
