@@ -79,7 +79,7 @@ def assert_rows_or_rejection(content):
         return
     assert rows
     for row in rows:
-        if row.is_valid:
+        if row.error is None and row.skip_reason is None:
             assert build_details(row, uuid4(), uuid4(), uuid4()).type == row.type
 
 

@@ -3,9 +3,11 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.broker_reports import build_template
 from tests.support.statement_files import (
     build_text,
     parse_rows,
+    parse_valid_row,
 )
 
 
@@ -13,6 +15,12 @@ def parse_deposits(*cells, header="Date;Amount"):
     return parse_rows(
         build_text(f"{header};Type;Currency", *(f"{text};Deposit;EUR" for text in cells))
     )
+
+
+def parse_purchases(*quantities):
+    """Parse a file whose prices have a decimal comma."""
+    lines = (f"2025-03-14;Compra;ES0111111014;;{quantity};9,50;;EUR" for quantity in quantities)
+    return parse_rows(build_template(*lines))
 
 
 @pytest.mark.parametrize(
@@ -53,6 +61,34 @@ def test_other_numbers_decide_an_ambiguous_one(evidence, expected):
 def test_ambiguous_number_with_absent_or_conflicting_evidence_is_named(evidence):
     row, *_ = parse_deposits("2025-03-14;1.234", *(f"2025-03-15;{text}" for text in evidence))
     assert (row.error.code, row.error.params) == ("ambiguous_number", {"value": "1.234"})
+
+
+@pytest.mark.parametrize(
+    ("text", "other_text", "expected"),
+    [
+        ("1.500", "40", Decimal(1500)),
+        ("1,234", "40", Decimal("1.234")),
+        ("1,500", "2,250", Decimal("1.5")),
+    ],
+)
+def test_other_columns_decide_an_ambiguous_quantity(text, other_text, expected):
+    row, _ = parse_purchases(text, other_text)
+    assert row.quantity == expected
+
+
+def test_zero_padded_fraction_among_integers_is_ambiguous():
+    row, _ = parse_purchases("1,500", "40")
+    assert (row.error.code, row.error.params) == ("ambiguous_number", {"value": "1,500"})
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected"), [("BTC.;", "BTC"), ("SOL.;Crypto", "SOL"), ("BA.;Share", "BA.")]
+)
+def test_final_period_is_removed_from_the_ticker_of_a_coin_only(cells, expected):
+    content = build_text(
+        "Date;Type;Ticker;Asset type;Quantity;Price;Currency", f"2025-03-14;Buy;{cells};1;9;EUR"
+    )
+    assert parse_valid_row(content).asset.ticker == expected
 
 
 @pytest.mark.parametrize(

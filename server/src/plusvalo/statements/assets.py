@@ -33,6 +33,9 @@ def build_asset_reference(
     """Return a reference, or None if the arguments are empty. A malformed `isin` is dropped."""
     isin = isin.upper() if is_isin(isin) else ""
     ticker = unicodedata.normalize("NFKC", ticker).upper()
+    if asset_type is AssetType.CRYPTO or ticker.removesuffix(".") in _COIN_TICKERS:
+        # A share keeps its final period, which tells London's `BA.` from New York's `BA`.
+        ticker = ticker.removesuffix(".")
     name = " ".join(unicodedata.normalize("NFC", name).split())[:_MAX_NAME_LENGTH]
     if not (isin or ticker or name):
         return None

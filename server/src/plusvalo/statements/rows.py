@@ -1,19 +1,23 @@
 """The result of parsing a statement: flat rows that may be incomplete."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, time
 from decimal import Decimal
 from enum import StrEnum
+from typing import TypeVar
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.transactions import FeeKind, TransactionType
 from plusvalo.statements.errors import (
-    TAXABLE_OUTSIDE_REPORT,
+    InvalidRowError,
     RowError,
     RowErrorCode,
     SkipReason,
     build_row_error,
 )
+
+_Value = TypeVar("_Value")
 
 
 class Broker(StrEnum):
@@ -91,18 +95,18 @@ class StatementRow:
     error: RowError | None = None
     skip_reason: SkipReason | None = None
 
-    @property
-    def is_valid(self) -> bool:
-        return self.error is None and self.skip_reason is None
-
-    @property
-    def is_taxable_outside_report(self) -> bool:
-        return self.skip_reason in TAXABLE_OUTSIDE_REPORT
-
     def set_error(self, code: RowErrorCode, **params: str) -> None:
         """Record an error, unless the row already has one."""
         if self.error is None:
             self.error = build_row_error(code, params)
+
+    def parse_value(self, text: str, parse_text: Callable[[str], _Value]) -> _Value | None:
+        """Return `parse_text(text)`, or None if `text` is empty or its error has been recorded."""
+        try:
+            return parse_text(text) if text else None
+        except InvalidRowError as exception:
+            self.error = self.error or exception.error
+            return None
 
     def derive_row_id(self, suffix: str) -> str | None:
         """Return the id of a further row that comes from the same line."""

@@ -41,7 +41,8 @@ def test_sale_of_units_from_a_rejected_exchange_is_an_error_too(importer):
     batch = importer.upload_files(build_template(PURCHASE, exchange, sale))
 
     assert batch.list_values("status") == ["new", "error", "error"]
-    assert batch.list_rows()[2]["errorParams"]["earlierErrorDate"] == "2025-04-01"
+    params = batch.list_rows()[2]["errorParams"]
+    assert (params["earlierErrorIndex"], params["earlierErrorDate"]) == ("1", "2025-04-01")
     assert batch.post_commit().is_success
 
 

@@ -62,6 +62,14 @@ def test_several_files_become_one_review_in_date_order(importer):
     ]
 
 
+def test_file_name_from_a_phone_is_percent_decoded(importer, user):
+    files = {"file": ("Extracto%20a%C3%B1o.csv", STATEMENT)}
+
+    response = user.post(f"/portfolios/{importer.portfolio_id}/imports", files=files)
+
+    assert parse_success(response)["fileName"] == "Extracto año.csv"
+
+
 def test_unreadable_file_does_not_fail_the_other_files(importer):
     summary = importer.upload_files(b"", STATEMENT).get_summary()
 

@@ -112,3 +112,12 @@ def test_pdf_trade_whose_description_and_product_both_wrap():
 @pytest.mark.parametrize("kind", ["degiro_transactions", "degiro_account"])
 def test_either_report_is_accepted_when_the_broker_is_selected(kind):
     assert parse_statement(CSV_REPORTS[kind], Broker.DEGIRO).report_kind == kind
+
+
+def test_commission_with_no_amount_is_not_merged_as_zero():
+    prefix = "03-02-2025,09:05,03-02-2025,CAÑADA SA,ES0111111014"
+    content = build_degiro_account(
+        f"{prefix},Costes de transacción y/o externos de DEGIRO,,EUR,,EUR,0,a1",
+        f"{prefix},Compra 10 Cañada@2 EUR (ES0111111014),,EUR,-20,EUR,0,a1",
+    )
+    assert get_statuses(content) == ["buy", "missing_value"]

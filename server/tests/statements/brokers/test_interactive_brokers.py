@@ -166,3 +166,45 @@ def test_country_in_the_description_decides_the_withholding(country, withholding
     )
     row = parse_valid_row(content)
     assert format_fields(row, "foreign_withholding spanish_withholding") == expected
+
+
+@pytest.mark.parametrize(("country", "expected"), [("GB", "19 None"), ("ES", "None 19")])
+def test_isin_decides_a_withholding_that_names_no_country(country, expected):
+    content = build_text(
+        FLEX_CASH_HEADER,
+        f"Dividends,20250620,{country}0000000011,NUB,100,EUR,",
+        f"Withholding Tax,20250620,{country}0000000011,NUB,-19,EUR,",
+    )
+    row = parse_valid_row(content)
+    assert format_fields(row, "foreign_withholding spanish_withholding") == expected
+
+
+def test_abbreviated_withholding_on_interest_joins_its_payment():
+    content = build_text(
+        FLEX_CASH_HEADER,
+        "Broker Interest Received,20250305,,EUR CREDIT INT FOR FEB-2025,50,EUR,",
+        "Withholding Tax,20250305,,WITHHOLDING @ 20% ON CREDIT INT FOR FEB-2025,-10,EUR,",
+    )
+    row = parse_valid_row(content)
+    assert format_fields(row, "amount foreign_withholding spanish_withholding") == "50 10 None"
+
+
+@pytest.mark.parametrize(
+    ("first_discriminator", "expected"),
+    [("Order", ["buy", "repeated_in_file"]), ("Trade", ["buy", "buy"])],
+)
+def test_executions_are_repeats_only_beside_orders(first_discriminator, expected):
+    content = build_ibkr_activity(
+        f"Trades,Data,{first_discriminator},Stocks,USD,NUB,2025-03-14,10,5,-50,-1,O",
+        "Trades,Data,Trade,Stocks,USD,NUB,2025-03-14,10,5,-50,-1,O",
+    )
+    assert get_statuses(content) == expected
+
+
+def test_flex_cash_section_without_a_column_is_not_dropped():
+    content = build_ibkr_flex(
+        "BUY,20250314,US0000000011,10,5,50,USD,-1,USD",
+        "Type,SettleDate,ISIN,Amount,CurrencyPrimary",
+        "Dividends,20250620,US0000000011,12.5,USD",
+    )
+    assert get_rejection(content).params["columns"] == "Description"

@@ -77,3 +77,11 @@ def test_only_coins_received_beyond_those_sent_need_a_cost():
         build_coin_line("Receive", 1, day=16),
     )
     assert get_statuses(content) == ["wallet_transfer", "wallet_transfer", "cost_required"]
+
+
+@pytest.mark.parametrize(
+    "timestamp", ["2025-03-14T23:15:00Z", "2025-03-15T04:45:00+05:30", "2025-03-14 19:15:00 -0400"]
+)
+def test_instant_reads_the_same_at_any_utc_offset(timestamp):
+    row = parse_valid_row(build_revolut_stocks(f"{timestamp},,CASH TOP-UP,,,$5,USD,1.1"))
+    assert format_fields(row, "trade_date execution_time") == "2025-03-14 23:15:00"

@@ -45,12 +45,29 @@ def test_tax_on_a_sale_of_a_fund_or_of_rights_is_spanish_withholding(asset):
     assert format_fields(row, "amount spanish_withholding") == "150 9.5"
 
 
-@pytest.mark.parametrize(("asset_class", "tax"), [("STOCK", "-13"), ("FUND", "13")])
-def test_other_tax_on_a_sale_is_left_to_the_user(asset_class, tax):
-    line = f"TRADING,SELL,{asset_class},Nube,US0000000011,-10,15,150,,{tax},EUR,t1"
+@pytest.mark.parametrize(
+    ("asset", "tax"), [("STOCK,Nube", "-13"), ("FUND,Mundo ETF", "-13"), ("FUND,Mundo FI", "13")]
+)
+def test_other_tax_on_a_sale_is_left_to_the_user(asset, tax):
+    line = f"TRADING,SELL,{asset},US0000000011,-10,15,150,,{tax},EUR,t1"
     sale, tax_row = parse_rows(build_transactions(line))
     assert format_fields(sale, "type amount spanish_withholding error") == "sell 150 None None"
-    assert (tax_row.amount, tax_row.error.code) == (13, "unknown_type")
+    assert (tax_row.amount, tax_row.error.code) == (13, "unmatched_withholding")
+
+
+@pytest.mark.parametrize(("tax", "expected"), [("38", "38 None"), ("52.75", "None 52.75")])
+def test_withholding_on_interest_is_spanish_only_at_the_spanish_rate(tax, expected):
+    row = parse_valid_row(build_transactions(f"CASH,INTEREST_PAYMENT,,,,,,200,,-{tax},EUR,t1"))
+    assert format_fields(row, "spanish_withholding foreign_withholding") == expected
+
+
+def test_tax_on_a_fund_sale_is_not_spanish_where_interest_is_taxed_abroad():
+    content = build_transactions(
+        "CASH,INTEREST_PAYMENT,,,,,,200,,-52.75,EUR,t1",
+        "TRADING,SELL,FUND,Mundo FI,IE0000000011,-10,15,150,,-13,EUR,t2",
+    )
+    _, sale, tax_row = parse_rows(content)
+    assert (sale.spanish_withholding, tax_row.error.code) == (None, "unmatched_withholding")
 
 
 def test_dollar_dividend_has_its_withholding_in_euros():

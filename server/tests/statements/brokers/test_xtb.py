@@ -52,7 +52,7 @@ def test_cfd_rows_with_a_share_ticker_are_called_out():
         build_line("Swap", "NUB.US", "Swap of position #7", -1),
         build_line("Profit/Loss (FX/CFD)", "NUB.US", "Profit of position #7", 30),
     )
-    assert [row.is_taxable_outside_report for row in parse_rows(content)] == [True, True]
+    assert get_statuses(content) == ["derivative", "derivative"]
 
 
 @pytest.mark.parametrize(("profit", "expected"), [(10, "sell"), (3, "amount_mismatch")])
@@ -119,3 +119,13 @@ def test_purchase_precedes_a_sale_in_the_same_second():
         "1;Stock sale;14.03.2025 15:30:07;CAN.ES;CLOSE BUY 1 @ 20;20",
     )
     assert get_statuses(content) == ["buy", "sell"]
+
+
+@pytest.mark.parametrize(("symbol", "expected"), [("CAN.ES", "None 19"), ("WIS.PL", "19 None")])
+def test_market_suffix_decides_a_withholding_of_19_percent(symbol, expected):
+    content = build_xtb_operations(
+        build_line("Withholding tax", symbol, f"{symbol} EUR WHT 19%", -19, identifier=2),
+        build_line("Dividend", symbol, f"{symbol} EUR 1.0000/ SHR", 100),
+    )
+    row = parse_valid_row(content)
+    assert format_fields(row, "foreign_withholding spanish_withholding") == expected

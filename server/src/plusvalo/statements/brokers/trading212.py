@@ -50,6 +50,7 @@ _LAYOUT = TableLayout(
         **{f"{name} currency": f"Currency ({name})" for name in (_TOTAL, *_OPTIONAL_MONEY_COLUMNS)},
     },
     numeric_keys=("quantity", "rate", _PRICE, _TOTAL),
+    is_utc=True,
 )
 
 _CASH_KINDS = LabelClassifier[CashKind | SkipReason](

@@ -1,8 +1,8 @@
-"""Dates and times as brokers, spreadsheets and people write them. Time zones are ignored."""
+"""Dates and times as brokers, spreadsheets and people write them."""
 
 import re
 from collections.abc import Iterable
-from datetime import date, time, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from functools import lru_cache
 from typing import Literal
@@ -53,12 +53,14 @@ _TIME_PATTERN = re.compile(
     r"\s*(?:[a-z]{1,4})?(?:[+-]\d\d:?(?:\d\d)?)?",
     re.IGNORECASE,
 )
+_UTC_OFFSET_PATTERN = re.compile(r"([+-])(\d\d):?(\d\d)?$")
 
 
 def parse_timestamp(text: str, order: DateOrder | None) -> tuple[date, time | None]:
     """Parse a date with an optional time, or raise `InvalidRowError`.
 
-    `order` decides a date such as 03/04/2025, which is ambiguous when `order` is None.
+    `order` decides a date such as 03/04/2025, which is ambiguous when `order` is None. The result
+    is as written, whatever its time zone.
     """
     if len(text) > _MAX_TEXT_LENGTH:
         raise InvalidRowError(RowErrorCode.INVALID_DATE, value=text)
@@ -67,6 +69,17 @@ def parse_timestamp(text: str, order: DateOrder | None) -> tuple[date, time | No
         return day, _convert_day_fraction(serial_match[2]) if serial_match[2] else None
     date_text, *time_texts = _TIME_SEPARATOR_PATTERN.split(text, maxsplit=1)
     return parse_date(date_text, order), parse_time(time_texts[0]) if time_texts else None
+
+
+def parse_utc_timestamp(text: str, order: DateOrder | None) -> tuple[date, time | None]:
+    """Like `parse_timestamp`, but convert a time with a UTC offset to UTC."""
+    day, time_of_day = parse_timestamp(text, order)
+    match = _UTC_OFFSET_PATTERN.search(text)
+    if time_of_day is None or match is None:
+        return day, time_of_day
+    offset = timedelta(hours=int(match[2]), minutes=int(match[3] or 0))
+    timestamp = datetime.combine(day, time_of_day) - (offset if match[1] == "+" else -offset)
+    return timestamp.date(), timestamp.time()
 
 
 @lru_cache(maxsize=4096)

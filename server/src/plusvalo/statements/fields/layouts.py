@@ -35,6 +35,8 @@ class TableLayout:
     # Normalized cell texts that mark a row as no transaction, such as an opening balance.
     ignored_labels: frozenset[str] = frozenset()
     allows_extra_cells: bool = False
+    # The broker writes times in UTC, so another offset comes from a program that saved the file.
+    is_utc: bool = False
 
     @cached_property
     def _key_by_header(self) -> dict[str, str]:

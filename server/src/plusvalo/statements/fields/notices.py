@@ -1,19 +1,14 @@
 """Typed access to PDF notices: Spanish-language documents that each report one operation."""
 
 import re
-from collections.abc import Callable
 from datetime import date, time
 from decimal import Decimal
 from itertools import groupby
-from typing import TypeVar
 
-from plusvalo.statements.errors import InvalidRowError
 from plusvalo.statements.fields.dates import parse_date, parse_time
 from plusvalo.statements.fields.numbers import parse_decimal
 from plusvalo.statements.readers.document import Document
 from plusvalo.statements.rows import StatementRow
-
-_Value = TypeVar("_Value")
 
 # A complete number with a decimal comma. `parse_spanish_decimal` accepts whatever it matches.
 NUMBER_REGEX = (
@@ -46,22 +41,16 @@ class Notice:
 
     def read_amount(self, pattern: str) -> Decimal | None:
         """Return the absolute value of a number."""
-        value = self._read_value(pattern, parse_spanish_decimal)
+        value = self.row.parse_value(self.get_text(pattern), parse_spanish_decimal)
         return None if value is None else abs(value)
 
     def read_date(self, pattern: str) -> date | None:
-        return self._read_value(pattern, lambda text: parse_date(text, "day_first"))
+        return self.row.parse_value(
+            self.get_text(pattern), lambda text: parse_date(text, "day_first")
+        )
 
     def read_time(self, pattern: str) -> time | None:
-        return self._read_value(pattern, parse_time)
-
-    def _read_value(self, pattern: str, parse_text: Callable[[str], _Value]) -> _Value | None:
-        text = self.get_text(pattern)
-        try:
-            return parse_text(text) if text else None
-        except InvalidRowError as exception:
-            self.row.error = self.row.error or exception.error
-            return None
+        return self.row.parse_value(self.get_text(pattern), parse_time)
 
 
 def split_notices(document: Document, title_pattern: str) -> list[Notice]:

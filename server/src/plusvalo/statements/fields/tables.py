@@ -7,16 +7,17 @@ file. Where they give no evidence, the row gets an error that names the value.
 from collections.abc import Iterable
 from datetime import date, time
 from decimal import Decimal
-from functools import cached_property
+from functools import cached_property, partial
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.statements.assets import build_asset_reference
-from plusvalo.statements.errors import InvalidRowError, RowErrorCode
+from plusvalo.statements.errors import RowErrorCode
 from plusvalo.statements.fields.dates import (
     DateOrder,
     find_date_orders,
     parse_time,
     parse_timestamp,
+    parse_utc_timestamp,
 )
 from plusvalo.statements.fields.labels import normalize_label
 from plusvalo.statements.fields.layouts import TableLayout
@@ -88,38 +89,16 @@ class Record:
         return find_currency(text) or find_currency(self.get_header(key).partition("(")[2])
 
     def read_decimal(self, key: str) -> Decimal | None:
-        text = self.get_text(key)
-        if not text:
-            return None
-        try:
-            return parse_decimal(text, lambda: self._table.find_decimal_mark(key, text))
-        except InvalidRowError as exception:
-            self._store_error(exception)
-            return None
+        return self.row.parse_value(self.get_text(key), partial(self._table.parse_decimal, key))
 
     def read_currency(self, key: str) -> str | None:
-        text = self.get_text(key)
-        try:
-            return parse_currency(text) if text else None
-        except InvalidRowError as exception:
-            self._store_error(exception)
-            return None
+        return self.row.parse_value(self.get_text(key), parse_currency)
 
     def read_timestamp(self, key: str) -> tuple[date | None, time | None]:
-        text = self.get_text(key)
-        try:
-            return parse_timestamp(text, self._table.date_order) if text else (None, None)
-        except InvalidRowError as exception:
-            self._store_error(exception)
-            return None, None
+        return self.row.parse_value(self.get_text(key), self._table.parse_timestamp) or (None, None)
 
     def read_time(self, key: str) -> time | None:
-        text = self.get_text(key)
-        try:
-            return parse_time(text) if text else None
-        except InvalidRowError as exception:
-            self._store_error(exception)
-            return None
+        return self.row.parse_value(self.get_text(key), parse_time)
 
     def read_asset(self, asset_type: AssetType | None = None) -> AssetReference | None:
         """Return the asset that the columns `isin`, `ticker` and `name` refer to."""
@@ -134,9 +113,6 @@ class Record:
         index = self._index_by_key[key]
         self.cells = self.cells + [""] * (index + 1 - len(self.cells))
         self.cells[index] = f"{self.cells[index]} {text}".strip()
-
-    def _store_error(self, exception: InvalidRowError) -> None:
-        self.row.error = self.row.error or exception.error
 
 
 class Table:
@@ -163,7 +139,7 @@ class Table:
             record.row.execution_time = record.read_time("time") or execution_time
 
     @cached_property
-    def date_order(self) -> DateOrder | None:
+    def _date_order(self) -> DateOrder | None:
         texts = [*self._get_column("date"), *self._get_column("value_date")]
         orders = find_date_orders(texts)
         if orders:
@@ -176,15 +152,32 @@ class Table:
         )
         return None if may_be_month_first else "day_first"
 
-    def find_decimal_mark(self, key: str, text: str) -> DecimalMark | None:
+    def parse_timestamp(self, text: str) -> tuple[date, time | None]:
+        parse_text = parse_utc_timestamp if self.layout.is_utc else parse_timestamp
+        return parse_text(text, self._date_order)
+
+    def parse_decimal(self, key: str, text: str) -> Decimal:
+        """Parse `text`, a cell of column `key`."""
+        return parse_decimal(text, lambda: self._decimal_mark or self._find_decimal_mark(key, text))
+
+    def _find_decimal_mark(self, key: str, text: str) -> DecimalMark | None:
         """Return the decimal mark of the ambiguous `text` in column `key`, if the file shows it."""
-        if self._decimal_mark:
-            return self._decimal_mark
-        marks = self._find_marks([key])
-        if not marks and key in self.layout.decimal_comma_keys:
+        if marks := self._find_marks([key]):
+            return marks.pop() if len(marks) == 1 else None
+        if key in self.layout.decimal_comma_keys:
             return "," if "," in text else None
-        marks = marks or self._find_marks(self.layout.numeric_keys)
-        return marks.pop() if len(marks) == 1 else None
+        marks = self._find_marks(self.layout.numeric_keys)
+        if len(marks) != 1:
+            return None
+        [mark] = marks
+        # Beside `40`, `1,500` is as likely a number in another locale as 1,5 padded with zeros.
+        is_padded = mark in text and text.endswith("0")
+        return None if is_padded and key in self._keys_with_integers else mark
+
+    @cached_property
+    def _keys_with_integers(self) -> set[str]:
+        keys = self.layout.numeric_keys
+        return {key for key in keys if any(map(str.isdecimal, self._get_column(key)))}
 
     def _find_marks(self, keys: Iterable[str]) -> set[DecimalMark]:
         marks: set[DecimalMark] = set()

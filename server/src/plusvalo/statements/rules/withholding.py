@@ -10,7 +10,7 @@ from enum import Enum, auto
 from plusvalo.domain.values import CENT, ZERO, round_to_cents
 from plusvalo.statements.assets import get_asset_key
 from plusvalo.statements.errors import RowErrorCode, SkipReason
-from plusvalo.statements.rows import StatementRow
+from plusvalo.statements.rows import AssetReference, StatementRow
 from plusvalo.statements.rules.amounts import allocate_proportionally
 
 SPANISH_RATE = Decimal("0.19")
@@ -59,7 +59,7 @@ def set_withholding(row: StatementRow, total: Decimal, origin: TaxOrigin | None 
 
     Without `origin`, the split is inferred from the row's type, its ISIN and the rate.
     """
-    country = row.asset.isin[:2] if row.asset and row.asset.isin else None
+    country = _find_country(row.asset) if row.asset else None
     if origin is not None:
         foreign_tax = total if origin is TaxOrigin.FOREIGN else ZERO
     elif row.type not in ("dividend", "dividend_reversal") or country == "ES":
@@ -70,8 +70,12 @@ def set_withholding(row: StatementRow, total: Decimal, origin: TaxOrigin | None 
     row.spanish_withholding = (total - foreign_tax) or None
 
 
-def is_spanish_rate(gross_amount: Decimal, withholding: Decimal) -> bool:
-    return abs(gross_amount * SPANISH_RATE - withholding) <= CENT
+def infer_interest_tax_origin(row: StatementRow, withholding: Decimal) -> TaxOrigin | None:
+    """Return the origin that the rate implies, for interest whose payer may be abroad."""
+    if row.type == "interest" and row.amount:
+        is_spanish_rate = abs(row.amount * SPANISH_RATE - withholding) <= CENT
+        return TaxOrigin.SPANISH if is_spanish_rate else TaxOrigin.FOREIGN
+    return None
 
 
 def attach_withholdings(rows: Iterable[StatementRow], entries: list[WithholdingEntry]) -> None:
@@ -93,6 +97,14 @@ def attach_withholdings(rows: Iterable[StatementRow], entries: list[WithholdingE
         for payment in payments:
             if payment.withholding:
                 set_withholding(payment.row, payment.withholding, payment.origin)
+
+
+def _find_country(asset: AssetReference) -> str | None:
+    """Without an ISIN, only Warsaw's suffix is used: Madrid lists foreign issuers too."""
+    if asset.isin:
+        return asset.isin[:2]
+    is_listed_in_warsaw = (asset.ticker or "").endswith(f".{_COUNTRY_WITH_SPANISH_RATE}")
+    return _COUNTRY_WITH_SPANISH_RATE if is_listed_in_warsaw else None
 
 
 def _compute_foreign_tax(gross_amount: Decimal, total: Decimal, country: str | None) -> Decimal:

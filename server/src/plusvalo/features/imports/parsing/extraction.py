@@ -14,7 +14,7 @@ from plusvalo.statements.details import find_row_error
 from plusvalo.statements.errors import RowErrorCode, StatementErrorCode
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.ordering import sort_oldest_first
-from plusvalo.statements.rules.withholding import TaxOrigin, is_spanish_rate, set_withholding
+from plusvalo.statements.rules.withholding import infer_interest_tax_origin, set_withholding
 
 MAX_AI_ROW_COUNT = 2000
 MIN_CONFIDENCE = 0.8
@@ -84,7 +84,7 @@ def _convert_row(extracted: ExtractedRow, source_line: str) -> RowContent:
     row.amount = _parse_figure(row, extracted.amount)
     row.fees = _parse_figure(row, extracted.fees)
     if withholding := _parse_figure(row, extracted.withholding):
-        set_withholding(row, withholding, _infer_tax_origin(row, withholding))
+        set_withholding(row, withholding, infer_interest_tax_origin(row, withholding))
     figures = set(filter(None, (row.quantity, row.unit_price, row.amount, row.fees, withholding)))
     _remove_net_amount(row)
     row.error = row.error or find_row_error(row)
@@ -98,13 +98,6 @@ def _convert_row(extracted: ExtractedRow, source_line: str) -> RowContent:
     if flag or row.error:
         row.description = " ".join(source_line.split())[:_MAX_TEXT_LENGTH]
     return RowContent(row, flag=flag, confidence=extracted.confidence)
-
-
-def _infer_tax_origin(row: StatementRow, withholding: Decimal) -> TaxOrigin | None:
-    """The broker is unknown, so interest taxed at another rate than Spain's was taxed abroad."""
-    if row.type == "interest" and row.amount and not is_spanish_rate(row.amount, withholding):
-        return TaxOrigin.FOREIGN
-    return None
 
 
 def _remove_net_amount(row: StatementRow) -> None:

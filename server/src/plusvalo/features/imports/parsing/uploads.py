@@ -1,6 +1,7 @@
 """Checks an upload against the limits and creates its batch."""
 
 from collections.abc import Sequence
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -34,8 +35,10 @@ def read_uploads(files: Sequence[UploadFile]) -> list[Upload]:
             f"The request has {len(files)} files, expected at most {MAX_FILE_COUNT}",
             max_files=MAX_FILE_COUNT,
         )
+    # React Native percent-encodes the name of a file part.
     uploads = [
-        Upload((file.filename or "")[:_MAX_FILE_NAME_LENGTH], file.file.read()) for file in files
+        Upload(unquote(file.filename or "")[:_MAX_FILE_NAME_LENGTH], file.file.read())
+        for file in files
     ]
     if any(len(upload.content) > MAX_FILE_BYTES for upload in uploads):
         raise PayloadTooLargeError(

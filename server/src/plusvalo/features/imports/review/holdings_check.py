@@ -1,7 +1,6 @@
 """Makes a review's default selection one that the ledger's holdings check accepts."""
 
 from collections.abc import Iterable, Mapping, Sequence
-from datetime import date
 from uuid import UUID
 
 from plusvalo.domain.holdings import Shortfall
@@ -60,21 +59,19 @@ def _set_errors(items: Sequence[ReviewedRow], shortfalls: Mapping[UUID, Shortfal
 
     Giving such units a cost instead of fixing that row would hold them twice.
     """
-    supply_date_by_key: dict[str, date | None] = {}
+    error_item_by_key: dict[str, ReviewedRow] = {}
     for item in items:
         row = item.row
         if shortfall := shortfalls.get(item.transaction_id):
-            supply_date = (
-                supply_date_by_key.get(get_reference_key(row.asset)) if row.asset else None
-            )
-            item.error = _describe_shortfall(item.transaction_id, shortfall, supply_date)
+            earlier = error_item_by_key.get(get_reference_key(row.asset)) if row.asset else None
+            item.error = _describe_shortfall(item.transaction_id, shortfall, earlier)
         supplied_asset = row.asset if row.type in _SUPPLYING_TYPES else row.target_asset
         if supplied_asset and item.status is ImportRowStatus.ERROR:
-            supply_date_by_key.setdefault(get_reference_key(supplied_asset), row.trade_date)
+            error_item_by_key.setdefault(get_reference_key(supplied_asset), item)
 
 
 def _describe_shortfall(
-    rejected_id: UUID, shortfall: Shortfall, supply_date: date | None
+    rejected_id: UUID, shortfall: Shortfall, earlier_error_item: ReviewedRow | None
 ) -> ErrorDetails:
     if shortfall.transaction.id != rejected_id:
         code = "later_quantity_exceeds_holdings"
@@ -86,6 +83,7 @@ def _describe_shortfall(
         "missingQuantity": format_decimal(shortfall.missing_quantity),
         "date": shortfall.transaction.details.trade_date.isoformat(),
     }
-    if supply_date:
-        params["earlierErrorDate"] = supply_date.isoformat()
+    if earlier_error_item and earlier_error_item.row.trade_date:
+        params["earlierErrorIndex"] = str(earlier_error_item.index)
+        params["earlierErrorDate"] = earlier_error_item.row.trade_date.isoformat()
     return ErrorDetails(code, params)

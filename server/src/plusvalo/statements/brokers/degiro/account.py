@@ -2,9 +2,10 @@
 
 import re
 from decimal import Decimal
+from functools import partial
 
 from plusvalo.statements.brokers.degiro.transactions import ORDER_ID_HEADERS, get_order_id
-from plusvalo.statements.errors import InvalidRowError, RowErrorCode, SkipReason
+from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.fields.labels import LabelClassifier
 from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.fields.numbers import DecimalMark, find_decimal_marks, parse_decimal
@@ -98,7 +99,7 @@ def _parse_record(record: Record, cash_rows: CashRows, legs: list[Leg]) -> State
     if kind in (CashKind.DIVIDEND, CashKind.DIVIDEND_WITHHOLDING):
         # A correction is booked days later, but keeps the payment's value date.
         row.trade_date = record.read_timestamp("value_date")[0] or row.trade_date
-    elif kind is SkipReason.IN_TRADE_REPORT and amount and amount > 0:
+    elif kind is SkipReason.IN_TRADE_REPORT and (amount is None or amount > 0):
         kind = CashKind.OTHER_FEE
     elif kind is SkipReason.IN_TRADE_REPORT and row.error:
         return row
@@ -114,15 +115,13 @@ def _read_trade_figures(
     marks = find_decimal_marks([match["quantity"], match["price"]])
     default_mark: DecimalMark = "." if is_english else ","
     mark = marks.pop() if len(marks) == 1 else default_mark
-    try:
-        set_figures(
-            row,
-            quantity=parse_decimal(match["quantity"], lambda: mark),
-            unit_price=parse_decimal(match["price"], lambda: mark),
-            currency="GBX" if "GBX" in match["suffix"].upper() else currency,
-        )
-    except InvalidRowError as exception:
-        row.error = row.error or exception.error
+    parse_number = partial(parse_decimal, find_mark=lambda: mark)
+    set_figures(
+        row,
+        quantity=row.parse_value(match["quantity"], parse_number),
+        unit_price=row.parse_value(match["price"], parse_number),
+        currency="GBX" if "GBX" in match["suffix"].upper() else currency,
+    )
     if currency != "GBX":
         # The cash of a trade priced in pence is normally stated in pounds.
         row.amount = remove_sign(amount)

@@ -98,12 +98,13 @@ def parse_flex_query(sheet: Sheet) -> list[StatementRow]:
         header = section[0].cells
         if _ACTIONS_LAYOUT.is_header(header):
             rows += parse_corporate_actions(Table(_ACTIONS_LAYOUT, [section]).records)
-        elif _CASH_LAYOUT.is_header(header):
-            records = _read_records(_CASH_LAYOUT, section)
-            rows += [_parse_cash_record(record, cash_rows) for record in records]
+        # One column identifies a section, so that any other column that it lacks is reported.
         elif {"side", "price"} & _TRADES_LAYOUT.map_columns(header).keys():
             records = _read_records(_TRADES_LAYOUT, section)
             rows += [_parse_trade(record, cancellations) for record in records]
+        elif "amount" in _CASH_LAYOUT.map_columns(header):
+            records = _read_records(_CASH_LAYOUT, section)
+            rows += [_parse_cash_record(record, cash_rows) for record in records]
     apply_cancellations(rows, cancellations)
     return cash_rows.merge_rows(rows)
 

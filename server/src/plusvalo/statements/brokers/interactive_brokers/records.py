@@ -26,7 +26,8 @@ SKIP_REASONS_BY_ASSET_CLASS = LabelClassifier(
 _SECURITY_PATTERN = re.compile(rf"([^()]{{1,30}}?) ?\((?:({ISIN_REGEX})|\d+)\)", re.IGNORECASE)
 _CURRENCY_PAIR_PATTERN = re.compile(r"(EUR|USD|GBP|CHF|CAD|AUD|NZD)\.[A-Z]{3}")
 _OPTION_PATTERN = re.compile(r".*(\d{6}[CP]\d{8}| \d\d[A-Z]{3}\d\d [\d.]+ [CP])")
-_INTEREST_PATTERN = re.compile(r"\binter[eé]s", re.IGNORECASE)
+# A Flex query abbreviates the word: WITHHOLDING @ 20% ON CREDIT INT FOR JAN-2025.
+_INTEREST_PATTERN = re.compile(r"\bint(\b|er[eé]s)", re.IGNORECASE)
 _TAX_COUNTRY_PATTERN = re.compile(r"- ([A-Z]{2}) (?:tax|impuestos?)\b", re.IGNORECASE)
 _CAPITAL_RETURN_PATTERN = re.compile(
     r"return of capital|(devoluci.n|retorno) de capital", re.IGNORECASE
@@ -69,15 +70,16 @@ def add_cash_record(
         and _INTEREST_PATTERN.search(description)
     ):
         kind = CashKind.INTEREST_WITHHOLDING
-    tax_origin = _find_tax_origin(kind, description)
+    tax_origin = _find_tax_origin(row.asset, description)
     cash_rows.add_row(row, kind, record.read_decimal("amount"), currency, tax_origin)
 
 
-def _find_tax_origin(kind: CashKind | SkipReason | None, description: str) -> TaxOrigin | None:
+def _find_tax_origin(asset: AssetReference | None, description: str) -> TaxOrigin:
     """The broker is no Spanish withholding agent, so only an issuer can withhold Spanish tax."""
-    if match := _TAX_COUNTRY_PATTERN.search(description):
-        return TaxOrigin.SPANISH if match[1].upper() == "ES" else TaxOrigin.FOREIGN
-    return TaxOrigin.FOREIGN if kind is CashKind.INTEREST_WITHHOLDING else None
+    match = _TAX_COUNTRY_PATTERN.search(description)
+    isin_country = asset.isin[:2] if asset and asset.isin else None
+    country = match[1].upper() if match else isin_country
+    return TaxOrigin.SPANISH if country == "ES" else TaxOrigin.FOREIGN
 
 
 def set_side(

@@ -27,6 +27,7 @@ LAYOUT = TableLayout(
     },
     optional={"rate": "FX Rate"},
     numeric_keys=("quantity", "price", "amount", "rate"),
+    is_utc=True,
 )
 
 _CASH_KINDS = LabelClassifier[CashKind | SkipReason](

@@ -1,4 +1,7 @@
-"""The transaction export. The cash moved by a row is amount + fee + tax."""
+"""The transaction export. The cash moved by a row is amount + fee + tax.
+
+The file does not name the account's branch, and only the Spanish one withholds Spanish tax.
+"""
 
 from decimal import Decimal
 
@@ -10,7 +13,12 @@ from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
 from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
+from plusvalo.statements.rules.amounts import (
+    check_gross_amount,
+    remove_sign,
+    set_figures,
+    sum_amounts,
+)
 from plusvalo.statements.rules.cancellations import apply_cancellations
 from plusvalo.statements.rules.cash import CashKind, CashRows
 from plusvalo.statements.rules.corporate_actions import (
@@ -20,13 +28,14 @@ from plusvalo.statements.rules.corporate_actions import (
     set_delivery,
 )
 from plusvalo.statements.rules.rights import is_subscription_right
-from plusvalo.statements.rules.withholding import set_withholding
+from plusvalo.statements.rules.withholding import infer_interest_tax_origin, set_withholding
 
 _COLUMNS = "date category type asset_class name symbol shares price amount fee tax currency"
 LAYOUT = TableLayout(
     required={name: name for name in _COLUMNS.split()},
     optional={"datetime": "datetime", "id": "transaction_id"},
     numeric_keys=("shares", "price", "amount", "fee", "tax"),
+    is_utc=True,
 )
 
 _SKIP_REASON_BY_ASSET_CLASS = {"bond": SkipReason.BOND, "derivative": SkipReason.DERIVATIVE}
@@ -47,12 +56,11 @@ def parse_transactions(table: Table) -> list[StatementRow]:
     cash_rows = CashRows()
     legs: list[Leg] = []
     cancellations: list[StatementRow] = []
-    tax_rows: list[StatementRow] = []
     for record in table.records:
         _read_identity(record)
         category = record.get_label("category")
         if record.get_label("type") in ("buy", "sell"):
-            tax_rows += _read_trade(record)
+            _read_trade(record)
         elif category in ("corporate action", "delivery"):
             _read_unit_movement(record, legs, cancellations)
         else:
@@ -60,6 +68,7 @@ def parse_transactions(table: Table) -> list[StatementRow]:
     rows = [record.row for record in table.records]
     apply_cancellations(rows, cancellations)
     _move_subscription_fees(rows)
+    tax_rows = _read_sale_taxes(table.records)
     return cash_rows.merge_rows(rows) + tax_rows + pair_corporate_actions(legs)
 
 
@@ -73,8 +82,7 @@ def _read_identity(record: Record) -> None:
     row.skip_reason = _SKIP_REASON_BY_ASSET_CLASS.get(asset_class)
 
 
-def _read_trade(record: Record) -> list[StatementRow]:
-    """Fill the row of a trade, and return the row of a `tax` that is no part of it."""
+def _read_trade(record: Record) -> None:
     row = record.row
     row.type = "buy" if record.get_label("type") == "buy" else "sell"
     set_figures(
@@ -85,18 +93,33 @@ def _read_trade(record: Record) -> list[StatementRow]:
         currency=record.read_currency("currency"),
     )
     check_gross_amount(row)
-    fee, tax = abs(record.read_decimal("fee") or ZERO), record.read_decimal("tax") or ZERO
-    if row.type == "buy":
-        # On a purchase, `tax` is the financial transaction tax, which is part of the cost.
-        row.fees = (fee + abs(tax)) or None
-        return []
-    row.fees = fee or None
-    # Spain withholds tax on no sale but those of funds and of subscription rights.
-    is_fund = record.get_label("asset_class") == "fund"
-    if tax < 0 and (is_fund or (row.asset and is_subscription_right(row.asset))):
-        row.spanish_withholding = -tax
-        return []
-    return [_build_tax_row(row, abs(tax))] if tax and not row.skip_reason else []
+    # On a purchase, `tax` is the financial transaction tax, which is part of the cost.
+    fee_keys = ("fee", "tax") if row.type == "buy" else ("fee",)
+    row.fees = sum_amounts(*(remove_sign(record.read_decimal(key)) for key in fee_keys)) or None
+
+
+def _read_sale_taxes(records: list[Record]) -> list[StatementRow]:
+    """Set the Spanish withholding of the sales, and return an error row for each other `tax`."""
+    is_foreign_branch = any(
+        record.row.type == "interest" and record.row.foreign_withholding for record in records
+    )
+    tax_rows: list[StatementRow] = []
+    for record in records:
+        row = record.row
+        if row.type != "sell" or row.skip_reason or not (tax := record.read_decimal("tax")):
+            continue
+        if tax < 0 and not is_foreign_branch and _is_subject_to_withholding(record):
+            row.spanish_withholding = -tax
+        else:
+            tax_rows.append(_build_tax_row(row, abs(tax)))
+    return tax_rows
+
+
+def _is_subject_to_withholding(sale: Record) -> bool:
+    """Spain withholds tax on sales of funds and subscription rights, not of shares or ETFs."""
+    if sale.get_label("asset_class") == "fund":
+        return "etf" not in sale.get_label("name").split()
+    return sale.row.asset is not None and is_subscription_right(sale.row.asset)
 
 
 def _build_tax_row(sale: StatementRow, amount: Decimal) -> StatementRow:
@@ -110,7 +133,7 @@ def _build_tax_row(sale: StatementRow, amount: Decimal) -> StatementRow:
         amount=amount,
         currency=sale.currency,
     )
-    row.set_error(RowErrorCode.UNKNOWN_TYPE, value="tax")
+    row.set_error(RowErrorCode.UNMATCHED_WITHHOLDING)
     return row
 
 
@@ -146,7 +169,7 @@ def _read_cash_movement(record: Record, cash_rows: CashRows) -> None:
         cash_rows.add_row(row, kind, amount, currency)
         cash_rows.add_fee(row, fee)
         if tax and tax * (amount or ZERO) < 0:
-            set_withholding(row, abs(tax))
+            set_withholding(row, abs(tax), infer_interest_tax_origin(row, abs(tax)))
         elif tax:
             row.skip_reason = None
             row.set_error(RowErrorCode.UNMATCHED_WITHHOLDING)
