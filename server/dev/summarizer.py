@@ -42,10 +42,10 @@ _PARAGRAPHS = [
             "This year you have received {dividends} in gross dividends.",
         ),
         (
-            "Si se repiten los últimos pagos, cobrarías {forecast_dividends} en dividendos en los "
-            "próximos doce meses.",
+            "Si se repiten los últimos pagos, cobrarías {forecast_dividends} en dividendos "
+            "brutos en los próximos doce meses.",
             "If recent payments repeat, the next twelve months would bring {forecast_dividends} "
-            "in dividends.",
+            "in gross dividends.",
         ),
         (
             "Tus ventas del año dejan un resultado fiscal de {realised_gain}.",

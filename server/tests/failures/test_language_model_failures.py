@@ -3,7 +3,7 @@ from dataclasses import replace
 
 import pytest
 
-from plusvalo.features.imports.parser_pool import PARSER_PROCESS_COUNT
+from plusvalo.features.imports.parsing.parser_pool import PARSER_PROCESS_COUNT
 from plusvalo.providers.language_model import ChatCompletionsModel, LanguageModelSettings
 from plusvalo.providers.statement_extractor import LanguageModelExtractor
 from plusvalo.providers.summarizer import LanguageModelSummarizer
