@@ -10,6 +10,25 @@ def test_loss_sale_opens_a_window_for_a_free_user(free_investor):
     assert (notice["lossEur"], notice["blockUntil"]) == ("200.00", "2027-02-10")
 
 
+def test_notice_names_the_asset_and_the_portfolio_of_the_sale(free_investor):
+    free_investor.create_trade("sell", "2026-12-10", "10", "80")
+
+    [notice] = free_investor.evaluate_feed()
+
+    assert notice["subjectName"] == "Example SA"
+    assert notice["portfolioId"] == free_investor.portfolio_id
+
+
+def test_breach_of_a_one_year_window_is_announced_a_month_after_its_end(free_investor):
+    asset_id = free_investor.user.create_asset(name="Unlisted SA", hasOneYearWindow=True)
+    free_investor.create_trade("buy", "2024-01-05", "10", "100", asset_id)
+    free_investor.create_trade("sell", "2025-11-14", "10", "80", asset_id)
+
+    free_investor.create_trade("buy", "2026-11-13", "10", "80", asset_id)
+
+    assert free_investor.evaluate_kinds() == ["window_breached"]
+
+
 def test_sale_at_a_gain_has_no_notice(free_investor):
     free_investor.create_trade("sell", "2026-12-10", "10", "120")
 

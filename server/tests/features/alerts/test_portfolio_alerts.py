@@ -55,6 +55,44 @@ def test_weekend_close_of_a_coin_does_not_repeat_fridays_drop(investor):
     assert investor.evaluate_kinds() == ["portfolio_drop"]
 
 
+def test_later_close_of_one_holding_does_not_turn_a_flat_session_into_a_drop(investor):
+    other_id = investor.create_listed_asset("test:OTHER", name="Other SA")
+    investor.create_trade("buy", "2026-01-05", "10", "100", other_id)
+    create_drop_rule(investor)
+    investor.store_closes("100", "85")
+
+    investor.advance_days(1)
+    investor.store_closes("100", "115", "115", source_id="test:OTHER")
+
+    assert investor.evaluate_kinds() == []
+
+
+def test_late_close_of_a_fund_adds_to_the_drop_of_its_session(investor):
+    fund_id = investor.create_listed_asset("test:FUND", type="fund", name="Fund")
+    investor.create_trade("buy", "2026-01-05", "10", "100", fund_id)
+    create_drop_rule(investor)
+    investor.store_closes("100", "94", source_id="test:FUND")
+
+    investor.advance_days(1)
+    investor.store_closes("100", "94", "94")
+
+    assert [alert["lossEur"] for alert in investor.evaluate_feed()] == ["120.00"]
+
+
+def test_later_withdrawal_does_not_turn_a_small_move_into_a_drop(investor):
+    investor.create_transaction(
+        type="deposit", tradeDate="2026-01-02", amount="5000", currency="EUR"
+    )
+    create_drop_rule(investor)
+    # The loss of 100 is 2% of 5,000.
+    investor.store_closes("100", "90")
+
+    investor.advance_days(1)
+    investor.create_transaction(type="withdrawal", amount="4000", currency="EUR")
+
+    assert investor.evaluate_kinds() == []
+
+
 def test_withdrawal_is_no_drop(investor):
     investor.create_transaction(
         type="deposit", tradeDate="2026-01-02", amount="5000", currency="EUR"

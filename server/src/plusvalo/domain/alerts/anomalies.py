@@ -1,6 +1,8 @@
 """Unusual daily moves and missing closes in a source's prices."""
 
+from collections.abc import Collection
 from datetime import date, timedelta
+from uuid import UUID
 
 import numpy as np
 
@@ -10,6 +12,7 @@ from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.holdings import CORPORATE_ACTION_TOLERANCE
 from plusvalo.domain.performance.arrays import FloatArray, IntArray, round_rate
 from plusvalo.domain.performance.prices import MAX_PRICE_AGE_DAYS, CloseSeries, PriceHistory
+from plusvalo.domain.performance.tracker import Tracker
 
 # A fund publishes its close days late, and a weekend may lie in between.
 MAX_SESSION_AGE = timedelta(days=5)
@@ -23,6 +26,24 @@ _MAX_MISSING_TRADING_DAYS = 3
 # A listing without a close for longer than this has ended, which is no longer news.
 _MAX_REPORTED_GAP = timedelta(days=30)
 _SPLIT_RATIO_TOLERANCE = 0.04
+
+
+def list_anomalies(tracker: Tracker, followed_ids: Collection[UUID]) -> list[Alert]:
+    """Return the anomalies of the held and followed assets that have a price source."""
+    held_ids = tracker.list_held_asset_ids()
+    alerts: list[Alert | None] = []
+    for asset_id, closes in tracker.market_prices.closes.items():
+        if asset_id in held_ids or asset_id in followed_ids:
+            asset = tracker.ledger.assets[asset_id]
+            prices = tracker.get_price_history(asset_id)
+            alerts.append(find_missing_price(asset, closes, tracker.today))
+            alerts += list_unusual_moves(asset, closes, prices, tracker.today)
+    # Only a holder has a split to record.
+    return [
+        alert
+        for alert in alerts
+        if alert and (alert.kind != AlertKind.POSSIBLE_SPLIT or alert.asset_id in held_ids)
+    ]
 
 
 def is_split_like(asset: Asset, change_rate: float) -> bool:

@@ -5,11 +5,16 @@ importing years of history produces a few.
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
 from datetime import date, timedelta
 from decimal import Decimal
 
 from plusvalo.domain.alerts.values import Alert, AlertFigures, AlertKind
+from plusvalo.domain.ledger import Ledger, select_related_transactions
+from plusvalo.domain.portfolios import PortfolioKind
+from plusvalo.domain.tax.currencies import RateResolver
+from plusvalo.domain.tax.engine import replay_scope
 from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.windows import (
     WashWindow,
@@ -22,6 +27,26 @@ _ONE_DAY = timedelta(days=1)
 # A monthly statement can reveal a repurchase after its window has ended.
 _MAX_BREACH_NOTICE_DELAY = timedelta(days=31)
 _MAX_CLEARED_NOTICE_DELAY = timedelta(days=3)
+# The longest window is one year.
+_MAX_SALE_AGE = timedelta(days=366) + _MAX_BREACH_NOTICE_DELAY
+
+
+def iterate_sales_by_scope(ledger: Ledger, rates: RateResolver) -> Iterator[Sequence[Sale]]:
+    """Yield each scope's sales, replaying only the assets sold recently enough to have a notice.
+
+    A simulated portfolio outside the tax has no notices.
+    """
+    first_date = rates.today - _MAX_SALE_AGE
+    sold_asset_ids = {
+        details.asset_id
+        for transaction in ledger.transactions
+        if (details := transaction.details).type == "sell" and details.trade_date >= first_date
+    }
+    transactions = select_related_transactions(ledger.transactions, sold_asset_ids)
+    ledger = replace(ledger, transactions=transactions)
+    for scope_id in ledger.list_scope_ids():
+        if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED:
+            yield replay_scope(ledger.build_scope(scope_id), ledger.assets, rates).sales
 
 
 def list_loss_sale_notices(sales: Sequence[Sale], today: date) -> list[Alert]:
@@ -96,4 +121,10 @@ def _build_window_notice(kind: AlertKind, window: WashWindow, loss_eur: Decimal)
 def _build_notice(kind: AlertKind, sale: Sale, figures: AlertFigures) -> Alert:
     # The dates are part of the key, so that a corrected sale or window length is announced.
     key = f"{sale.transaction.id}:{figures.event_date}:{figures.block_until}"
-    return Alert(kind=kind, deduplication_key=key, figures=figures, asset_id=sale.asset_id)
+    return Alert(
+        kind=kind,
+        deduplication_key=key,
+        figures=figures,
+        asset_id=sale.asset_id,
+        portfolio_id=sale.transaction.portfolio_id,
+    )

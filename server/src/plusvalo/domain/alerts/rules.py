@@ -1,8 +1,7 @@
 """The rules that a user sets: a price level, or a portfolio's drop in one session."""
 
-from collections import defaultdict
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from enum import StrEnum
 from typing import NamedTuple
@@ -13,7 +12,6 @@ from plusvalo.domain.alerts.values import Alert, AlertFigures, AlertKind
 from plusvalo.domain.performance.arrays import calculate_ratio, round_price
 from plusvalo.domain.performance.prices import PriceOrigin
 from plusvalo.domain.performance.tracker import Tracker
-from plusvalo.domain.performance.valuation import Valuation
 from plusvalo.domain.values import ZERO
 
 
@@ -102,36 +100,36 @@ def _evaluate_price_rule(rule: Rule, asset_id: UUID, tracker: Tracker) -> RuleRe
 
 
 def _evaluate_drop_rule(rule: Rule, tracker: Tracker) -> RuleResult:
-    valuation = tracker.get_valuation(rule.portfolio_id)
-    previous_value_eur = (valuation.value_eur or ZERO) - valuation.day_change_eur
+    """Test each holding's latest session, since a fund's close can arrive days after a share's."""
+    holdings = tracker.get_valuation(rule.portfolio_id).holdings
+    price_dates = {holding.quote.price.price_date for holding in holdings if holding.quote}
     first_date = max(rule.start_date, tracker.today - MAX_SESSION_AGE)
     alerts = []
-    for session_date, change_eur in sorted(_sum_changes_by_session(valuation).items()):
-        change_rate = calculate_ratio(change_eur, previous_value_eur)
-        if session_date < first_date or change_rate is None or change_rate > -rule.threshold:
-            continue
-        rule = replace(rule, last_fired_date=session_date)
-        alerts.append(
-            Alert(
-                kind=AlertKind.PORTFOLIO_DROP,
-                deduplication_key=f"{rule.id}:{session_date}",
-                portfolio_id=rule.portfolio_id,
-                figures=AlertFigures(
-                    event_date=session_date, change_rate=change_rate, loss_eur=-change_eur
-                ),
+    for session_date in sorted(day for day in price_dates if day >= first_date):
+        if figures := _find_drop(rule, tracker, session_date):
+            rule = replace(rule, last_fired_date=session_date)
+            alerts.append(
+                Alert(
+                    kind=AlertKind.PORTFOLIO_DROP,
+                    deduplication_key=f"{rule.id}:{session_date}",
+                    portfolio_id=rule.portfolio_id,
+                    figures=figures,
+                )
             )
-        )
     return RuleResult(rule, alerts)
 
 
-def _sum_changes_by_session(valuation: Valuation) -> dict[date, Decimal]:
-    """Add up the holdings' latest moves by date, except those that look like a split.
-
-    The dates are kept apart because a coin's Saturday close would repeat a share's Friday drop.
-    """
-    changes: defaultdict[date, Decimal] = defaultdict(Decimal)
-    for holding in valuation.holdings:
-        quote = holding.quote
-        if quote and not is_split_like(holding.asset, float(quote.day_change_rate or 0)):
-            changes[quote.price.price_date] += holding.day_change_eur or ZERO
-    return changes
+def _find_drop(rule: Rule, tracker: Tracker, session_date: date) -> AlertFigures | None:
+    """Compare the session's moves, except those like a split, with the value before it."""
+    change_eur = ZERO
+    for asset, change in tracker.iterate_session_changes(rule.portfolio_id, session_date):
+        if not is_split_like(asset, float(change.move.change_rate or 0)):
+            change_eur += change.amount_eur
+    if change_eur >= 0:
+        return None
+    previous_date = session_date - timedelta(days=1)
+    previous_value_eur = tracker.calculate_closing_value(rule.portfolio_id, previous_date)
+    change_rate = calculate_ratio(change_eur, previous_value_eur)
+    if change_rate is None or change_rate > -rule.threshold:
+        return None
+    return AlertFigures(event_date=session_date, change_rate=change_rate, loss_eur=-change_eur)

@@ -3,6 +3,7 @@
 A day is a proleptic Gregorian ordinal (`date.toordinal`). A missing value is NaN.
 """
 
+import math
 from collections.abc import Mapping
 from datetime import date
 from decimal import Decimal
@@ -43,7 +44,7 @@ def fill_balances(balance_by_date: Mapping[date, Decimal], ordinals: IntArray) -
 
 def convert_to_decimal(value: float) -> Decimal:
     """Return the shortest Decimal that round-trips to `value`; infinity becomes the maximum."""
-    return Decimal(repr(float(value if np.isfinite(value) else np.nan_to_num(value))))
+    return Decimal(repr(float(value if math.isfinite(value) else np.nan_to_num(value))))
 
 
 def convert_to_cents(amount: float) -> Decimal:

@@ -88,10 +88,10 @@ class Position:
         self.cost = self.cost.scale_cost(1 - fraction)
         return removed_cost
 
-    def get_opening_quantity(self, day: date) -> Decimal:
-        """Return the quantity held before the transactions of `day`."""
+    def get_closing_quantity(self, day: date) -> Decimal:
+        """Return the quantity held at the end of `day`."""
         changes = reversed(self.quantity_history.items())
-        return next((quantity for change_date, quantity in changes if change_date < day), ZERO)
+        return next((quantity for change_date, quantity in changes if change_date <= day), ZERO)
 
 
 @dataclass(slots=True)

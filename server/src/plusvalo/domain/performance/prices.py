@@ -172,6 +172,8 @@ class PriceHistory:
         if observation is None:
             return None
         ordinal, price = observation
+        if not self._adjustments:
+            return price
         return replace(price, value=self.adjust_price(price.value, date.fromordinal(ordinal), day))
 
     def build_daily_prices(

@@ -5,8 +5,10 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from plusvalo.domain.performance.arrays import calculate_ratio, round_price
+from plusvalo.domain.performance.history import Position
 from plusvalo.domain.performance.prices import Price, PriceHistory, PriceOrigin
 from plusvalo.domain.performance.rates import ValuationRates
+from plusvalo.domain.values import ONE, round_to_cents
 
 
 @dataclass(frozen=True, slots=True)
@@ -25,8 +27,20 @@ class SessionMove:
     previous_close: Decimal
     change: Decimal
 
+    @property
+    def change_rate(self) -> Decimal | None:
+        return calculate_ratio(self.change, self.previous_close)
 
-def find_session_move(
+
+@dataclass(frozen=True, slots=True)
+class DayChange:
+    """`amount_eur` is `move` on the units held both before its session and today."""
+
+    move: SessionMove
+    amount_eur: Decimal
+
+
+def _find_session_move(
     prices: PriceHistory, currency: str, rates: ValuationRates, today: date
 ) -> SessionMove | None:
     """Return the latest move in `currency`, or None without two recent closes of a source."""
@@ -56,5 +70,20 @@ def find_quote(
         price = replace(price, value=value, currency=currency)
     if (rounded_value := round_price(price.value)) != price.value:
         price = replace(price, value=rounded_value)
-    move = find_session_move(prices, price.currency, rates, today)
-    return Quote(price, calculate_ratio(move.change, move.previous_close) if move else None)
+    move = _find_session_move(prices, price.currency, rates, today)
+    return Quote(price, move.change_rate if move else None)
+
+
+def find_day_change(
+    position: Position, prices: PriceHistory, rates: ValuationRates, today: date
+) -> DayChange | None:
+    move = _find_session_move(prices, "EUR", rates, today)
+    if move is None:
+        return None
+    previous_date = move.session_date - timedelta(days=1)
+    price_factor = prices.adjust_price(ONE, previous_date, today)
+    if price_factor == 0:
+        return None
+    opening_quantity = position.get_closing_quantity(previous_date) / price_factor
+    quantity = min(position.get_closing_quantity(today), opening_quantity)
+    return DayChange(move, round_to_cents(quantity * move.change))

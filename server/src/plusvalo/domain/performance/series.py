@@ -104,6 +104,14 @@ def build_daily_series(
     return DailySeries(start_date, values, np.cumsum(inflows - outflows), growth_factors)
 
 
+def calculate_closing_value(
+    history: PortfolioHistory, prices: Mapping[UUID, PriceHistory], rates: ValuationRates, day: date
+) -> Decimal:
+    """Return the portfolio's value in euros at the end of `day`."""
+    values, _ = _build_values(history, prices, rates, build_ordinals(day, day))
+    return convert_to_cents(values[0])
+
+
 def _build_values(
     history: PortfolioHistory,
     prices: Mapping[UUID, PriceHistory],

@@ -1,12 +1,14 @@
 """The entry point of this package: every performance figure of one user on one day."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from datetime import date
+from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
 
+from plusvalo.domain.assets import Asset
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import Ledger, select_related_transactions
 from plusvalo.domain.performance.charts import ChartRange, PriceChart, build_price_chart
@@ -19,10 +21,14 @@ from plusvalo.domain.performance.dividends import (
 )
 from plusvalo.domain.performance.history import MarketPrices, PortfolioHistory, ScopeHistory
 from plusvalo.domain.performance.prices import PriceHistory
-from plusvalo.domain.performance.quotes import Quote, find_quote
+from plusvalo.domain.performance.quotes import DayChange, Quote, find_day_change, find_quote
 from plusvalo.domain.performance.rates import ValuationRates
 from plusvalo.domain.performance.replay import replay_scope
-from plusvalo.domain.performance.series import DailySeries, build_daily_series
+from plusvalo.domain.performance.series import (
+    DailySeries,
+    build_daily_series,
+    calculate_closing_value,
+)
 from plusvalo.domain.performance.valuation import (
     Holding,
     Valuation,
@@ -31,6 +37,7 @@ from plusvalo.domain.performance.valuation import (
 )
 from plusvalo.domain.portfolios import PortfolioKind
 from plusvalo.domain.transactions import Trade
+from plusvalo.domain.values import ZERO
 
 
 class Tracker:
@@ -84,10 +91,33 @@ class Tracker:
             )
         return self._series[portfolio_id]
 
+    def calculate_closing_value(self, portfolio_id: UUID | None, day: date) -> Decimal:
+        """Return the value in euros at the end of `day`."""
+        value_eur = ZERO
+        for selected_id in self._select_portfolio_ids(portfolio_id):
+            history, prices = self._get_history(selected_id), self._get_scope(selected_id).prices
+            value_eur += calculate_closing_value(history, prices, self.rates, day)
+        return value_eur
+
+    def iterate_session_changes(
+        self, portfolio_id: UUID | None, session_date: date
+    ) -> Iterator[tuple[Asset, DayChange]]:
+        """Yield the change of each position whose asset has a close on `session_date`."""
+        for selected_id in self._select_portfolio_ids(portfolio_id):
+            prices = self._get_scope(selected_id).prices
+            for asset_id, position in self._get_history(selected_id).positions.items():
+                change = find_day_change(position, prices[asset_id], self.rates, session_date)
+                if change and change.move.session_date == session_date:
+                    yield self.ledger.assets[asset_id], change
+
     def list_held_asset_ids(self) -> set[UUID]:
         """Return the assets that any portfolio holds, simulated ones included."""
-        valuations = map(self.get_valuation, self.ledger.portfolios)
-        return {holding.asset.id for valuation in valuations for holding in valuation.holdings}
+        return {
+            asset_id
+            for history in map(self._get_history, self.ledger.portfolios)
+            for asset_id, position in history.positions.items()
+            if position.quantity > 0
+        }
 
     def get_price_history(self, asset_id: UUID, portfolio_id: UUID | None = None) -> PriceHistory:
         """Without `portfolio_id`, prefer a taxed portfolio's trades and a simulated one's last."""

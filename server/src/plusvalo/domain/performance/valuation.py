@@ -12,10 +12,10 @@ from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.performance.arrays import calculate_ratio, round_price
 from plusvalo.domain.performance.history import PortfolioHistory, Position
 from plusvalo.domain.performance.prices import PriceHistory
-from plusvalo.domain.performance.quotes import Quote, find_quote, find_session_move
+from plusvalo.domain.performance.quotes import Quote, find_day_change, find_quote
 from plusvalo.domain.performance.rates import ValuationRates
 from plusvalo.domain.performance.xirr import calculate_xirr
-from plusvalo.domain.values import ONE, ZERO, round_to_cents
+from plusvalo.domain.values import ZERO, round_to_cents
 
 AllocationType = AssetType | Literal["cash"]
 
@@ -117,6 +117,7 @@ def value_position(
     if price := prices.find_price(today):
         value = position.quantity * price.value
         value_eur = rates.convert_amount(value, price.currency, "EUR", today)
+    day_change = find_day_change(position, prices, rates, today)
     return Holding(
         portfolio_id=portfolio_id,
         asset=asset,
@@ -125,7 +126,7 @@ def value_position(
         cost=position.cost.amount,
         cost_eur=_round_optional(position.cost.amount_eur),
         value_eur=_round_optional(value_eur),
-        day_change_eur=_calculate_day_change(position, prices, rates, today),
+        day_change_eur=day_change.amount_eur if day_change else None,
     )
 
 
@@ -172,21 +173,6 @@ def value_portfolios(
         price_date=max((price.price_date for price in prices.values()), default=None),
         missing_rate_currencies=missing_rate_currencies,
     )
-
-
-def _calculate_day_change(
-    position: Position, prices: PriceHistory, rates: ValuationRates, today: date
-) -> Decimal | None:
-    """Return the latest session's change on the units held both before that session and now."""
-    move = find_session_move(prices, "EUR", rates, today)
-    if move is None:
-        return None
-    previous_date = date.fromordinal(move.session_date.toordinal() - 1)
-    price_factor = prices.adjust_price(ONE, previous_date, today)
-    if price_factor == 0:
-        return None
-    opening_quantity = position.get_opening_quantity(move.session_date) / price_factor
-    return round_to_cents(min(position.quantity, opening_quantity) * move.change)
 
 
 def _sum_cash(histories: Sequence[PortfolioHistory], today: date) -> Decimal | None:

@@ -1,7 +1,7 @@
 """Computes users' alerts. Nothing here writes or locks."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from typing import TypeVar
@@ -11,19 +11,20 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
-from plusvalo.domain.alerts.anomalies import find_missing_price, list_unusual_moves
-from plusvalo.domain.alerts.loss_sales import find_next_notice_date, list_loss_sale_notices
+from plusvalo.domain.alerts.anomalies import list_anomalies
+from plusvalo.domain.alerts.loss_sales import (
+    find_next_notice_date,
+    iterate_sales_by_scope,
+    list_loss_sale_notices,
+)
 from plusvalo.domain.alerts.rules import Rule, evaluate_rule
-from plusvalo.domain.alerts.values import Alert, AlertKind
+from plusvalo.domain.alerts.values import Alert
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.performance.history import MarketPrices
 from plusvalo.domain.performance.prices import CloseSeries, Price
 from plusvalo.domain.performance.tracker import Tracker
-from plusvalo.domain.portfolios import PortfolioKind
 from plusvalo.domain.tax.currencies import RateResolver
-from plusvalo.domain.tax.engine import replay_scope
-from plusvalo.domain.tax.results import Sale
 from plusvalo.features.alerts.due_users import DueUser
 from plusvalo.features.alerts.models import AlertRuleRecord
 from plusvalo.features.fx_rates.service import load_fx_rates
@@ -75,7 +76,7 @@ def evaluate_user(user: DueUser, ledger: Ledger, data: BatchData) -> Evaluation:
     evaluation, today = Evaluation(user), data.today
     if user.are_notices_due or not user.is_pro:
         due_dates = []
-        for sales in _iterate_real_sales(ledger, RateResolver(data.fx_rates, today)):
+        for sales in iterate_sales_by_scope(ledger, RateResolver(data.fx_rates, today)):
             evaluation.alerts += list_loss_sale_notices(sales, today)
             due_dates.append(find_next_notice_date(sales, today))
         evaluation.due_date = min(filter(None, due_dates), default=None)
@@ -87,7 +88,7 @@ def evaluate_user(user: DueUser, ledger: Ledger, data: BatchData) -> Evaluation:
         tracker = Tracker(ledger, market_prices, data.fx_rates, today)
         if user.is_anomaly_feed_active:
             followed_ids = data.followed_ids_by_user_id.get(user.id, ())
-            evaluation.alerts += _list_anomalies(tracker, followed_ids)
+            evaluation.alerts += list_anomalies(tracker, followed_ids)
         for rule in data.rules_by_user_id.get(user.id, ()):
             result = evaluate_rule(rule, tracker)
             evaluation.alerts += result.alerts
@@ -123,27 +124,3 @@ def _group_by_user(session: Session, query: Select[UUID, ValueT]) -> dict[UUID, 
     for user_id, value in session.execute(query):
         values[user_id].append(value)
     return values
-
-
-def _iterate_real_sales(ledger: Ledger, rates: RateResolver) -> Iterator[Sequence[Sale]]:
-    """Yield the sales of every scope, except simulated portfolios outside the tax."""
-    for scope_id in ledger.list_scope_ids():
-        if scope_id is None or ledger.portfolios[scope_id].kind != PortfolioKind.SIMULATED:
-            yield replay_scope(ledger.build_scope(scope_id), ledger.assets, rates).sales
-
-
-def _list_anomalies(tracker: Tracker, followed_ids: Collection[UUID]) -> list[Alert]:
-    held_ids = tracker.list_held_asset_ids()
-    alerts: list[Alert | None] = []
-    for asset_id, closes in tracker.market_prices.closes.items():
-        if asset_id in held_ids or asset_id in followed_ids:
-            asset = tracker.ledger.assets[asset_id]
-            prices = tracker.get_price_history(asset_id)
-            alerts.append(find_missing_price(asset, closes, tracker.today))
-            alerts += list_unusual_moves(asset, closes, prices, tracker.today)
-    # Only a holder has a split to record.
-    return [
-        alert
-        for alert in alerts
-        if alert and (alert.kind != AlertKind.POSSIBLE_SPLIT or alert.asset_id in held_ids)
-    ]
