@@ -110,3 +110,22 @@ def test_only_one_of_several_concurrent_sales_gets_the_last_units(
         futures = [executor.submit(user.post_transaction, portfolio_id, body) for _ in range(8)]
 
     assert sorted(future.result().status_code for future in futures) == [201] + [409] * 7
+
+
+def test_deletion_that_moves_another_assets_sale_before_its_purchase_is_refused(
+    user, portfolio_id, asset_id
+):
+    def create_trade(trade_type, traded_id, trade_date, **fields):
+        body = build_trade_body(trade_type, traded_id, trade_date, "1", "9", **fields)
+        return user.create_transaction(portfolio_id, body)
+
+    earlier_purchase_id = create_trade("buy", asset_id, "2025-01-02")
+    other_id = create_trade("buy", user.create_asset(), "2025-03-03", executionTime="15:00")
+    # Without a time, the sale follows the 15:00 trade and thus the 10:00 purchase.
+    create_trade("sell", asset_id, "2025-03-03")
+    create_trade("buy", asset_id, "2025-03-03", executionTime="10:00")
+    assert user.delete(f"/transactions/{earlier_purchase_id}").is_success
+
+    response = user.delete(f"/transactions/{other_id}")
+
+    assert get_refusal(response) == (409, "quantity_exceeds_holdings")

@@ -33,6 +33,21 @@ def test_cache_follows_an_edit_by_another_process(user, second_context, asset_id
     assert load_quantities(second_context, user) == [7]
 
 
+def test_cache_sorts_a_day_again_after_a_deletion(user, context, portfolio_id, asset_id):
+    def create_purchase(quantity, **fields):
+        body = build_trade_body("buy", asset_id, "2025-01-02", quantity, "9", **fields)
+        return user.create_transaction(portfolio_id, body)
+
+    afternoon_id = create_purchase("1", executionTime="15:00")
+    create_purchase("2")
+    create_purchase("3", executionTime="10:00")
+    assert load_quantities(context, user) == [3, 1, 2]
+
+    user.delete(f"/transactions/{afternoon_id}")
+
+    assert load_quantities(context, user) == [2, 3]
+
+
 def test_rolled_back_write_never_reaches_the_cache(user, context, second_context, purchase_id):
     with context.session_factory() as session:
         lock_ledger(session, context, user.id).write_transactions(deleted_ids=[UUID(purchase_id)])

@@ -1,8 +1,9 @@
 """Loads a user's ledger, decrypting only the transactions that the cache lacks."""
 
-from collections.abc import Collection, Iterator
-from itertools import groupby, starmap
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
+from itertools import groupby
 from operator import itemgetter
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -70,8 +71,9 @@ def iterate_ledgers(session: Session, user_ids: Collection[UUID]) -> Iterator[tu
     )
     with session.execute(query.execution_options(yield_per=_FETCH_ROW_COUNT)) as rows:
         for user_id, user_rows in groupby(rows, key=itemgetter(0)):
-            transactions = sort_transactions(Transaction(*row[1:]) for row in user_rows)
-            yield user_id, Ledger(portfolios.pop(user_id), assets[user_id], transactions)
+            user_portfolios = portfolios.pop(user_id)
+            transactions = _build_transactions((row[1:] for row in user_rows), user_portfolios)
+            yield user_id, Ledger(user_portfolios, assets[user_id], sort_transactions(transactions))
     for user_id, user_portfolios in portfolios.items():
         yield user_id, Ledger(user_portfolios, assets[user_id], transactions=[])
 
@@ -88,7 +90,7 @@ def _read_snapshot(
 ) -> LedgerSnapshot:
     portfolios = _read_portfolios(session, [user_id])[user_id]
     assets = _read_assets(session, [user_id])[user_id]
-    ledger = Ledger(portfolios, assets, _read_transactions(session, portfolios.keys(), cached))
+    ledger = Ledger(portfolios, assets, _read_transactions(session, portfolios, cached))
     previous = cached.group_results if cached else {}
     group_results = {key: previous[key] for key in ledger.list_scope_ids() if key in previous}
     return LedgerSnapshot(user_id, revision, ledger, group_results=group_results)
@@ -119,21 +121,34 @@ def _read_assets(session: Session, user_ids: Collection[UUID]) -> dict[UUID, dic
 
 
 def _read_transactions(
-    session: Session, portfolio_ids: Collection[UUID], cached: LedgerSnapshot | None
+    session: Session, portfolios: Mapping[UUID, Portfolio], cached: LedgerSnapshot | None
 ) -> list[Transaction]:
-    is_owned = TransactionRecord.portfolio_id.in_(portfolio_ids)
+    is_owned = TransactionRecord.portfolio_id.in_(portfolios.keys())
     is_changed = TransactionRecord.revision > (cached.revision if cached else 0)
-    changed_rows = session.execute(select(*_TRANSACTION_COLUMNS).where(is_owned, is_changed))
-    changed = list(starmap(Transaction, changed_rows))
+    query = select(*_TRANSACTION_COLUMNS).where(is_owned, is_changed)
+    with session.execute(query.execution_options(yield_per=_FETCH_ROW_COUNT)) as rows:
+        changed = _build_transactions(rows, portfolios)
+    if cached is None:
+        return sort_transactions(changed)
     changed_ids = {transaction.id for transaction in changed}
-    cached_transactions = cached.ledger.transactions if cached else []
-    unchanged = [item for item in cached_transactions if item.id not in changed_ids]
-    transactions = merge_transactions(unchanged, changed)
+    replaced = [item for item in cached.ledger.transactions if item.id in changed_ids]
+    transactions = merge_transactions(cached.ledger.transactions, changed, replaced)
     stored_count = session.scalar(select(func.count()).where(is_owned))
     if stored_count == len(transactions):
         return transactions
     stored_ids = set(session.scalars(select(TransactionRecord.id).where(is_owned)))
-    return [transaction for transaction in transactions if transaction.id in stored_ids]
+    deleted = [item for item in transactions if item.id not in stored_ids]
+    return merge_transactions(transactions, added=[], removed=deleted)
+
+
+def _build_transactions(
+    rows: Iterable[Sequence[Any]], portfolios: Mapping[UUID, Portfolio]
+) -> list[Transaction]:
+    """All rows of a portfolio share its id object, which saves memory and comparisons."""
+    return [
+        Transaction(transaction_id, portfolios[portfolio_id].id, *other_fields)
+        for transaction_id, portfolio_id, *other_fields in rows
+    ]
 
 
 def get_portfolio(ledger: Ledger, portfolio_id: UUID) -> Portfolio:

@@ -46,11 +46,8 @@ class LedgerWriter:
     def delete_portfolio(self, portfolio_id: UUID) -> None:
         portfolios = dict(self.ledger.portfolios)
         del portfolios[portfolio_id]
-        transactions = [
-            transaction
-            for transaction in self.ledger.transactions
-            if transaction.portfolio_id != portfolio_id
-        ]
+        removed = [item for item in self.ledger.transactions if item.portfolio_id == portfolio_id]
+        transactions = merge_transactions(self.ledger.transactions, added=[], removed=removed)
         self.ledger = Ledger(portfolios, self.ledger.assets, transactions)
         validate_ledger(self.ledger)
         self.session.execute(delete(PortfolioRecord).filter_by(id=portfolio_id))
@@ -84,11 +81,9 @@ class LedgerWriter:
         for transaction in saved:
             validate_details(self.ledger, transaction.details, self.today)
         changed_ids = {transaction.id for transaction in saved}.union(deleted_ids)
-        kept: list[Transaction] = []
-        removed: list[Transaction] = []
-        for transaction in self.ledger.transactions:
-            (removed if transaction.id in changed_ids else kept).append(transaction)
-        self.ledger = replace(self.ledger, transactions=merge_transactions(kept, saved))
+        removed = [item for item in self.ledger.transactions if item.id in changed_ids]
+        transactions = merge_transactions(self.ledger.transactions, saved, removed)
+        self.ledger = replace(self.ledger, transactions=transactions)
         self._validate_affected_assets([*saved, *removed])
         if removed:
             removed_ids = literal([transaction.id for transaction in removed], ARRAY(Uuid))
@@ -100,8 +95,11 @@ class LedgerWriter:
         copy_rows(self.session, TransactionRecord, rows)
 
     def _validate_affected_assets(self, changed: Sequence[Transaction]) -> None:
+        """A change can reorder its day, so every asset traded on that day is affected."""
+        dates = {item.details.trade_date for item in changed}
+        same_day = [item for item in self.ledger.transactions if item.details.trade_date in dates]
         asset_ids = {
-            asset_id for transaction in changed for asset_id in get_asset_ids(transaction.details)
+            asset_id for item in [*changed, *same_day] for asset_id in get_asset_ids(item.details)
         }
         related = select_related_transactions(self.ledger.transactions, asset_ids)
         validate_ledger(replace(self.ledger, transactions=related))
