@@ -1,7 +1,4 @@
-from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date
-from decimal import Decimal
 
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
@@ -9,6 +6,7 @@ from sqlalchemy.orm import Session
 from plusvalo.context import AppContext
 from plusvalo.core.events import EventTopic, publish_event
 from plusvalo.domain.fx_rates import FxRate, FxRateTable
+from plusvalo.features.fx_rates.fixings import read_fixings
 from plusvalo.features.fx_rates.models import FxRateRecord
 
 # The history has more values than a statement may have parameters, so they travel as arrays.
@@ -31,21 +29,8 @@ def get_rates_revision(session: Session) -> int:
 def load_fx_rates(session: Session, context: AppContext) -> FxRateTable:
     revision = get_rates_revision(session)
     return context.shared_cache.get_or_compute(
-        "fx_rates", lambda: _read_rate_table(session, revision), version=revision
+        "fx_rates", lambda: FxRateTable(read_fixings(session), revision), version=revision
     )
-
-
-def _read_rate_table(session: Session, revision: int) -> FxRateTable:
-    fixings: defaultdict[str, dict[date, Decimal]] = defaultdict(dict)
-    # One `date` object per day, instead of one per row, saves memory.
-    shared_dates: dict[date, date] = {}
-    rows = session.connection().execute(
-        select(FxRateRecord.currency, FxRateRecord.fixing_date, FxRateRecord.eur_rate),
-        execution_options={"yield_per": 10_000},
-    )
-    for currency, fixing_date, eur_rate in rows:
-        fixings[currency][shared_dates.setdefault(fixing_date, fixing_date)] = eur_rate
-    return FxRateTable(dict(fixings), revision)
 
 
 def store_fx_rates(session: Session, rates: Sequence[FxRate]) -> None:
