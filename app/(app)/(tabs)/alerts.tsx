@@ -1,26 +1,23 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { IconButton, PrivacyButton, ScreenFrame, SegmentedControl } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
 import { AlertFeed } from '@/components/alerts/AlertFeed';
 import { RuleList } from '@/components/alerts/RuleList';
+import { useOpenRuleForm } from '@/components/alerts/useOpenRuleForm';
 import { useTranslation } from '@/i18n';
 
 const SECTIONS = ['feed', 'rules'] as const;
 
 export default function AlertsScreen(): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
-  const { runProAction } = useProGate();
+  const openRuleForm = useOpenRuleForm();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('feed');
   const SectionList = section === 'feed' ? AlertFeed : RuleList;
   const title = t('common:tabs.alerts');
 
-  function openRuleForm(): void {
-    void runProAction('alerts', () => {
-      setSection('rules');
-      router.push('/alert-rules/form');
-    });
+  function startNewRule(): void {
+    setSection('rules');
+    openRuleForm();
   }
 
   return (
@@ -34,13 +31,13 @@ export default function AlertsScreen(): ReactElement {
             icon="plus"
             variant="primary"
             label={t('form.newTitle')}
-            onPress={openRuleForm}
+            onPress={startNewRule}
           />
         </>
       }
     >
       <SectionList
-        onCreateRule={openRuleForm}
+        onCreateRule={startNewRule}
         header={
           <SegmentedControl
             label={title}

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 
 import { useAlertRules } from '@/api/alerts';
 import { RuleForm } from '@/components/alerts/RuleForm';
+import type { RuleFormParams } from '@/components/alerts/useOpenRuleForm';
 import { PendingFormScreen } from '@/components/ledger/PendingFormScreen';
 import { useTranslation } from '@/i18n';
 
 export default function AlertRuleFormScreen(): ReactElement {
   const { t } = useTranslation('alerts');
-  const { alertId, assetId } = useLocalSearchParams<{ alertId?: string; assetId?: string }>();
-  return alertId ? (
-    <EditRuleScreen ruleId={alertId} />
+  const { ruleId, assetId } = useLocalSearchParams<RuleFormParams>();
+  return ruleId ? (
+    <EditRuleScreen ruleId={ruleId} />
   ) : (
     <RuleForm title={t('form.newTitle')} assetId={assetId} />
   );

@@ -29,8 +29,10 @@ export default function AssetScreen(): ReactElement {
 
   const { asset, positions } = overview;
   const position =
-    positions.find((candidate) => candidate.portfolioId === params.portfolioId) ?? positions[0];
-  const portfolioId = position?.portfolioId ?? params.portfolioId;
+    positions.find((candidate) => candidate.portfolioId === params.portfolioId) ??
+    positions.find((candidate) => candidate.portfolioKind === 'real') ??
+    positions[0];
+  const portfolioId = params.portfolioId ?? position?.portfolioId;
   return (
     <ScreenFrame
       title={asset.name}
@@ -53,7 +55,10 @@ export default function AssetScreen(): ReactElement {
             icon="calculator-variant-outline"
             label={t('asset.simulateSale')}
             onPress={() =>
-              router.push({ pathname: '/simulator', params: { assetId: asset.id, portfolioId } })
+              router.push({
+                pathname: '/simulator',
+                params: { assetId: asset.id, portfolioId: position.portfolioId },
+              })
             }
           />
         )

@@ -11,6 +11,7 @@ import { HoldingsView } from '@/components/tracker/portfolio/HoldingsView';
 import { PerformanceView } from '@/components/tracker/portfolio/PerformanceView';
 import { PortfolioMenuButton } from '@/components/tracker/portfolio/PortfolioMenuButton';
 import { ReadOnlyNotice } from '@/components/tracker/portfolio/ReadOnlyNotice';
+import { useExclusionLabel } from '@/components/tracker/useExclusionLabel';
 import { useTranslation } from '@/i18n';
 
 const TABS = ['holdings', 'performance', 'dividends', 'tax', 'transactions'] as const;
@@ -23,6 +24,7 @@ export default function PortfolioScreen(): ReactElement {
   const query = usePortfolio(params.id);
   const tab = TABS.find((name) => name === params.tab) ?? 'holdings';
   const portfolio = query.data;
+  const exclusionLabel = useExclusionLabel(portfolio);
 
   if (!portfolio) {
     return (
@@ -34,6 +36,7 @@ export default function PortfolioScreen(): ReactElement {
   return (
     <ScreenFrame
       title={portfolio.name}
+      subtitle={exclusionLabel}
       actions={
         <>
           <PrivacyButton />

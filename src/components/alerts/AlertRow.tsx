@@ -18,7 +18,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps): ReactElement {
   const { icon, tone } = ALERT_APPEARANCE[alert.kind];
   const priceOptions = { currency: alert.currency ?? undefined };
   const figures = {
-    date: formatDate(alert.eventDate, 'dayMonth'),
+    date: formatDate(alert.eventDate),
     price: formatPrice(alert.price, priceOptions),
     threshold: formatPrice(alert.threshold, priceOptions),
     change: formatPercent(alert.changeRate, { showSign: true }),
@@ -36,7 +36,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps): ReactElement {
               {alert.subjectName ?? t('allPortfolios')}
             </Text>
             <Text variant="caption">
-              {t(`kinds.${alert.kind}.title`)} · {formatDate(alert.createdAt, 'dayMonth')}
+              {t(`kinds.${alert.kind}.title`)} · {formatDate(alert.createdAt)}
             </Text>
           </Column>
           {!alert.isRead && <Pill label={t('feed.unread')} tone="accent" />}

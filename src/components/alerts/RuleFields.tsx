@@ -39,6 +39,8 @@ export function PriceRuleFields({ control }: RuleFieldsProps): ReactElement {
   const price = overview?.price;
   const currentPrice = price && price.origin !== 'trade' && !price.isStale ? price : undefined;
   const priceText = formatPrice(currentPrice?.value, { currency: currentPrice?.currency });
+  // The threshold is in the asset's currency, and its price source may quote in another.
+  const isInAssetCurrency = currentPrice && currentPrice.currency === overview?.asset.currency;
 
   return (
     <>
@@ -59,7 +61,7 @@ export function PriceRuleFields({ control }: RuleFieldsProps): ReactElement {
         />
       </FormSection>
       {overview && !currentPrice && <Notice kind="warning" message={t('form.noCurrentPrice')} />}
-      {currentPrice && isThresholdReached(kind, threshold, currentPrice.value) && (
+      {isInAssetCurrency && isThresholdReached(kind, threshold, currentPrice.value) && (
         <Notice message={t('form.alreadyReached')} />
       )}
     </>

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useSaveAlertRule } from '@/api/alerts';
 import type { AlertRuleResponse } from '@/api/generated';
 import { navigateBack, showToast, Text } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runProAction } from '@/components/account/proGate';
 import { FormScreen, FormSection, SegmentedField } from '@/components/form';
 import { useTranslation } from '@/i18n';
 import { usePushSetting } from '@/state/usePushSetting';
@@ -29,7 +29,6 @@ interface RuleFormProps {
 
 export function RuleForm({ title, original, assetId }: RuleFormProps): ReactElement {
   const { t } = useTranslation('alerts');
-  const { runProAction } = useProGate();
   const pushSetting = usePushSetting();
   const saveRule = useSaveAlertRule();
   const form = useForm({

@@ -8,7 +8,9 @@ interface AlertTarget {
 
 /** Returns the screen of a feed item or of a push message's data. */
 export function getAlertHref({ kind, assetId, portfolioId }: AlertTarget): Href {
-  if (kind?.startsWith('window_')) return '/loss-sales';
+  if (kind?.startsWith('window_')) {
+    return { pathname: '/loss-sales', params: { portfolioId: portfolioId ?? undefined } };
+  }
   if (assetId) return { pathname: '/asset/[id]', params: { id: assetId } };
   if (portfolioId) return { pathname: '/portfolios/[id]', params: { id: portfolioId } };
   return kind === 'portfolio_drop' ? '/' : '/alerts';

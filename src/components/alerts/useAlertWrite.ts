@@ -1,6 +1,6 @@
 import { useWriteGuard } from '@/api/useWriteGuard';
 import { useErrorToast } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runProAction } from '@/components/account/proGate';
 
 interface AlertWrite {
   runWrite: (action: () => Promise<unknown>) => void;
@@ -11,7 +11,6 @@ interface AlertWrite {
 /** Runs a write outside a form: refuses it offline and in the demo, and shows its failure. */
 export function useAlertWrite(): AlertWrite {
   const { checkCanWrite } = useWriteGuard();
-  const { runProAction } = useProGate();
   const showError = useErrorToast();
 
   function runWrite(action: () => Promise<unknown>): void {

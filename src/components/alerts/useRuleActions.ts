@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
-
 import { useDeleteAlertRule, useSetAlertRuleActive } from '@/api/alerts';
 import type { AlertRuleResponse } from '@/api/generated';
 import { confirmAction, showActionMenu, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { useAlertWrite } from './useAlertWrite';
+import { useOpenRuleForm } from './useOpenRuleForm';
 
 interface RuleActions {
   setRuleActive: (ruleId: string, isActive: boolean) => void;
@@ -15,12 +14,9 @@ interface RuleActions {
 export function useRuleActions(): RuleActions {
   const { t } = useTranslation(['alerts', 'ui']);
   const { runWrite, runProWrite } = useAlertWrite();
+  const openRuleForm = useOpenRuleForm();
   const activation = useSetAlertRuleActive();
   const deletion = useDeleteAlertRule();
-
-  function openRuleForm(alertId: string): void {
-    router.push({ pathname: '/alert-rules/form', params: { alertId } });
-  }
 
   async function confirmDeletion(ruleId: string): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -44,7 +40,7 @@ export function useRuleActions(): RuleActions {
           {
             icon: 'pencil-outline',
             label: t('ui:actions.edit'),
-            onPress: () => runProWrite(() => openRuleForm(id)),
+            onPress: () => openRuleForm({ ruleId: id }),
           },
           {
             icon: 'trash-can-outline',

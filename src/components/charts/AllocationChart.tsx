@@ -7,7 +7,7 @@ import { Amount, Percent } from '../Amount';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-export interface AllocationSlice {
+interface AllocationSlice {
   category: Category;
   label: string;
   valueEur: string;

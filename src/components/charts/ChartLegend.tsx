@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { tones, type Tone } from '@/theme';
+import { spacing, tones, type Tone } from '@/theme';
 
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -13,7 +14,7 @@ const symbolPaths = {
   down: 'M7 9.5l4-7H3Z',
 };
 
-export interface LegendItem {
+interface LegendItem {
   label: string;
   tone: Tone;
   symbol: keyof typeof symbolPaths;
@@ -21,7 +22,7 @@ export interface LegendItem {
 
 export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactElement {
   return (
-    <Row wrap>
+    <View style={styles.legend}>
       {items.map(({ label, tone, symbol }) => (
         <Row key={label} gap="xs">
           <Svg width={14} height={12}>
@@ -37,6 +38,10 @@ export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactE
           <Text variant="caption">{label}</Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+});

@@ -62,7 +62,8 @@ export function ChartScrubber({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // `role="slider"` gives no adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={itemCount - 1}

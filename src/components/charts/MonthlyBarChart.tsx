@@ -9,7 +9,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { ChartScrubber } from './ChartScrubber';
 
-export interface MonthlyBar {
+interface MonthlyBar {
   /** An ISO month or a date in it. */
   month: string;
   amountEur: string;

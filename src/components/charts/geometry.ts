@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 export interface Point {
   x: number;
   y: number;
@@ -11,6 +13,11 @@ export interface Range {
 /** Without a minimum span, a move of 0.1% would fill the chart's height. */
 const MIN_RELATIVE_SPAN = 0.04;
 const MAX_TICK_COUNT = 5;
+
+/** The horizontal coordinate of an ISO date. */
+export function getTimestamp(date: string): number {
+  return parseISO(date).getTime();
+}
 
 export function getValueRange(values: readonly number[]): Range {
   const min = Math.min(...values);

@@ -1,5 +1,6 @@
 export { AllocationChart } from './AllocationChart';
-export { ChartLegend, type LegendItem } from './ChartLegend';
+export { ChartLegend } from './ChartLegend';
+export { getTimestamp } from './geometry';
 export { LineChart } from './LineChart';
-export type { ChartMarker, LineChartData } from './lineChartLayout';
+export type { LineChartData } from './lineChartLayout';
 export { MonthlyBarChart } from './MonthlyBarChart';

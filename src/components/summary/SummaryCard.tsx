@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { SummaryResponse, SummarySegment } from '@/api/generated';
-import { Card, getChangeTone, Pill, Row, Text } from '@/components';
+import { Card, getChangeTone, getPercentTone, Pill, Row, Text } from '@/components';
 import { type Formatter, useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
+import type { TextTone } from '@/theme';
 
 export function SummaryCard({ summary }: { summary: SummaryResponse }): ReactElement {
   const { t } = useTranslation('alerts');
@@ -27,14 +28,16 @@ export function SummaryCard({ summary }: { summary: SummaryResponse }): ReactEle
 
 function Figure({ segment }: { segment: SummarySegment }): ReactElement {
   const formatter = useFormat();
-  const hasVisibleSign =
-    segment.type === 'percent_change' ||
-    (segment.type === 'amount_change' && !formatter.isPrivacyModeOn);
   return (
-    <Text variant="bodyStrong" tone={hasVisibleSign ? getChangeTone(segment.value) : 'primary'}>
+    <Text variant="bodyStrong" tone={getSegmentTone(segment)}>
       {formatSegment(segment, formatter)}
     </Text>
   );
+}
+
+function getSegmentTone({ type, value }: SummarySegment): TextTone {
+  if (type === 'amount_change') return getChangeTone(value);
+  return type === 'percent_change' ? getPercentTone(value) : 'primary';
 }
 
 function formatSegment({ type, value }: SummarySegment, formatter: Formatter): string {

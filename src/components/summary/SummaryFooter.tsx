@@ -4,7 +4,7 @@ import type { SummaryStateResponse } from '@/api/generated';
 import { useStartSummary } from '@/api/summaries';
 import { useWriteGuard } from '@/api/useWriteGuard';
 import { Button, Notice, Text, useErrorToast } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runLimitedAction } from '@/components/account/proGate';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -13,7 +13,6 @@ export function SummaryFooter({ state }: { state: SummaryStateResponse }): React
   const { formatDate } = useFormat();
   const showError = useErrorToast();
   const { offlineMessage, checkCanWrite } = useWriteGuard('ai');
-  const { runLimitedAction } = useProGate();
   const startSummary = useStartSummary();
 
   function getQuotaText(): string {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getChangeTone, Text } from '@/components';
+import { getChangeTone, getPercentTone, Text } from '@/components';
 import { useFormat } from '@/format';
 
 interface ChangeLineProps {
@@ -23,7 +23,7 @@ export function ChangeLine({ amountEur, rate, caption, align }: ChangeLineProps)
         </Text>
       )}
       {rate != null && (
-        <Text variant="bodyStrong" tone={getChangeTone(rate)}>
+        <Text variant="bodyStrong" tone={getPercentTone(rate)}>
           {amountEur === undefined ? `${percentage} ` : `(${percentage}) `}
         </Text>
       )}

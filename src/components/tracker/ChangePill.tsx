@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { getChangeTone, Pill } from '@/components';
+import { getPercentTone, Pill } from '@/components';
 import { useFormat } from '@/format';
 
-export function ChangePill({ rate }: { rate: string | null }): ReactElement | null {
+interface ChangePillProps {
+  rate: string | null;
+  /** The period or date that the change refers to. */
+  caption?: string;
+}
+
+export function ChangePill({ rate, caption }: ChangePillProps): ReactElement | null {
   const { formatPercent } = useFormat();
-  return rate === null ? null : (
-    <Pill label={formatPercent(rate, { showSign: true })} tone={getChangeTone(rate)} />
+  if (rate === null) return null;
+
+  const percentage = formatPercent(rate, { showSign: true });
+  return (
+    <Pill label={caption ? `${percentage} · ${caption}` : percentage} tone={getPercentTone(rate)} />
   );
 }

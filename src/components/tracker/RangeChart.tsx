@@ -1,5 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChartRange } from '@/api/generated';
@@ -11,16 +10,12 @@ const CHART_RANGES = ['1M', '6M', 'YTD', '1Y', 'ALL'] satisfies ChartRange[];
 
 export const DEFAULT_CHART_RANGE: ChartRange = '1Y';
 
-/** The horizontal coordinate of an ISO date. */
-export function getTimestamp(date: string): number {
-  return parseISO(date).getTime();
-}
-
 interface RangeChartProps<Data> {
   query: QueryResult<Data> & { isPlaceholderData: boolean };
   range: ChartRange;
   onRangeChange: (range: ChartRange) => void;
-  children: (data: Data) => ReactNode;
+  /** `dataRange` is the range that `data` covers, which differs from `range` while that loads. */
+  children: (data: Data, dataRange: ChartRange) => ReactNode;
 }
 
 /** A chart above its range control. The previous range stays, dimmed, while the next one loads. */
@@ -31,11 +26,14 @@ export function RangeChart<Data>({
   children,
 }: RangeChartProps<Data>): ReactElement {
   const { t } = useTranslation('tracker');
+  const [dataRange, setDataRange] = useState(range);
+  if (!query.isPlaceholderData && dataRange !== range) setDataRange(range);
+
   return (
     <>
       <Column aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.loading}>
         <QueryState query={query} isInline>
-          {(data) => <Fragment key={range}>{children(data)}</Fragment>}
+          {(data) => <Fragment key={dataRange}>{children(data, dataRange)}</Fragment>}
         </QueryState>
       </Column>
       <SegmentedControl

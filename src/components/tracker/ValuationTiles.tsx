@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import type { ValuationResponse } from '@/api/generated';
 import { Amount, Percent, showMessage, StatGrid, StatTile } from '@/components';
 import { useTranslation } from '@/i18n';
+import { useIsCompact } from '@/theme';
 
 /** XIRR and unrealised gain. Each tile explains its figure when pressed. */
 export function ValuationTiles({ valuation }: { valuation: ValuationResponse }): ReactElement {
   const { t } = useTranslation('tracker');
+  const figureVariant = useIsCompact() ? 'figureSmall' : 'figureMedium';
 
   function explainFigure(figure: 'xirr' | 'unrealisedGain'): void {
     void showMessage({ title: t(`figures.${figure}`), message: t(`explanations.${figure}`) });
@@ -20,7 +22,7 @@ export function ValuationTiles({ valuation }: { valuation: ValuationResponse }):
         label={t('figures.xirr')}
         onPress={() => explainFigure('xirr')}
       >
-        <Percent value={valuation.xirr} kind="change" variant="figureMedium" />
+        <Percent value={valuation.xirr} kind="change" variant={figureVariant} />
       </StatTile>
       <StatTile
         background="screen"
@@ -31,7 +33,7 @@ export function ValuationTiles({ valuation }: { valuation: ValuationResponse }):
         <Amount
           value={valuation.unrealisedGainEur}
           kind="change"
-          variant="figureMedium"
+          variant={figureVariant}
           hideCents
         />
       </StatTile>

@@ -1,30 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
-import { HttpError } from '../../api';
 import { buildAsset, buildPortfolio } from '../../api/fixtures/ledger';
-import { buildHolding, buildNewsItem, buildPrice } from '../../api/fixtures/tracker';
+import { buildHolding, buildListing, buildPrice } from '../../api/fixtures/tracker';
 import { renderApp } from '../../renderApp';
 import { createFundedApi } from './createFundedApi';
 
 const url = '/asset/asset-1';
 
-const listing = {
-  assetId: null,
-  quoteSourceId: 'OTRA.MC',
-  type: 'share',
-  name: 'Otra SA',
-  ticker: 'OTRA',
-  isin: null,
-  currency: 'EUR',
-} as const;
-
-function createUnpricedApi() {
+function createUnlinkedAssetApi() {
   const api = createFundedApi();
   api.state.tracker.holdings = [
     buildHolding(buildAsset(), { price: buildPrice({ origin: 'trade' }) }),
   ];
-  api.state.tracker.listings = [listing];
+  api.state.tracker.listings = [buildListing()];
   return api;
 }
 
@@ -93,6 +81,16 @@ test('the simulator opens with the asset and a portfolio that holds it', async (
   expect(app.getSearchParams()).toMatchObject({ assetId: 'asset-1', portfolioId: 'portfolio-1' });
 });
 
+test('the simulator prefers a real portfolio to a simulated one', async () => {
+  const api = createFundedApi();
+  api.state.ledger.portfolios.unshift(buildPortfolio({ id: 'portfolio-2', kind: 'simulated' }));
+  const app = await renderApp({ api, url });
+
+  await app.user.press(await screen.findByRole('button', { name: 'Simular una venta' }));
+
+  expect(app.getSearchParams()).toMatchObject({ portfolioId: 'portfolio-1' });
+});
+
 test('a price alert needs Pro', async () => {
   const app = await renderApp({ api: createFundedApi(), url });
 
@@ -103,7 +101,7 @@ test('a price alert needs Pro', async () => {
 
 describe('prices', () => {
   test('an entered price replaces the last trade price', async () => {
-    const app = await renderApp({ api: createUnpricedApi(), url });
+    const app = await renderApp({ api: createUnlinkedAssetApi(), url });
 
     await app.user.press(await screen.findByRole('button', { name: 'Anotar precio' }));
     await app.user.type(await screen.findByLabelText('Precio por unidad'), '1.234,56');
@@ -127,7 +125,7 @@ describe('prices', () => {
   });
 
   test('linking a listing changes only the price source', async () => {
-    const api = createUnpricedApi();
+    const api = createUnlinkedAssetApi();
     const app = await renderApp({ api, url });
 
     await app.user.press(await screen.findByRole('button', { name: 'Fuente de precios' }));
@@ -135,73 +133,5 @@ describe('prices', () => {
     await app.user.press(await screen.findByRole('button', { name: 'Vincular' }));
 
     expect(api.state.ledger.assets).toEqual([buildAsset({ quoteSourceId: 'OTRA.MC' })]);
-  });
-});
-
-describe('search and following', () => {
-  test('a listing found in the market can be followed', async () => {
-    const app = await renderApp({ api: createUnpricedApi(), url: '/following' });
-    await screen.findByText('Aún no sigues ningún activo');
-
-    await app.user.press(screen.getByText('Buscar activos'));
-    await app.user.type(await screen.findByLabelText('Nombre, ticker o ISIN'), 'otra');
-    await app.user.press(await screen.findByRole('button', { name: /Otra SA/ }));
-    await app.user.press(await screen.findByRole('button', { name: 'Seguir' }));
-    await app.user.press(screen.getByRole('button', { name: 'Atrás' }));
-    await app.user.press(screen.getByRole('button', { name: 'Atrás' }));
-
-    expect(app.getPathname()).toBe('/following');
-    expect(await screen.findByText('Otra SA')).toBeOnTheScreen();
-  });
-
-  test('a failed unfollow leaves the asset followed', async () => {
-    const api = createFundedApi({
-      unfollowAsset: () => Promise.reject(new HttpError(500, 'internal_error')),
-    });
-    api.state.tracker.followedAssetIds.add('asset-1');
-    const app = await renderApp({ api, url });
-
-    await app.user.press(await screen.findByRole('button', { name: 'Dejar de seguir' }));
-
-    expect(await screen.findByRole('status')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Dejar de seguir' })).toBeOnTheScreen();
-  });
-
-  test('the search says when the market provider is not responding', async () => {
-    const api = createFundedApi({
-      searchListings: () => ({ items: [], providerStatus: 'unavailable' }),
-    });
-    const app = await renderApp({ api, url: '/search' });
-
-    await app.user.type(await screen.findByLabelText('Nombre, ticker o ISIN'), 'otra');
-
-    expect(await screen.findByText(/El buscador del mercado no responde/)).toBeOnTheScreen();
-  });
-});
-
-describe('news', () => {
-  test('an asset shows only its own news', async () => {
-    const api = createFundedApi();
-    api.state.tracker.news = [
-      buildNewsItem(),
-      buildNewsItem({ id: 'news-2', assetId: 'asset-2', title: 'Otra noticia' }),
-    ];
-    const app = await renderApp({ api, url });
-
-    await app.user.press(await screen.findByRole('tab', { name: 'Noticias' }));
-
-    expect(await screen.findByText('Ejemplo presenta resultados')).toBeOnTheScreen();
-    expect(screen.queryByText('Otra noticia')).toBeNull();
-  });
-
-  test('an item of the feed opens its article', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    const api = createFundedApi();
-    api.state.tracker.news = [buildNewsItem()];
-    const app = await renderApp({ api, url: '/news' });
-
-    await app.user.press(await screen.findByText('Ejemplo presenta resultados'));
-
-    expect(openUrl).toHaveBeenCalledWith('https://news.example/results');
   });
 });

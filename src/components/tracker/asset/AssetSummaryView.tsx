@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { AssetOverviewResponse } from '@/api/generated';
-import { Button, ListGroup, ListRow, Notice, Pill, Row, ScreenScroll } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
-import { useFormat } from '@/format';
-import { useTranslation } from '@/i18n';
+import { ListGroup, ListRow, Pill, ScreenScroll } from '@/components';
+import { useIsPro } from '@/components/account/proGate';
 
+import { useAssetTaxScopes } from '../taxScope';
 import { useEntryActions } from '../useEntryActions';
 import { WashWindowCard } from '../WashWindowCard';
 import { PositionSection } from './PositionSection';
 import { PriceCard } from './PriceCard';
+import { PriceNotice } from './PriceNotice';
 import { useAssetActions } from './useAssetActions';
 
 interface AssetSummaryViewProps {
@@ -24,14 +24,17 @@ export function AssetSummaryView({
   header,
 }: AssetSummaryViewProps): ReactElement {
   const assetId = overview.asset.id;
-  const { isPro } = useProGate();
+  const isPro = useIsPro();
+  const taxScopes = useAssetTaxScopes(overview.positions, portfolioId);
   const { addTransaction } = useEntryActions(portfolioId, assetId);
   const { addPriceAlert } = useAssetActions(assetId);
   return (
     <ScreenScroll>
       {header}
-      <WashWindowCard assetId={assetId} portfolioId={portfolioId} />
-      <PriceNotice overview={overview} />
+      {taxScopes.map((scope) => (
+        <WashWindowCard key={scope.portfolioId ?? 'ownReturn'} assetId={assetId} scope={scope} />
+      ))}
+      <PriceNotice asset={overview.asset} price={overview.price} />
       <PriceCard overview={overview} />
       <PositionSection overview={overview} />
       <ListGroup>
@@ -39,34 +42,5 @@ export function AssetSummaryView({
         <ListRow {...addTransaction} />
       </ListGroup>
     </ScreenScroll>
-  );
-}
-
-/** Offers a manual price or a price source when the price is not a recent market close. */
-function PriceNotice({
-  overview: { asset, price },
-}: {
-  overview: AssetOverviewResponse;
-}): ReactElement | null {
-  const { t } = useTranslation('tracker');
-  const { formatDate } = useFormat();
-  const { enterPrice, linkPriceSource } = useAssetActions(asset.id);
-  if (price?.origin === 'source' && !price.isStale) return null;
-
-  return (
-    <Notice
-      kind={price === null || price.isStale ? 'warning' : 'info'}
-      icon="clock-outline"
-      title={
-        price ? t(`price.origins.${price.origin}`, { date: formatDate(price.date) }) : undefined
-      }
-      message={t(asset.quoteSourceId === null ? 'price.noSourceMessage' : 'price.staleMessage')}
-    >
-      <Row wrap gap="sm">
-        {[enterPrice, linkPriceSource].map(({ label, onPress }) => (
-          <Button key={label} label={label} variant="secondary" size="small" onPress={onPress} />
-        ))}
-      </Row>
-    </Notice>
   );
 }

@@ -28,26 +28,30 @@ export function PositionSection({
   const { asset, total, positions } = overview;
   if (positions.length === 0) return null;
 
-  const counted = positions.filter(({ portfolioKind }) => portfolioKind !== 'simulated');
-  const simulated = positions.filter(({ portfolioKind }) => portfolioKind === 'simulated');
+  const totalledPositions = positions.filter(({ portfolioKind }) => portfolioKind !== 'simulated');
+  const simulatedPositions = positions.filter(({ portfolioKind }) => portfolioKind === 'simulated');
   return (
     <>
       <SectionTitle title={t('asset.position')} />
       {total && (
         <Card>
           <PositionFigures
-            label={counted.map(({ portfolioName }) => portfolioName).join(' + ')}
+            label={
+              totalledPositions.length === 1
+                ? totalledPositions[0]?.portfolioName
+                : t('home.totalValue')
+            }
             position={total}
             currency={asset.currency}
           />
-          {counted.length > 1 && (
+          {totalledPositions.length > 1 && (
             <>
               <Divider />
-              {counted.map(({ portfolioId, portfolioName, quantity, valueEur }) => (
+              {totalledPositions.map(({ portfolioId, portfolioName, quantity, valueEur }) => (
                 <LabelValue
                   key={portfolioId}
                   label={portfolioName}
-                  hint={`${t('figures.quantity')}: ${formatQuantity(quantity)}`}
+                  hint={t('holdings.quantity', { quantity: formatQuantity(quantity) })}
                 >
                   <Amount value={valueEur} variant="bodyMedium" />
                 </LabelValue>
@@ -56,7 +60,7 @@ export function PositionSection({
           )}
         </Card>
       )}
-      {simulated.map((position) => (
+      {simulatedPositions.map((position) => (
         <Card key={position.portfolioId}>
           <PositionFigures
             label={t('asset.simulatedPosition', { name: position.portfolioName })}
@@ -70,7 +74,7 @@ export function PositionSection({
 }
 
 interface PositionFiguresProps {
-  label: string;
+  label: string | undefined;
   position: PositionResponse;
   currency: string;
 }
@@ -80,9 +84,7 @@ function PositionFigures({ label, position, currency }: PositionFiguresProps): R
   return (
     <>
       <Column accessible gap="none">
-        <Text variant="label" numberOfLines={1}>
-          {label}
-        </Text>
+        <Text variant="label">{label}</Text>
         <Amount value={position.valueEur} variant="figureLarge" />
         {position.unrealisedGainEur !== null && (
           <ChangeLine

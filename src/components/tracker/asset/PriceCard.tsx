@@ -2,13 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { AssetOverviewResponse, PriceChartResponse } from '@/api/generated';
 import { usePrices } from '@/api/marketData';
-import { AssetMonogram, Card, Column, getChangeTone, Price, Row, Text } from '@/components';
-import { ChartLegend, LineChart, type LineChartData } from '@/components/charts';
+import { Card, Column, getPercentTone, Price, Row, Text } from '@/components';
+import { ChartLegend, getTimestamp, LineChart, type LineChartData } from '@/components/charts';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { ChangeLine } from '../ChangeLine';
-import { DEFAULT_CHART_RANGE, getTimestamp, RangeChart } from '../RangeChart';
+import { DEFAULT_CHART_RANGE, RangeChart } from '../RangeChart';
 import { useDayCaption } from '../useDayCaption';
 
 /** The screen's header may cut a longer name, so the card repeats it in full. */
@@ -23,7 +23,7 @@ function buildChartData({ points, trades, changeRate }: PriceChartResponse): Lin
   return {
     series: {
       points: points.map(({ date, close }) => ({ x: getTimestamp(date), y: Number(close) })),
-      tone: getChangeTone(changeRate),
+      tone: getPercentTone(changeRate),
     },
     markers: trades.map(({ date, type, unitPrice }) => ({
       x: getTimestamp(date),
@@ -49,22 +49,19 @@ export function PriceCard({ overview }: { overview: AssetOverviewResponse }): Re
   return (
     <Card>
       {asset.name.length > MAX_HEADER_NAME_LENGTH && <Text variant="label">{asset.name}</Text>}
-      <Row accessible>
-        <Column fill gap="none">
-          <Price value={shownPrice?.value} currency={shownPrice?.currency} variant="figureLarge" />
-          <ChangeLine
-            rate={point ? null : dayChangeRate}
-            caption={shownPrice ? dayCaption : t('price.missing')}
-          />
-        </Column>
-        <AssetMonogram name={asset.name} type={asset.type} />
-      </Row>
+      <Column accessible gap="none">
+        <Price value={shownPrice?.value} currency={shownPrice?.currency} variant="figureLarge" />
+        <ChangeLine
+          rate={point ? null : dayChangeRate}
+          caption={shownPrice ? dayCaption : t('price.missing')}
+        />
+      </Column>
       {price && (
         <RangeChart query={prices} range={range} onRangeChange={setRange}>
-          {(chart) => (
+          {(chart, dataRange) => (
             <PriceChart
               chart={chart}
-              rangeCaption={price.isStale ? null : t(`ranges.long.${range}`)}
+              rangeCaption={price.isStale ? null : t(`ranges.long.${dataRange}`)}
               selectedIndex={point ? selectedIndex : null}
               onSelect={setSelectedIndex}
             />

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
-import { useWriteGuard } from '@/api/useWriteGuard';
 import type { MenuAction } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { useOpenRuleForm } from '@/components/alerts/useOpenRuleForm';
 import { useTranslation } from '@/i18n';
 
 type AssetActions = Record<
@@ -12,18 +11,14 @@ type AssetActions = Record<
 
 export function useAssetActions(assetId: string): AssetActions {
   const { t } = useTranslation('tracker');
-  const { checkCanWrite } = useWriteGuard();
-  const { runProAction } = useProGate();
+  const openRuleForm = useOpenRuleForm();
   const params = { assetId };
 
   return {
     addPriceAlert: {
       icon: 'bell-plus-outline',
       ...t('menu.addPriceAlert', { returnObjects: true }),
-      onPress() {
-        if (checkCanWrite())
-          void runProAction('alerts', () => router.push({ pathname: '/alert-rules/form', params }));
-      },
+      onPress: () => openRuleForm(params),
     },
     enterPrice: {
       icon: 'tag-edit-outline',

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { PortfolioKind, PortfolioSummaryResponse } from '@/api/generated';
-import { Amount, Card, getChangeTone, IconBadge, Pill, PillRow, type IconName } from '@/components';
+import { Amount, Card, IconBadge, Pill, PillRow, type IconName } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
+import { ChangePill } from '../ChangePill';
 import { EntityRow } from '../EntityRow';
+import { OwnershipPill } from '../OwnershipPill';
 import { useDayCaption } from '../useDayCaption';
+import { useExclusionLabel } from '../useExclusionLabel';
 
 const iconsByKind: Record<PortfolioKind, IconName> = {
   real: 'briefcase-variant-outline',
@@ -23,16 +26,15 @@ export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): React
   const { t } = useTranslation('tracker');
   const { formatPercent } = useFormat();
   const dayCaption = useDayCaption(portfolio.priceDate);
-  const { dayChangeRate } = portfolio;
-  const isSimulated = portfolio.kind === 'simulated';
+  const { dayChangeRate, kind } = portfolio;
   return (
     <Card onPress={onPress}>
       <EntityRow
         leading={
           <IconBadge
-            name={iconsByKind[portfolio.kind]}
+            name={iconsByKind[kind]}
             size={44}
-            tone={isSimulated ? 'neutral' : 'accent'}
+            tone={kind === 'simulated' ? 'neutral' : 'accent'}
           />
         }
         title={portfolio.name}
@@ -48,18 +50,27 @@ export function PortfolioCard({ portfolio, onPress }: PortfolioCardProps): React
           tone="accent"
           label={t('home.xirrPill', { rate: formatPercent(portfolio.xirr, { showSign: true }) })}
         />
-        {dayChangeRate !== null && (
-          <Pill
-            tone={getChangeTone(dayChangeRate)}
-            label={`${formatPercent(dayChangeRate, { showSign: true })} · ${dayCaption}`}
-          />
-        )}
-        {isSimulated && <Pill label={t('home.simulatedPill')} />}
-        {!isSimulated && !portfolio.includeInTax && <Pill label={t('home.excludedFromTaxPill')} />}
-        {portfolio.isReadOnly && (
-          <Pill icon="lock-outline" tone="warning" label={t('portfolio.readOnlyTitle')} />
-        )}
+        <ChangePill rate={dayChangeRate} caption={dayCaption} />
+        <StatusPills portfolio={portfolio} />
       </PillRow>
     </Card>
+  );
+}
+
+function StatusPills({ portfolio }: { portfolio: PortfolioSummaryResponse }): ReactElement {
+  const { t } = useTranslation('tracker');
+  const exclusionLabel = useExclusionLabel(portfolio);
+  const { missingRateCurrencies, unvaluedHoldingCount, stalePriceCount } = portfolio;
+  const hasValuationNotice =
+    missingRateCurrencies.length + unvaluedHoldingCount + stalePriceCount > 0;
+  return (
+    <>
+      {exclusionLabel && <Pill label={exclusionLabel} />}
+      <OwnershipPill fraction={portfolio.ownershipFraction} />
+      {hasValuationNotice && <Pill tone="warning" label={t('home.checkPricesPill')} />}
+      {portfolio.isReadOnly && (
+        <Pill icon="lock-outline" tone="warning" label={t('portfolio.readOnlyTitle')} />
+      )}
+    </>
   );
 }

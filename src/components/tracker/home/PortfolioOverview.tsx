@@ -12,7 +12,7 @@ import { ValuationHero } from '../ValuationHero';
 import { ValuationNotice } from '../ValuationNotice';
 import { ValuationTiles } from '../ValuationTiles';
 import { WashWindowCard } from '../WashWindowCard';
-import { CurrentTaxCard } from './CurrentTaxCard';
+import { CurrentTaxSection } from './CurrentTaxSection';
 import { ExploreLinks } from './ExploreLinks';
 import { PortfolioCard } from './PortfolioCard';
 import { useNewPortfolio } from './useNewPortfolio';
@@ -56,7 +56,7 @@ export function PortfolioOverview({ items, totals }: PortfolioListResponse): Rea
           </Column>
         </>
       )}
-      {hasTransactions && <CurrentTaxCard />}
+      {hasTransactions && <CurrentTaxSection />}
       <ExploreLinks totalValueEur={totals.valueEur} hasTransactions={hasTransactions} />
     </>
   );

@@ -12,6 +12,7 @@ import {
   ScreenList,
   SectionTitle,
 } from '@/components';
+import { getSign } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { EntityRow } from '../EntityRow';
@@ -38,10 +39,15 @@ export function HoldingsView({ portfolio, header }: HoldingsViewProps): ReactEle
   return (
     <ScreenList
       data={sortedItems}
+      extraData={sortKey}
       // With asset ids as keys, the rows would keep their screen reader order after a sort.
       keyExtractor={(_holding, index) => String(index)}
       renderItem={({ item }) => (
-        <HoldingCard holding={item} onPress={() => openAsset(item.asset.id, portfolio.id)} />
+        <HoldingCard
+          holding={item}
+          change={sortKey === 'dayChangeRate' ? 'dayChange' : 'unrealisedGain'}
+          onPress={() => openAsset(item.asset.id, portfolio.id)}
+        />
       )}
       header={
         <>
@@ -60,7 +66,7 @@ export function HoldingsView({ portfolio, header }: HoldingsViewProps): ReactEle
         </>
       }
       empty={<NoHoldings portfolio={portfolio} />}
-      footer={portfolio.cashEur !== null && <CashCard cashEur={portfolio.cashEur} />}
+      footer={<CashCard cashEur={portfolio.cashEur} />}
     />
   );
 }
@@ -111,8 +117,9 @@ function NoHoldings({ portfolio }: { portfolio: PortfolioSummaryResponse }): Rea
   );
 }
 
-function CashCard({ cashEur }: { cashEur: string }): ReactElement {
+function CashCard({ cashEur }: { cashEur: string | null }): ReactElement | null {
   const { t } = useTranslation('tracker');
+  if (cashEur === null || getSign(cashEur) === 0) return null;
   return (
     <Card>
       <EntityRow
@@ -120,7 +127,7 @@ function CashCard({ cashEur }: { cashEur: string }): ReactElement {
         title={t('allocation.cash')}
         subtitle={t('holdings.cashHint')}
       >
-        <Amount value={cashEur} variant="figureSmall" hideCents />
+        <Amount value={cashEur} variant="figureSmall" />
       </EntityRow>
     </Card>
   );

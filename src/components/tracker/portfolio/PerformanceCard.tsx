@@ -18,7 +18,9 @@ export function PerformanceCard({ portfolioId }: { portfolioId: string }): React
   return (
     <Card>
       <RangeChart query={performance} range={range} onRangeChange={setRange}>
-        {(data) => <PerformanceChart performance={data} range={range} benchmark={benchmark} />}
+        {(data, dataRange) => (
+          <PerformanceChart performance={data} range={dataRange} benchmark={benchmark} />
+        )}
       </RangeChart>
       {benchmarks.length > 0 && (
         <Column gap="xxs">

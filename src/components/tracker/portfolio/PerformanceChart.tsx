@@ -1,13 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { BenchmarkResponse, ChartRange, PerformanceResponse } from '@/api/generated';
-import { Amount, Column, getChangeTone, Notice, Text } from '@/components';
-import { ChartLegend, LineChart, type LineChartData } from '@/components/charts';
+import { Amount, Column, getChangeTone, getPercentTone, Notice, Text } from '@/components';
+import { ChartLegend, getTimestamp, LineChart, type LineChartData } from '@/components/charts';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 import { ChangeLine } from '../ChangeLine';
-import { getTimestamp } from '../RangeChart';
 
 interface PerformanceChartProps {
   performance: PerformanceResponse;
@@ -25,7 +24,7 @@ function buildChartData({ performance, range, benchmark }: PerformanceChartProps
     return {
       series: {
         points: buildPoints(points.map((point) => point.returnRate)),
-        tone: getChangeTone(period?.returnRate),
+        tone: getPercentTone(period?.returnRate),
       },
       overlay: { points: buildPoints(benchmark.returnRates), tone: 'info' },
     };

@@ -5,6 +5,7 @@ import { useHoldings, usePeriods } from '@/api/performance';
 import {
   Amount,
   Card,
+  Divider,
   EmptyState,
   LabelValue,
   Percent,
@@ -12,6 +13,7 @@ import {
   ScreenList,
   ScreenScroll,
   SectionTitle,
+  Text,
 } from '@/components';
 import { AllocationChart } from '@/components/charts';
 import { useTranslation } from '@/i18n';
@@ -76,12 +78,19 @@ function LifetimeFigures({ portfolio }: { portfolio: PortfolioSummaryResponse })
         <LabelValue label={t('figures.netContributions')}>
           <Amount value={portfolio.netContributionsEur} />
         </LabelValue>
-        <LabelValue label={t('figures.totalGain')}>
+        <LabelValue label={t('figures.totalGain')} hint={t('explanations.totalGain')}>
           <Amount value={portfolio.totalGainEur} kind="change" />
         </LabelValue>
+        <LabelValue label={t('figures.portfolioValue')} isTotal>
+          <Amount value={portfolio.valueEur} />
+        </LabelValue>
+        <Divider />
         <LabelValue label={t('figures.xirr')}>
           <Percent value={portfolio.xirr} kind="change" />
         </LabelValue>
+        {portfolio.cashEur === null && (
+          <Text variant="caption">{t('explanations.impliedContributions')}</Text>
+        )}
       </Card>
     </>
   );

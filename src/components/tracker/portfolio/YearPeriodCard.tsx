@@ -58,27 +58,32 @@ export function YearPeriodCard({ period, ...expansionProps }: YearPeriodCardProp
 function MonthTable({ period }: { period: YearPeriodResponse }): ReactElement {
   const { t } = useTranslation('tracker');
   const { formatDate } = useFormat();
-  const cellProps = { variant: 'label', align: 'right', style: styles.figureCell } as const;
+  const amountCellProps = { variant: 'label', align: 'right', style: styles.amountCell } as const;
+  const returnCellProps = { ...amountCellProps, style: styles.returnCell };
   return (
     <>
       <Row gap="xs">
         <Text variant="caption" style={styles.monthCell}>
           {t('periods.month')}
         </Text>
-        {[t('periods.added'), t('periods.gain'), '%'].map((heading) => (
-          <Text key={heading} {...cellProps} variant="caption">
-            {heading}
-          </Text>
-        ))}
+        <Text {...amountCellProps} variant="caption">
+          {t('periods.added')}
+        </Text>
+        <Text {...amountCellProps} variant="caption">
+          {t('periods.gain')}
+        </Text>
+        <Text {...returnCellProps} variant="caption">
+          %
+        </Text>
       </Row>
       {period.months.map(({ month, netContributionsEur, gainEur, returnRate }) => (
         <Row key={month} accessible gap="xs">
           <Text variant="label" tone="primary" style={styles.monthCell}>
             {formatDate(new Date(period.year, month - 1), 'shortMonth')}
           </Text>
-          <Amount {...cellProps} value={netContributionsEur} hideCents />
-          <Amount {...cellProps} value={gainEur} kind="change" hideCents />
-          <Percent {...cellProps} value={returnRate} kind="change" />
+          <Amount {...amountCellProps} value={netContributionsEur} hideCents />
+          <Amount {...amountCellProps} value={gainEur} kind="change" hideCents />
+          <Percent {...returnCellProps} value={returnRate} kind="change" />
         </Row>
       ))}
     </>
@@ -86,6 +91,7 @@ function MonthTable({ period }: { period: YearPeriodResponse }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  monthCell: { flex: 1 },
-  figureCell: { flex: 2 },
+  monthCell: { flex: 3 },
+  amountCell: { flex: 6 },
+  returnCell: { flex: 5 },
 });

@@ -4,6 +4,7 @@ export const HOLDING_SORT_KEYS = [
   'valueEur',
   'unrealisedGainEur',
   'unrealisedGainRate',
+  'dayChangeRate',
   'name',
 ] as const;
 

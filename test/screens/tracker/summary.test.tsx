@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { SummaryStateResponse } from '@/api/generated';
 
-import { InMemoryApi } from '../api';
-import { buildSummary } from '../api/fixtures/alerts';
-import { completePurchase } from '../purchase';
-import { advanceTime, renderApp } from '../renderApp';
+import { InMemoryApi } from '../../api';
+import { buildSummary } from '../../api/fixtures/alerts';
+import { completePurchase } from '../../purchase';
+import { advanceTime, renderApp } from '../../renderApp';
 
 function renderSummary(state: Partial<SummaryStateResponse> = {}, isPrivacyModeOn = false) {
   const api = new InMemoryApi();

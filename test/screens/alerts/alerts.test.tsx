@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { HttpError, InMemoryApi } from '../api';
-import { buildAlert, buildAlertRule } from '../api/fixtures/alerts';
-import { buildAsset } from '../api/fixtures/ledger';
-import { completePurchase } from '../purchase';
-import { advanceTime, renderApp } from '../renderApp';
+import { HttpError, InMemoryApi } from '../../api';
+import { buildAlert, buildAlertRule } from '../../api/fixtures/alerts';
+import { buildAsset } from '../../api/fixtures/ledger';
+import { buildHolding, buildPrice } from '../../api/fixtures/tracker';
+import { completePurchase } from '../../purchase';
+import { advanceTime, renderApp } from '../../renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -51,6 +52,22 @@ describe('Alert feed', () => {
     expect(await screen.findByText(/hasta el 15.feb.+2027, incluido.+200,00/)).toBeVisible();
   });
 
+  it.each([
+    ['portfolio_drop', 'El valor bajó 200,00 € (−50 %) en la sesión del 15 dic 2026.'],
+    ['unusual_move', /^Varió un −50 % el 15 dic 2026/],
+    ['possible_split', /^El precio varió un −50 % el 15 dic 2026/],
+    ['missing_price', /^Su último precio es del 15 dic 2026/],
+    ['window_breached', /aplaza 200,00 € de la pérdida de tu venta del 15 dic 2026/],
+    ['window_cleared', /^Desde el 15 dic 2026 puedes recomprar/],
+  ] as const)('describes an alert of kind %s', async (kind, expected) => {
+    const api = createApi();
+    api.state.alerts.feed = [buildAlert({ kind, changeRate: '-0.5', lossEur: '200.00' })];
+
+    await renderApp({ api, url: '/alerts' });
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  });
+
   it('hides prices and losses in privacy mode', async () => {
     await renderApp({ api: createApi(), url: '/alerts', settings: { isPrivacyModeOn: true } });
 
@@ -65,6 +82,17 @@ describe('Alert feed', () => {
 
     expect(app.getPathname()).toBe('/asset/asset-1');
     expect(app.api.state.alerts.feed.map(({ isRead }) => isRead)).toEqual([true, false]);
+  });
+
+  it("opens the loss sales of the notice's portfolio", async () => {
+    const api = createApi();
+    api.state.alerts.feed = [{ ...LOSS_NOTICE, portfolioId: 'portfolio-2' }];
+    const app = await renderApp({ api, url: '/alerts' });
+
+    await pressControl(app, 'button', /Otra SA/);
+
+    expect(app.getPathname()).toBe('/loss-sales');
+    expect(app.getSearchParams()).toEqual({ portfolioId: 'portfolio-2' });
   });
 
   it('marks all alerts as read', async () => {
@@ -163,6 +191,25 @@ describe('Alert form', () => {
     });
     expect(app.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
+
+  it.each([
+    ['EUR', 1],
+    ['USD', 0],
+  ])(
+    'given a price of 120 %s, shows %d notices that 110 EUR is reached',
+    async (currency, expectedCount) => {
+      const api = createApi();
+      api.state.tracker.holdings = [
+        buildHolding(buildAsset(), { price: buildPrice({ currency }) }),
+      ];
+      const app = await renderApp({ api, url: '/alert-rules/form?assetId=asset-1' });
+      await screen.findByText(/Último precio: 120,00/);
+
+      await app.user.type(screen.getByLabelText('Precio de aviso'), '110');
+
+      expect(screen.queryAllByText(/ya cumple esta condición/)).toHaveLength(expectedCount);
+    },
+  );
 
   it('saves a portfolio drop as a fraction', async () => {
     const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });

@@ -4,18 +4,18 @@ import { Linking } from 'react-native';
 import type { NotificationPermission } from '@/services/notifications';
 import { unlockApp } from '@/state/lock';
 
-import { InMemoryApi } from '../api';
-import { buildAlert } from '../api/fixtures/alerts';
-import { SIGN_IN_CODE } from '../api/handlers/auth';
-import { setAppState } from '../appState';
-import { advanceTime, renderApp } from '../renderApp';
-import { createTestServices } from '../services';
-import { requestSignInCode } from '../signIn';
+import { InMemoryApi } from '../../api';
+import { buildAlert } from '../../api/fixtures/alerts';
+import { SIGN_IN_CODE } from '../../api/handlers/auth';
+import { setAppState } from '../../appState';
+import { advanceTime, renderApp } from '../../renderApp';
+import { createTestServices } from '../../services';
+import { requestSignInCode } from '../../signIn';
 
 const PUSH_TOKEN = 'ExponentPushToken[test]';
 const PRICE_PUSH_DATA = { alertId: 'alert-1', kind: 'price_above', assetId: 'asset-1' };
 
-function createPhone(permission: NotificationPermission = 'granted') {
+function createDevice(permission: NotificationPermission = 'granted') {
   const api = new InMemoryApi();
   api.state.alerts.feed.push(buildAlert());
   const services = createTestServices(api);
@@ -37,7 +37,7 @@ async function submitSignInCode({ user }: Awaited<ReturnType<typeof renderApp>>)
 
 describe('Notification permission', () => {
   it('is requested only when the user accepts the offer', async () => {
-    const app = await renderApp({ ...createPhone('undetermined'), url: '/alerts' });
+    const app = await renderApp({ ...createDevice('undetermined'), url: '/alerts' });
     const offerButton = await screen.findByRole('button', { name: 'Activar notificaciones' });
     expect(app.services.notifications.requestPermission).not.toHaveBeenCalled();
 
@@ -48,14 +48,14 @@ describe('Notification permission', () => {
   });
 
   it('is not needed for the list', async () => {
-    const app = await renderApp({ ...createPhone('denied'), url: '/alerts' });
+    const app = await renderApp({ ...createDevice('denied'), url: '/alerts' });
 
     expect(await screen.findByText('Ejemplo SA')).toBeVisible();
     expect(app.api.state.alerts.pushToken).toBeNull();
   });
 
   it('is noticed after a change in the system settings', async () => {
-    const app = await renderApp({ ...createPhone('denied'), url: '/alerts' });
+    const app = await renderApp({ ...createDevice('denied'), url: '/alerts' });
     await setAppState('background');
     app.services.notifications.getPermission.mockResolvedValue('granted');
 
@@ -68,7 +68,7 @@ describe('Notification permission', () => {
 
 describe('Notification setting', () => {
   it('removes the token when turned off', async () => {
-    const app = await renderApp({ ...createPhone(), url: '/settings' });
+    const app = await renderApp({ ...createDevice(), url: '/settings' });
     const setting = await screen.findByRole('switch', { name: /Notificaciones/, checked: true });
     expect(app.api.state.alerts.pushToken).toBe(PUSH_TOKEN);
 
@@ -79,7 +79,7 @@ describe('Notification setting', () => {
   });
 
   it('offers the system settings after an earlier refusal', async () => {
-    const app = await renderApp({ ...createPhone('denied'), url: '/settings' });
+    const app = await renderApp({ ...createDevice('denied'), url: '/settings' });
     app.services.notifications.requestPermission.mockResolvedValue('denied');
 
     await app.user.press(await screen.findByRole('switch', { name: /Notificaciones/ }));
@@ -95,23 +95,23 @@ describe('Notification tap', () => {
     ['/loss-sales', { kind: 'window_cleared', assetId: 'asset-1' }],
     ['/alerts', {}],
   ])('opens %s', async (expectedPath, data) => {
-    const phone = createPhone();
-    const app = await renderApp({ ...phone, url: '/settings' });
+    const device = createDevice();
+    const app = await renderApp({ ...device, url: '/settings' });
 
-    await phone.tapNotification(data);
+    await device.tapNotification(data);
 
     expect(app.getPathname()).toBe(expectedPath);
   });
 
   it('waits for the unlock, then opens the alert and marks it as read', async () => {
-    const phone = createPhone();
-    phone.services.biometrics.authenticate.mockReturnValue(new Promise(() => {}));
+    const device = createDevice();
+    device.services.biometrics.authenticate.mockReturnValue(new Promise(() => {}));
     const app = await renderApp({
-      ...phone,
+      ...device,
       url: '/alerts',
       settings: { isBiometricLockOn: true },
     });
-    await phone.tapNotification(PRICE_PUSH_DATA);
+    await device.tapNotification(PRICE_PUSH_DATA);
     expect(app.api.state.alerts.feed[0].isRead).toBe(false);
 
     await act(async () => unlockApp());
@@ -122,9 +122,9 @@ describe('Notification tap', () => {
   });
 
   it('waits for sign-in', async () => {
-    const phone = createPhone();
-    const app = await renderApp({ ...phone, isSignedIn: false });
-    await phone.tapNotification(PRICE_PUSH_DATA);
+    const device = createDevice();
+    const app = await renderApp({ ...device, isSignedIn: false });
+    await device.tapNotification(PRICE_PUSH_DATA);
 
     await submitSignInCode(app);
 
