@@ -1,10 +1,12 @@
-const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, orientation, userInterfaceStyle } =
+  require('../app.json').expo;
 
 module.exports = {
   name,
   slug,
   scheme,
   version,
+  orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
 };

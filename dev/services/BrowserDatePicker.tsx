@@ -4,7 +4,6 @@ import type { DatePickerProps } from '@/services/datePicker';
 
 export function BrowserDatePicker({
   value,
-  minimumDate,
   maximumDate,
   accessibilityLabel,
   onChange,
@@ -15,7 +14,6 @@ export function BrowserDatePicker({
       autoFocus
       aria-label={accessibilityLabel}
       defaultValue={value}
-      min={minimumDate}
       max={maximumDate}
       onChange={({ target }) => target.value && onChange(target.value)}
       style={style}

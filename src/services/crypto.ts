@@ -15,6 +15,9 @@ export interface Crypto {
   decryptText: (ciphertext: string, key: string) => Promise<string>;
 }
 
+/** The ciphertext starts with a nonce of 12 bytes. */
+const NONCE_BASE64_LENGTH = 16;
+
 export const deviceCrypto: Crypto = {
   generateUuid: () => randomUUID(),
   async generateKey() {
@@ -28,10 +31,14 @@ export const deviceCrypto: Crypto = {
   },
   async decryptText(ciphertext, key) {
     const aesKey = await AESEncryptionKey.import(key, 'hex');
-    // On Android, fromCombined accepts only bytes.
-    const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-    return new TextDecoder().decode(
-      await aesDecryptAsync(AESSealedData.fromCombined(bytes), aesKey),
+    // fromParts decodes base64 natively. On Android, fromCombined accepts only bytes.
+    const sealedData = AESSealedData.fromParts(
+      ciphertext.slice(0, NONCE_BASE64_LENGTH),
+      ciphertext.slice(NONCE_BASE64_LENGTH),
     );
+    const bytes = await aesDecryptAsync(sealedData, aesKey);
+    // Android returns the cipher's whole output buffer, which may be longer than the plaintext.
+    const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, byteCount));
   },
 };

@@ -16,8 +16,17 @@ export interface Notifications {
 
 const CHANNEL_ID = 'alerts';
 
+/** Android 13 reports `denied` before its first prompt, so only `canAskAgain` identifies a refusal. */
+function readPermission({
+  status,
+  granted,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 export const deviceNotifications: Notifications = {
-  getPermission: async () => (await ExpoNotifications.getPermissionsAsync()).status,
+  getPermission: async () => readPermission(await ExpoNotifications.getPermissionsAsync()),
   requestPermission: async () => (await ExpoNotifications.requestPermissionsAsync()).status,
   async createChannel(channelName) {
     await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {

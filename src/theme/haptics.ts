@@ -6,7 +6,7 @@ const isAndroid = Platform.OS === 'android';
 const hapticEffects = {
   selection: (): Promise<void> =>
     isAndroid
-      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Segment_Frequent_Tick)
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
       : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
   success: (): Promise<void> => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   warning: (): Promise<void> =>

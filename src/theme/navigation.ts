@@ -4,6 +4,8 @@ import { colors, radii } from './tokens';
 
 export const stackScreenOptions: NativeStackNavigationOptions = {
   headerShown: false,
+  // By default, iOS 26 goes back on a swipe anywhere, which is also how a chart is scrubbed.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colors.background },
 };
 

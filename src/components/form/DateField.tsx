@@ -13,7 +13,6 @@ import { useField, type ControlledProps } from './useField';
 interface DateFieldProps {
   label: string;
   hint?: string;
-  minimumDate?: string;
   /** Defaults to today. */
   maximumDate?: string;
 }
@@ -24,7 +23,6 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-  minimumDate,
   maximumDate = getToday(),
 }: ControlledProps<Values, Output> & DateFieldProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -50,8 +48,7 @@ export function DateField<Values extends FieldValues, Output>({
       />
       {isOpen && (
         <DatePicker
-          value={value || getToday()}
-          minimumDate={minimumDate}
+          value={value || maximumDate}
           maximumDate={maximumDate}
           accessibilityLabel={label}
           onChange={onChange}
