@@ -7,11 +7,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { queryClient } from '@/api/queryClient';
 import { useLinkCapture } from '@/components/alerts/pendingLink';
-import { DialogHost } from '@/components/DialogHost';
 import { LockGate } from '@/components/lock/LockGate';
+import { DialogHost } from '@/components/overlays/DialogHost';
+import { ToastHost } from '@/components/overlays/ToastHost';
 import { RequestProgress } from '@/components/root/RequestProgress';
 import { RootStack } from '@/components/root/RootStack';
-import { ToastHost } from '@/components/ToastHost';
 import { useServices } from '@/services';
 import { startApp } from '@/startApp';
 import { useSession } from '@/state/session';

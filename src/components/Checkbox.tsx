@@ -1,46 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, playHaptic, radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Column } from './Layout';
-import type { BooleanControlProps } from './Switch';
-import { Touchable } from './Touchable';
+import { Toggle, type BooleanControlProps } from './Toggle';
 
 interface CheckboxProps extends BooleanControlProps {
   /** Shown beside the box as part of the same target. */
   children?: ReactNode;
 }
 
-export function Checkbox({
-  label,
-  value,
-  onChange,
-  disabled,
-  children,
-}: CheckboxProps): ReactElement {
+export function Checkbox({ children, ...props }: CheckboxProps): ReactElement {
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => {
-        playHaptic('selection');
-        onChange(!value);
-      }}
-      style={styles.target}
-    >
-      <View style={[styles.box, value && styles.checkedBox]}>
-        {value && <Icon name="check-bold" size={16} tone="inverse" />}
+    <Toggle {...props} role="checkbox" style={styles.target}>
+      <View style={[styles.box, props.value && styles.checkedBox]}>
+        {props.value && <Icon name="check-bold" size={16} tone="inverse" />}
       </View>
       {children !== undefined && (
         <Column fill gap="xs">
           {children}
         </Column>
       )}
-    </Touchable>
+    </Toggle>
   );
 }
 

@@ -12,8 +12,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
-  /** `button` opens something, `checkbox` toggles a filter, `radio` is one of a group. */
-  role?: 'button' | 'checkbox' | 'radio';
+  /** `button` opens something, and `radio` is one of a group. */
+  role?: 'button' | 'radio';
   trailingIcon?: IconName;
 }
 

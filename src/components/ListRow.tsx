@@ -1,13 +1,13 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { opacities, playHaptic, spacing, type Tone } from '@/theme';
+import { opacities, spacing, type Tone } from '@/theme';
 
-import { Card } from './Card';
 import { Chevron, IconBadge, type IconName } from './Icon';
-import { Column, Divider } from './Layout';
-import { SwitchIndicator, type BooleanControlProps } from './Switch';
+import { Column } from './Layout';
+import { SwitchIndicator } from './Switch';
 import { Text } from './Text';
+import { Toggle, type BooleanControlProps } from './Toggle';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -96,54 +96,22 @@ export function SwitchRow({
   ...contentProps
 }: RowContentProps & BooleanControlProps): ReactElement {
   return (
-    <Touchable
+    <Toggle
       role="switch"
-      aria-label={contentProps.label}
+      label={contentProps.label}
       accessibilityHint={contentProps.description}
-      aria-checked={value}
+      value={value}
+      onChange={onChange}
       disabled={disabled}
       // The description explains why the switch is disabled, so it keeps its contrast.
       disabledStyle={styles.opaque}
-      onPress={() => {
-        playHaptic('selection');
-        onChange(!value);
-      }}
       style={styles.row}
     >
       <RowContent {...contentProps} />
       <View style={disabled && styles.disabled}>
         <SwitchIndicator value={value} />
       </View>
-    </Touchable>
-  );
-}
-
-/** One card of rows with dividers between them, under an optional small heading. */
-export function ListGroup({
-  title,
-  children,
-}: {
-  title?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Column gap="sm">
-      {title ? (
-        <Text role="heading" variant="labelStrong" tone="secondary" style={styles.title}>
-          {title}
-        </Text>
-      ) : null}
-      <Card style={styles.group}>
-        {Children.toArray(children)
-          .filter(isValidElement)
-          .map((row, index) => (
-            <Fragment key={row.key}>
-              {index > 0 && <Divider />}
-              {row}
-            </Fragment>
-          ))}
-      </Card>
-    </Column>
+    </Toggle>
   );
 }
 
@@ -158,11 +126,4 @@ const styles = StyleSheet.create({
   value: { maxWidth: '42%' },
   opaque: { opacity: 1 },
   disabled: { opacity: opacities.disabled },
-  title: {
-    marginTop: spacing.md,
-    marginLeft: spacing.sm,
-    textTransform: 'uppercase',
-    letterSpacing: 0.4,
-  },
-  group: { gap: 0, paddingVertical: spacing.xs },
 });

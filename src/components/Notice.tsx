@@ -35,18 +35,12 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { tone, icon: defaultIcon } = noticeKinds[kind];
-  const isError = kind === 'error';
   return (
     <Card tone={tone} style={[styles.card, { borderColor: `${tones[tone].fill}33` }]}>
       <Row align="flex-start">
         <Icon name={icon ?? defaultIcon} size={20} tone={tone} />
         <Column fill gap="sm">
-          <Column
-            accessible
-            gap="xxs"
-            role={isError ? 'alert' : undefined}
-            aria-live={isError ? 'assertive' : undefined}
-          >
+          <Column accessible gap="xxs" role={kind === 'error' ? 'alert' : undefined}>
             {title ? (
               <Text variant="bodyStrong" tone={tone}>
                 {title}

@@ -11,7 +11,7 @@ it.each([
   ['fr', '1 avril 2025', '1 avr. 2025'],
 ])('formats a date in %s', (language, expectedLong, expectedMedium) => {
   expect(formatDate('2025-04-01', language, 'long')).toBe(expectedLong);
-  expect(formatDate('2025-04-01', language)).toBe(expectedMedium);
+  expect(formatDate('2025-04-01', language)).toBe(expectedMedium.replaceAll(' ', '\u00a0'));
 });
 
 it('takes today from the clock in Madrid', () => {

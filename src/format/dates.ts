@@ -10,6 +10,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '@/i18n/languages';
 
+import { NO_BREAK_SPACE } from './numberConventions';
+
 /** An ISO date, month or timestamp; epoch milliseconds; or a Date. */
 export type DateValue = string | number | Date;
 
@@ -26,6 +28,8 @@ const DEFAULT_PATTERNS = {
 };
 
 export type DateStyle = keyof typeof DEFAULT_PATTERNS;
+
+const SINGLE_LINE_STYLES: DateStyle[] = ['medium', 'dayMonth'];
 
 interface DateConventions {
   locale: Locale;
@@ -86,7 +90,8 @@ export function formatDate(
 ): string {
   const { locale, patterns } = dateConventions[language];
   const date = typeof value === 'string' ? parseISO(value) : value;
-  return format(date, patterns?.[style] ?? DEFAULT_PATTERNS[style], { locale });
+  const text = format(date, patterns?.[style] ?? DEFAULT_PATTERNS[style], { locale });
+  return SINGLE_LINE_STYLES.includes(style) ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
 }
 
 /** Returns the local calendar day of `date` as `yyyy-MM-dd`. */
@@ -94,15 +99,15 @@ export function formatIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
+const madridDateFormat = new Intl.DateTimeFormat('en-US', {
+  timeZone: 'Europe/Madrid',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
 /** Returns the ISO date in Europe/Madrid, which is the server's definition of today. */
 export function getToday(): string {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone: 'Europe/Madrid',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  })
-    .format(new Date())
-    .split('/');
+  const [month, day, year] = madridDateFormat.format(new Date()).split('/');
   return `${year}-${month}-${day}`;
 }

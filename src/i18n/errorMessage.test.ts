@@ -19,13 +19,23 @@ i18n.addResource(
 );
 
 it('finds the code in any area and formats its parameters', () => {
-  expect(getErrorMessage(sampleError, formatter)).toBe('10 May 2025; 1,234.5; €80.00; 2025');
+  expect(getErrorMessage(sampleError, formatter)).toBe(
+    '10\u00a0May\u00a02025; 1,234.5; €80.00; 2025',
+  );
 });
 
 it('masks amounts and quantities in privacy mode', () => {
   const privateFormatter = createFormatter('en', { isPrivacyModeOn: true });
 
-  expect(getErrorMessage(sampleError, privateFormatter)).toBe('10 May 2025; ••••; ••••; 2025');
+  expect(getErrorMessage(sampleError, privateFormatter)).toBe(
+    '10\u00a0May\u00a02025; ••••; ••••; 2025',
+  );
+});
+
+it('explains a request body above the limit', () => {
+  const error = new ApiError({ code: 'request_entity_too_large', message: 'Technical.' });
+
+  expect(getErrorMessage(error, formatter)).toMatch(/fewer files/);
 });
 
 it.each([

@@ -8,6 +8,7 @@ import {
   Button,
   confirmAction,
   EmptyState,
+  ErrorNotice,
   IconButton,
   ListGroup,
   ListRow,
@@ -20,7 +21,6 @@ import {
 } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useServices } from '@/services';
 
 const MAX_NAME_LENGTH = 60;
@@ -66,7 +66,6 @@ function PasskeyRow({ passkey }: { passkey: PasskeyResponse }): ReactElement {
 
 function AddPasskeyButton(): ReactElement {
   const { t } = useTranslation('account');
-  const getErrorMessage = useErrorMessage();
   const { passkeys } = useServices();
   const { offlineMessage } = useWriteGuard();
   const creation = useCreatePasskey();
@@ -82,7 +81,7 @@ function AddPasskeyButton(): ReactElement {
   return (
     <>
       {disabledReason !== null && <Notice message={disabledReason} />}
-      {creation.isError && <Notice kind="error" message={getErrorMessage(creation.error)} />}
+      <ErrorNotice error={creation.error} />
       <Button
         label={t('passkeys.add')}
         icon="plus"

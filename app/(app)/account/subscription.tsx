@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components';
 import { ProBenefits } from '@/components/account/ProBenefits';
-import { deviceStore, openStoreSubscriptions, stores } from '@/components/account/stores';
+import { openStoreSubscriptions, stores } from '@/components/account/stores';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
@@ -30,7 +30,7 @@ function getStatus({ plan, planExpiresAt, isAutoRenewing }: SubscriptionResponse
 function PlanCard({ subscription }: { subscription: SubscriptionResponse }): ReactElement {
   const { t } = useTranslation('account');
   const { formatDate } = useFormat();
-  const store = subscription.store ?? deviceStore;
+  const { plan, store } = subscription;
   const date = formatDate(subscription.planExpiresAt, 'long');
 
   return (
@@ -39,15 +39,16 @@ function PlanCard({ subscription }: { subscription: SubscriptionResponse }): Rea
         <BrandMark size={48} />
         <Column fill gap="xxs">
           <Text variant="label">{t('subscription.currentPlan')}</Text>
-          <Text variant="heading">{t(`subscription.planNames.${subscription.plan}`)}</Text>
+          <Text variant="heading">{t(`subscription.planNames.${plan}`)}</Text>
         </Column>
       </Row>
       <Text variant="description">
         {t(`subscription.statuses.${getStatus(subscription)}`, { date })}
       </Text>
-      {subscription.plan === 'free' ? (
+      {plan === 'free' && (
         <Button label={t('subscription.seePlans')} onPress={() => router.navigate('/paywall')} />
-      ) : (
+      )}
+      {plan !== 'free' && store !== null && (
         <Button
           label={t('subscription.manage', { store: stores[store].name })}
           icon="open-in-new"

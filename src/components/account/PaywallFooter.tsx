@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button, Notice, Text } from '@/components';
+import { Button, ErrorNotice, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import type { StorePlan } from '@/services/billing';
 import { useIsOffline } from '@/state/connectivity';
 
@@ -16,7 +15,6 @@ interface PaywallFooterProps {
 
 export function PaywallFooter({ plan, checkout }: PaywallFooterProps): ReactElement {
   const { t } = useTranslation('account');
-  const getErrorMessage = useErrorMessage();
   const formatStorePrice = useStorePriceFormat();
   const isOffline = useIsOffline();
   const hasTrial = plan.trialDays > 0;
@@ -28,13 +26,10 @@ export function PaywallFooter({ plan, checkout }: PaywallFooterProps): ReactElem
 
   return (
     <>
-      {checkout.error && (
-        <Notice
-          kind="error"
-          title={checkout.needsActivation ? t('paywall.activationPending') : undefined}
-          message={getErrorMessage(checkout.error)}
-        />
-      )}
+      <ErrorNotice
+        error={checkout.error}
+        title={checkout.needsActivation ? t('paywall.activationPending') : undefined}
+      />
       <Button
         label={checkout.needsActivation ? t('paywall.activate') : purchaseLabel}
         isLoading={checkout.isPurchasing}

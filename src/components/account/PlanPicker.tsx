@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  period: { minHeight: spacing.xxl },
+  period: { minHeight: spacing.xxl, alignContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRequestCode, useVerifyCode } from '@/api/auth';
-import { Button, Card, Column, Notice, Screen, showToast, Text } from '@/components';
+import { Button, Card, Column, ErrorNotice, Screen, showToast, Text } from '@/components';
 import { Input } from '@/components/form';
 import { useTranslation } from '@/i18n';
 import { useErrorMessage } from '@/i18n/useErrorMessage';
@@ -57,7 +57,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
           onPress={() => verification.mutate({ email, code })}
         />
       </Card>
-      {codeRequest.isError && <Notice kind="error" message={getErrorMessage(codeRequest.error)} />}
+      <ErrorNotice error={codeRequest.error} />
       <Column gap="none">
         <Button
           label={t('code.resend')}

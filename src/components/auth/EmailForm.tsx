@@ -5,12 +5,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { useRequestCode } from '@/api/auth';
-import { Button, Card, Notice, Screen, Text } from '@/components';
-import { PasskeySignInButton } from '@/components/account/PasskeySignInButton';
+import { Button, Card, ErrorNotice, Notice, Screen, Text } from '@/components';
+import { LegalLinks } from '@/components/account/LegalLinks';
 import { emailSchema, TextField } from '@/components/form';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useSession } from '@/state/session';
+
+import { PasskeySignInButton } from './PasskeySignInButton';
 
 const schema = z.object({ email: emailSchema });
 
@@ -21,7 +22,6 @@ interface EmailFormProps {
 
 export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const hasSessionExpired = useSession(({ signInReason }) => signInReason === 'sessionExpired');
   const codeRequest = useRequestCode();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: defaultEmail } });
@@ -47,9 +47,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
           enterKeyHint="send"
           onSubmitEditing={() => void submitForm()}
         />
-        {codeRequest.isError && (
-          <Notice kind="error" message={getErrorMessage(codeRequest.error)} />
-        )}
+        <ErrorNotice error={codeRequest.error} />
         <Button
           label={t('signIn.sendCode')}
           isLoading={codeRequest.isPending}
@@ -60,6 +58,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
       <Text variant="caption" align="center">
         {t('signIn.dataProtection')}
       </Text>
+      <LegalLinks />
     </Screen>
   );
 }

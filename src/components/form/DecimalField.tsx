@@ -11,7 +11,7 @@ import { useField, type ControlledProps } from './useField';
 
 interface DecimalFieldProps extends Pick<
   InputProps,
-  'label' | 'hint' | 'unit' | 'placeholder' | 'autoFocus' | 'readOnly' | 'testID'
+  'label' | 'hint' | 'unit' | 'placeholder' | 'autoFocus'
 > {
   /** Selects a keypad with a minus sign. */
   allowNegative?: boolean;
@@ -63,6 +63,7 @@ export function DecimalField<Values extends FieldValues, Output>({
       }
       keyboardType={allowNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('actions.done')}
       autoCorrect={false}
       maxLength={MAX_TEXT_LENGTH}
       onChangeText={(newText) => {

@@ -3,10 +3,10 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 
 import type { GuardedAction } from '@/api/useWriteGuard';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { playHaptic } from '@/theme';
 
 import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
 import { Notice } from '../Notice';
 import { Screen } from '../screen/Screen';
 import type { ScreenFrameProps } from '../screen/ScreenFrame';
@@ -26,7 +26,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Omit<
   isSubmitDisabled?: boolean;
   /** A red button after the fields. */
   deleteAction?: { label: string; onPress: () => FormActionResult };
-  /** Pass false where typed text is not worth a question, such as a sign-in code. */
+  /** Pass false where typed text is not worth a question, such as a confirmation word. */
   confirmDiscard?: boolean;
   /** Selects the offline message. Pass null for a form that also works offline and in the demo. */
   guardedAction?: GuardedAction | null;
@@ -45,7 +45,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...frameProps
 }: FormScreenProps<Values, Output>): ReactElement {
   const { t } = useTranslation('ui');
-  const getErrorMessage = useErrorMessage();
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const { pendingAction, error, offlineMessage, isBlocked, runAction } = useFormAction(
     guardedAction,
@@ -63,9 +62,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       {offlineMessage !== null && (
         <Notice kind="warning" icon="cloud-off-outline" message={offlineMessage} />
       )}
-      {offlineMessage === null && error !== null && (
-        <Notice kind="error" message={getErrorMessage(error)} />
-      )}
+      {offlineMessage === null && <ErrorNotice error={error} />}
       {isSubmitted && Object.keys(errors).length > 0 && (
         <Text variant="captionMedium" tone="negative" align="center">
           {t('form.checkFields')}

@@ -1,9 +1,10 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import { playHaptic } from '@/theme';
 
-export interface Toast {
+import { announceMessage } from '../announceMessage';
+
+interface Toast {
   message: string;
   kind: 'success' | 'error' | 'info';
 }
@@ -13,7 +14,7 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 /** Shows a brief message in place of the current one. Use a dialog for a message that needs an answer. */
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
   if (kind !== 'info') playHaptic(kind === 'success' ? 'success' : 'warning');
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
   useToastStore.setState({ toast: { message, kind } });
 }
 

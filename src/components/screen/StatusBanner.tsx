@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { useIsOffline } from '@/state/connectivity';
 import { useIsDemo } from '@/state/session';
 import { useSessionActions } from '@/state/useSessionActions';
-import { radii, sizes, spacing, tones, type Tone } from '@/theme';
+import { radii, sizes, spacing, tones, useIsCompact, type Tone } from '@/theme';
 
 import { Button, type ButtonAction } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -24,7 +24,7 @@ export function StatusBanner(): ReactElement | null {
 }
 
 function DemoBanner(): ReactElement {
-  const { t } = useTranslation(['ui', 'common']);
+  const { t } = useTranslation('ui');
   const { formatDate } = useFormat();
   const { signOut } = useSessionActions();
   return (
@@ -32,7 +32,7 @@ function DemoBanner(): ReactElement {
       icon="flask-outline"
       tone="info"
       message={t('banners.demo')}
-      detail={t('common:demoPrices', { date: formatDate(DEMO_DATE) })}
+      detail={t('banners.demoPrices', { date: formatDate(DEMO_DATE) })}
       action={{ label: t('banners.leaveDemo'), onPress: () => void signOut() }}
     />
   );
@@ -42,11 +42,18 @@ function OfflineBanner(): ReactElement {
   const { t } = useTranslation('ui');
   const { formatDate } = useFormat();
   const lastUpdatedAt = useLastUpdatedAt();
-  const message =
+  const detail =
     lastUpdatedAt === null
-      ? t('banners.offline')
-      : t('banners.offlineSince', { time: formatDate(lastUpdatedAt, 'dateTime') });
-  return <Banner icon="cloud-off-outline" tone="warning" message={message} />;
+      ? undefined
+      : t('banners.lastUpdated', { time: formatDate(lastUpdatedAt, 'dateTime') });
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      tone="warning"
+      message={t('banners.offline')}
+      detail={detail}
+    />
+  );
 }
 
 interface BannerProps {
@@ -58,6 +65,7 @@ interface BannerProps {
 }
 
 function Banner({ icon, tone, message, detail, action }: BannerProps): ReactElement {
+  const isCompact = useIsCompact();
   const { tint, fill } = tones[tone];
   return (
     <Row
@@ -65,7 +73,7 @@ function Banner({ icon, tone, message, detail, action }: BannerProps): ReactElem
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}33` }]}
     >
-      <Icon name={icon} size={18} tone={tone} />
+      {!isCompact && <Icon name={icon} size={18} tone={tone} />}
       <Column gap="none" style={styles.message}>
         <Text variant="label" tone={tone}>
           {message}

@@ -71,4 +71,18 @@ describe('Subscription', () => {
 
     expect(await screen.findByText(expected)).toBeVisible();
   });
+
+  it.each([
+    ['google_play', 1],
+    [null, 0],
+  ] as const)('with store=%s, has %d links to manage it', async (store, expectedLinkCount) => {
+    const api = new InMemoryApi();
+    api.state.auth.account.plan = 'pro';
+    api.state.account.subscription.store = store;
+
+    await renderApp({ api, url: '/account/subscription' });
+    await screen.findByText('Tu plan');
+
+    expect(screen.queryAllByRole('button', { name: /Gestionar/ })).toHaveLength(expectedLinkCount);
+  });
 });

@@ -5,10 +5,10 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { colors, durationsMs, radii, spacing } from '@/theme';
 
-import { Button } from './Button';
-import { Column } from './Layout';
-import { closeDialog, useDialogStore, type DialogRequest } from './overlays/dialog';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { Column } from '../Layout';
+import { Text } from '../Text';
+import { closeDialog, useDialogStore, type DialogRequest } from './dialog';
 
 /** Renders the dialogs of `showDialog`. Mounted once, in the root layout. */
 export function DialogHost(): ReactElement | null {
@@ -62,7 +62,7 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
             </Text>
           ) : null}
         </Column>
-        <Column gap="xs">
+        <Column gap="sm">
           {request.actions.map(({ label, variant }, index) => (
             <Button
               key={label}

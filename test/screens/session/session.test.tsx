@@ -4,20 +4,10 @@ import { act, screen } from '@testing-library/react-native';
 import { signOut } from '@/state/sessionActions';
 import { CACHE_STORAGE_KEY } from '@/storage/offlineCache';
 
-import { HttpError, InMemoryApi } from '../api';
-import { buildPortfolio } from '../api/fixtures/ledger';
-import { advanceTime, renderApp, SESSION_TOKEN } from '../renderApp';
-import { signInWithCode } from '../signIn';
-
-const CACHE_WRITE_DELAY_MS = 2000;
-
-async function renderAppWithPortfolio() {
-  const api = new InMemoryApi();
-  api.state.ledger.portfolios.push(buildPortfolio({ name: 'Jubilación' }));
-  const app = await renderApp({ api });
-  await screen.findByText('Jubilación');
-  return app;
-}
+import { HttpError, InMemoryApi } from '../../api';
+import { advanceTime, renderApp, SESSION_TOKEN } from '../../renderApp';
+import { signInWithCode } from '../../signIn';
+import { CACHE_WRITE_DELAY_MS, renderAppWithPortfolio, runWithoutLogging } from './helpers';
 
 function rejectToken() {
   throw new HttpError(401, 'unauthorized');
@@ -62,13 +52,10 @@ it("never shows a user the previous user's data, even if its cache was left on t
   await act(() => signOut(app.services));
   await AsyncStorage.setItem(CACHE_STORAGE_KEY, previousCache);
   app.api.handlers.listPortfolios = () => new Promise(() => {});
-  // TanStack Query logs the decryption failure.
-  const spies = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockImplementation());
 
-  await signInWithCode(app.user, 'eva@example.com');
+  await runWithoutLogging(() => signInWithCode(app.user, 'eva@example.com'));
 
   expect(screen.queryByText('Jubilación')).toBeNull();
-  spies.forEach((spy) => spy.mockRestore());
 });
 
 describe('a 401', () => {

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, renderApp } from '../renderApp';
-import { signInWithCode } from '../signIn';
+import { advanceTime, renderApp } from '../../renderApp';
+import { signInWithCode } from '../../signIn';
 
 async function renderDemo({ isOffline = false } = {}) {
   const app = await renderApp({ isSignedIn: false });

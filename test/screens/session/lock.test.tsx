@@ -6,8 +6,8 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { showMessage } from '@/components';
 import { pickLanguage } from '@/components/auth/pickLanguage';
 
-import { setAppState } from '../appState';
-import { advanceTime, renderApp } from '../renderApp';
+import { setAppState } from '../../appState';
+import { advanceTime, renderApp } from '../../renderApp';
 
 const LOCK_TITLE = 'Plusvalo está bloqueado';
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { findRecordedBody } from '@/demo/recording';
 
-import { InMemoryApi } from '../api';
-import { advanceTime, renderApp } from '../renderApp';
+import { InMemoryApi } from '../../api';
+import { advanceTime, renderApp } from '../../renderApp';
 
 const MONEY_PATTERN = /\d\s€/;
 const PERCENT_PATTERN = /\d\s%/;

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { usePasskeySignIn } from '@/api/passkeys';
-import { Button, Notice } from '@/components';
+import { Button, ErrorNotice } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { useServices } from '@/services';
 
 export function PasskeySignInButton(): ReactElement | null {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const { passkeys } = useServices();
   const signIn = usePasskeySignIn();
 
@@ -22,7 +20,7 @@ export function PasskeySignInButton(): ReactElement | null {
         isLoading={signIn.isPending}
         onPress={() => signIn.mutate()}
       />
-      {signIn.isError && <Notice kind="error" message={getErrorMessage(signIn.error)} />}
+      <ErrorNotice error={signIn.error} />
     </>
   );
 }

@@ -6,9 +6,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { colors, durationsMs, radii, shadows, sizes, spacing, tones } from '@/theme';
 
-import { Icon } from './Icon';
-import { dismissToast, useToastStore } from './overlays/toast';
-import { Text } from './Text';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { dismissToast, useToastStore } from './toast';
 
 const toastKinds = {
   success: { icon: 'check-circle', backgroundColor: colors.surfaceInverse, durationMs: 2500 },

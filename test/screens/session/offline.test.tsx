@@ -5,19 +5,15 @@ import { screen } from '@testing-library/react-native';
 
 import { CACHE_STORAGE_KEY } from '@/storage/offlineCache';
 
-import { InMemoryApi, TimeoutError } from '../api';
-import { buildPortfolio } from '../api/fixtures/ledger';
-import { advanceTime, renderApp } from '../renderApp';
+import { InMemoryApi, TimeoutError } from '../../api';
+import { advanceTime, renderApp } from '../../renderApp';
+import { CACHE_WRITE_DELAY_MS, renderAppWithPortfolio, runWithoutLogging } from './helpers';
 
-const CACHE_WRITE_DELAY_MS = 2000;
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 
 async function renderCachedApp() {
   jest.useFakeTimers({ now: new Date(2026, 2, 2, 9, 30) });
-  const api = new InMemoryApi();
-  api.state.ledger.portfolios.push(buildPortfolio({ name: 'Jubilación' }));
-  const app = await renderApp({ api });
-  await screen.findByText('Jubilación');
+  const app = await renderAppWithPortfolio();
   await advanceTime(CACHE_WRITE_DELAY_MS);
   jest.setSystemTime(new Date(2026, 3, 20));
   return app;
@@ -75,13 +71,10 @@ describe('a cold start', () => {
   it('drops an unreadable cache and fetches again', async () => {
     const app = await renderCachedApp();
     await AsyncStorage.setItem(CACHE_STORAGE_KEY, 'truncated');
-    // TanStack Query logs the decryption failure.
-    const spies = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockImplementation());
 
-    await app.restartApp();
+    await runWithoutLogging(() => app.restartApp());
 
     expect(await screen.findByText('Jubilación')).toBeVisible();
-    spies.forEach((spy) => spy.mockRestore());
   });
 });
 

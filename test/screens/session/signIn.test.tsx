@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { HttpError, InMemoryApi } from '../api';
-import { SIGN_IN_CODE } from '../api/handlers/auth';
-import { renderApp } from '../renderApp';
-import { requestSignInCode, signInWithCode } from '../signIn';
+import { HttpError, InMemoryApi } from '../../api';
+import { SIGN_IN_CODE } from '../../api/handlers/auth';
+import { renderApp } from '../../renderApp';
+import { requestSignInCode, signInWithCode } from '../../signIn';
 
 describe('Welcome', () => {
   it('is where a signed-out user lands, also from a link', async () => {
