@@ -4,11 +4,7 @@ import pytest
 
 from plusvalo.statements.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT, MAX_ROW_COUNT
 from plusvalo.statements.rows import Broker
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_degiro_transactions,
-    build_template,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_degiro_transactions, build_template
 from tests.support.statement_files import (
     build_pdf,
     build_text,

@@ -2,9 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from tests.support.broker_pdfs import (
-    PDF_PAGES,
-)
+from tests.support.broker_pdfs import PDF_PAGES
 from tests.support.broker_reports import (
     CSV_REPORTS,
     HTML_REPORTS,
@@ -12,9 +10,7 @@ from tests.support.broker_reports import (
     build_trading212_history,
 )
 from tests.support.importer import Importer
-from tests.support.statement_files import (
-    build_pdf,
-)
+from tests.support.statement_files import build_pdf
 
 REPORTS = (
     CSV_REPORTS

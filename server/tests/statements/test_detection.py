@@ -2,19 +2,9 @@ import pytest
 
 from plusvalo.statements.parse import extract_text_lines, parse_statement
 from plusvalo.statements.rows import Broker
-from tests.support.broker_pdfs import (
-    PDF_PAGES,
-)
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    HTML_REPORTS,
-)
-from tests.support.statement_files import (
-    build_pdf,
-    build_text,
-    build_workbook,
-    get_rejection,
-)
+from tests.support.broker_pdfs import PDF_PAGES
+from tests.support.broker_reports import CSV_REPORTS, HTML_REPORTS
+from tests.support.statement_files import build_pdf, build_text, build_workbook, get_rejection
 
 TABULAR_REPORTS = CSV_REPORTS | HTML_REPORTS
 

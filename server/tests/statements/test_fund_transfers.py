@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.broker_reports import (
-    build_indexa_transactions,
-)
-from tests.support.statement_files import (
-    format_fields,
-    get_statuses,
-    parse_active_rows,
-)
+from tests.support.broker_reports import build_indexa_transactions
+from tests.support.statement_files import format_fields, get_statuses, parse_active_rows
 
 
 def build_transfers(*legs):

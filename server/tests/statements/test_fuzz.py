@@ -6,18 +6,9 @@ import pytest
 
 from plusvalo.statements.details import build_details
 from plusvalo.statements.errors import StatementError
-from tests.support.broker_pdfs import (
-    PDF_PAGES,
-)
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    HTML_REPORTS,
-)
-from tests.support.statement_files import (
-    build_pdf,
-    build_workbook,
-    parse_rows,
-)
+from tests.support.broker_pdfs import PDF_PAGES
+from tests.support.broker_reports import CSV_REPORTS, HTML_REPORTS
+from tests.support.statement_files import build_pdf, build_workbook, parse_rows
 
 TOKENS = [
     *("", "0", "-0", "-1", "0.0000000000000000001", "9" * 15, "9" * 40, "1e-99", "1E+400", "NaN"),

@@ -4,15 +4,8 @@ import re
 
 import pytest
 
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-)
-from tests.support.statement_files import (
-    build_workbook,
-    format_fields,
-    get_statuses,
-    parse_rows,
-)
+from tests.support.broker_reports import CSV_REPORTS
+from tests.support.statement_files import build_workbook, format_fields, get_statuses, parse_rows
 
 FIELDS = (
     "type trade_date quantity unit_price amount currency fees "

@@ -14,9 +14,7 @@ from plusvalo.domain.languages import Language
 from plusvalo.domain.transactions import DETAILS_ADAPTER, TransactionType
 from plusvalo.statements.details import build_details
 from plusvalo.statements.template_writer import write_blank_template, write_template
-from tests.support.broker_reports import (
-    build_template,
-)
+from tests.support.broker_reports import build_template
 from tests.support.statement_files import (
     build_text,
     build_workbook,

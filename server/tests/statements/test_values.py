@@ -3,12 +3,9 @@ from decimal import Decimal
 
 import pytest
 
+from plusvalo.statements.errors import RowError
 from tests.support.broker_reports import build_template
-from tests.support.statement_files import (
-    build_text,
-    parse_rows,
-    parse_valid_row,
-)
+from tests.support.statement_files import build_text, parse_rows, parse_valid_row
 
 
 def parse_deposits(*cells, header="Date;Amount"):
@@ -48,7 +45,7 @@ def test_number_spellings(text):
 )
 def test_invalid_number_is_named(text):
     [row] = parse_deposits(f"2025-03-14;{text}")
-    assert (row.error.code, row.error.params) == ("invalid_number", {"value": text})
+    assert row.error == RowError("invalid_number", {"value": text, "column": "Amount"})
 
 
 @pytest.mark.parametrize(("evidence", "expected"), [("2,5", "1234"), ("2.5", "1.234")])
@@ -60,7 +57,7 @@ def test_other_numbers_decide_an_ambiguous_one(evidence, expected):
 @pytest.mark.parametrize("evidence", [["7"], ["2,5", "2.5"]])
 def test_ambiguous_number_with_absent_or_conflicting_evidence_is_named(evidence):
     row, *_ = parse_deposits("2025-03-14;1.234", *(f"2025-03-15;{text}" for text in evidence))
-    assert (row.error.code, row.error.params) == ("ambiguous_number", {"value": "1.234"})
+    assert row.error == RowError("ambiguous_number", {"value": "1.234", "column": "Amount"})
 
 
 @pytest.mark.parametrize(
@@ -78,7 +75,7 @@ def test_other_columns_decide_an_ambiguous_quantity(text, other_text, expected):
 
 def test_zero_padded_fraction_among_integers_is_ambiguous():
     row, _ = parse_purchases("1,500", "40")
-    assert (row.error.code, row.error.params) == ("ambiguous_number", {"value": "1,500"})
+    assert row.error == RowError("ambiguous_number", {"value": "1,500", "column": "Cantidad"})
 
 
 @pytest.mark.parametrize(

@@ -5,9 +5,7 @@ import pytest
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.withholding import set_withholding
-from tests.support.statement_files import (
-    format_fields,
-)
+from tests.support.statement_files import format_fields
 
 
 @pytest.mark.parametrize(

@@ -2,20 +2,11 @@
 
 import time
 
+from tests.support import broker_reports
 from tests.support.api_user import parse_success
 
 ISIN = "ES0000000001"
 OTHER_ISIN = "ES0000000002"
-
-_DEGIRO_HEADER = (
-    "Fecha,Hora,Producto,ISIN,Bolsa de referencia,Centro de ejecución,Número,Precio,,Valor local,,"
-    "Valor EUR,Tipo de cambio,Comisión AutoFX,Costes de transacción y/o externos EUR,Total EUR,"
-    "ID Orden"
-)
-_TRADING212_HEADER = (
-    "Action,Time,ISIN,Ticker,Name,ID,No. of shares,Price / share,Currency (Price / share),"
-    "Exchange rate,Total,Currency (Total)"
-)
 
 
 def build_csv(*lines):
@@ -49,7 +40,7 @@ def build_degiro_transactions(*trades):
         f"{-quantity * price},,0,{-fee},{-quantity * price - fee},order-{day}"
         for day, quantity, price, fee in reversed(trades)
     )
-    return build_csv(_DEGIRO_HEADER, *lines)
+    return broker_reports.build_degiro_transactions(*lines)
 
 
 def build_trading212_history(*trades, currency="EUR"):
@@ -59,7 +50,7 @@ def build_trading212_history(*trades, currency="EUR"):
         f"1,{quantity * price},{currency}"
         for row_id, side, day, quantity, price in trades
     )
-    return build_csv(_TRADING212_HEADER, *lines)
+    return broker_reports.build_trading212_history(*lines)
 
 
 def wait_until(get_result, timeout_seconds=120):

@@ -24,6 +24,10 @@ class StatementErrorCode(StrEnum):
     DUPLICATE_COLUMN = "duplicate_column"  # column
     UNKNOWN_COLUMN = "unknown_column"  # column
     NO_TRANSACTIONS = "no_transactions"
+    PARSE_TIMEOUT = "parse_timeout"
+    PARSE_MEMORY_EXCEEDED = "parse_memory_exceeded"
+    AI_IMPORT_UNAVAILABLE = "ai_import_unavailable"
+    EXTRACTION_FAILED = "extraction_failed"
 
 
 class RowErrorCode(StrEnum):
@@ -32,8 +36,8 @@ class RowErrorCode(StrEnum):
     # A value could not be read.
     MISSING_VALUE = "missing_value"  # field
     INVALID_VALUE = "invalid_value"  # value
-    INVALID_NUMBER = "invalid_number"  # value
-    AMBIGUOUS_NUMBER = "ambiguous_number"  # value
+    INVALID_NUMBER = "invalid_number"  # value; column, in a table
+    AMBIGUOUS_NUMBER = "ambiguous_number"  # value; column, in a table
     INVALID_DATE = "invalid_date"  # value
     AMBIGUOUS_DATE = "ambiguous_date"  # value
     UNKNOWN_TYPE = "unknown_type"  # value

@@ -8,10 +8,14 @@ MAX_PAGE_COUNT = 300
 MAX_LINE_COUNT = 3 * MAX_ROW_COUNT
 
 
-def check_row_count(row_count: int, limit: int = MAX_ROW_COUNT) -> None:
-    if row_count > limit:
-        raise StatementError(
-            StatementErrorCode.TOO_MANY_ROWS,
-            f"The file has more than {MAX_ROW_COUNT} rows",
-            {"maxRows": str(MAX_ROW_COUNT)},
-        )
+def build_row_limit_error(max_row_count: int = MAX_ROW_COUNT) -> StatementError:
+    return StatementError(
+        StatementErrorCode.TOO_MANY_ROWS,
+        f"The import has more than {max_row_count} rows",
+        {"maxRows": str(max_row_count)},
+    )
+
+
+def check_row_count(row_count: int, max_row_count: int = MAX_ROW_COUNT) -> None:
+    if row_count > max_row_count:
+        raise build_row_limit_error(max_row_count)

@@ -4,7 +4,8 @@ import time
 
 import pytest
 
-from plusvalo.features.imports.parsing.parser_pool import ParserPool, UnreadableFileError
+from plusvalo.features.imports.parsing.parser_pool import ParserPool
+from plusvalo.statements.errors import StatementError
 
 
 @pytest.fixture(scope="module")
@@ -15,7 +16,7 @@ def pool():
 
 
 def get_error_code(pool, function, *arguments):
-    with pytest.raises(UnreadableFileError) as error_info:
+    with pytest.raises(StatementError) as error_info:
         pool.run_function(function, *arguments)
     return error_info.value.code
 

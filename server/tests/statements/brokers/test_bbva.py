@@ -1,14 +1,7 @@
 import pytest
 
-from tests.support.broker_pdfs import (
-    build_bbva_trade,
-)
-from tests.support.statement_files import (
-    build_pdf,
-    format_fields,
-    parse_rows,
-    parse_valid_row,
-)
+from tests.support.broker_pdfs import build_bbva_trade
+from tests.support.statement_files import build_pdf, format_fields, parse_rows, parse_valid_row
 
 
 @pytest.mark.parametrize(

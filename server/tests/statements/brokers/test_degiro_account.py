@@ -2,13 +2,8 @@ import pytest
 
 from plusvalo.statements.parse import parse_statement
 from plusvalo.statements.rows import Broker
-from tests.support.broker_pdfs import (
-    PDF_PAGES,
-)
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_degiro_account,
-)
+from tests.support.broker_pdfs import PDF_PAGES
+from tests.support.broker_reports import CSV_REPORTS, build_degiro_account
 from tests.support.statement_files import (
     build_pdf,
     build_text,

@@ -3,14 +3,8 @@ from pathlib import Path
 
 import pytest
 
-from tests.support.broker_pdfs import (
-    PDF_PAGES,
-    build_degiro_page,
-)
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_degiro_transactions,
-)
+from tests.support.broker_pdfs import PDF_PAGES, build_degiro_page
+from tests.support.broker_reports import CSV_REPORTS, build_degiro_transactions
 from tests.support.statement_files import (
     build_pdf,
     build_text,

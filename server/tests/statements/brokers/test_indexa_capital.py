@@ -1,12 +1,5 @@
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_indexa_transactions,
-)
-from tests.support.statement_files import (
-    format_fields,
-    get_statuses,
-    parse_valid_row,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_indexa_transactions
+from tests.support.statement_files import format_fields, get_statuses, parse_valid_row
 
 
 def test_redemption_for_a_transfer_is_not_a_sale():

@@ -1,16 +1,7 @@
 import pytest
 
-from tests.support.broker_pdfs import (
-    ING_FOOTER,
-    PDF_PAGES,
-    build_ing_trade,
-)
-from tests.support.statement_files import (
-    build_pdf,
-    format_fields,
-    get_statuses,
-    parse_valid_row,
-)
+from tests.support.broker_pdfs import ING_FOOTER, PDF_PAGES, build_ing_trade
+from tests.support.statement_files import build_pdf, format_fields, get_statuses, parse_valid_row
 
 
 def test_trade_is_dated_by_its_execution_and_counts_its_fills_once():

@@ -4,10 +4,7 @@ import pytest
 
 from plusvalo.statements.brokers.kraken.symbols import normalize_asset_code, split_pair
 from plusvalo.statements.details import build_details
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_kraken_ledger,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_kraken_ledger
 from tests.support.statement_files import (
     build_text,
     format_fields,

@@ -4,11 +4,7 @@ from uuid import uuid4
 import pytest
 
 from plusvalo.statements.details import build_details
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_revolut_crypto,
-    build_revolut_stocks,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_revolut_crypto, build_revolut_stocks
 from tests.support.statement_files import (
     build_text,
     format_fields,

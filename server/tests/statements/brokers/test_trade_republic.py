@@ -9,9 +9,7 @@ from tests.support.broker_pdfs import (
     build_trade_republic_page,
     build_trade_republic_row,
 )
-from tests.support.broker_reports import (
-    build_trade_republic_transactions,
-)
+from tests.support.broker_reports import build_trade_republic_transactions
 from tests.support.statement_files import (
     build_pdf,
     format_fields,

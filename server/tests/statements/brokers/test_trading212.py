@@ -4,10 +4,7 @@ from uuid import uuid4
 import pytest
 
 from plusvalo.statements.details import build_details
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_trading212_history,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_trading212_history
 from tests.support.statement_files import (
     build_text,
     format_fields,

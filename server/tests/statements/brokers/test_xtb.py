@@ -2,10 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from tests.support.broker_reports import (
-    CSV_REPORTS,
-    build_xtb_operations,
-)
+from tests.support.broker_reports import CSV_REPORTS, build_xtb_operations
 from tests.support.statement_files import (
     build_workbook,
     format_fields,

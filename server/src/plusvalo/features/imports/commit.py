@@ -1,28 +1,22 @@
 """Writes the selected rows of a batch to the ledger, all or none."""
 
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import replace
-
-from sqlalchemy.orm import Session
 
 from plusvalo.context import AppContext
 from plusvalo.core.errors import ApiError, ConflictError
 from plusvalo.domain.transactions import CustodyTransfer
 from plusvalo.features.auth.sessions import CurrentUser
 from plusvalo.features.imports.batches import require_status
-from plusvalo.features.imports.duplicates.fingerprints import compute_row_fingerprint
 from plusvalo.features.imports.models import ImportBatchRecord
-from plusvalo.features.imports.review import store
+from plusvalo.features.imports.review.loading import StoredRow, compute_review, load_pending_rows
 from plusvalo.features.imports.review.pipeline import Review
+from plusvalo.features.imports.review.resolution import finish_review, resolve_items
 from plusvalo.features.imports.review.reviewed_row import ReviewedRow
-from plusvalo.features.imports.review.row_transactions import list_opening_rows
-from plusvalo.features.imports.review.store import StoredRow
+from plusvalo.features.imports.review.store import publish_row_counts, store_review
 from plusvalo.features.imports.schemas import ImportCommitInput
 from plusvalo.features.imports.values import (
-    ImportRowResolution,
-    ImportRowStatus,
     ImportStatus,
-    TransactionLink,
 )
 from plusvalo.features.ledger.validation import require_editable_portfolio
 from plusvalo.features.ledger.writer import LedgerWriter
@@ -42,7 +36,7 @@ def commit_batch(
     session = writer.session
     require_status(batch, ImportStatus.REVIEW, ImportStatus.COMMITTED)
     require_editable_portfolio(writer.ledger, user, batch.portfolio_id)
-    stored_rows = store.load_pending_rows(session, batch.id)
+    stored_rows = load_pending_rows(session, batch.id)
     selected_indexes = set(body.row_indexes)
     if batch.status == ImportStatus.COMMITTED:
         selected_indexes &= stored_rows.keys()
@@ -51,10 +45,10 @@ def commit_batch(
     review = _repeat_review(writer, context, batch, stored_rows, body.review_revision)
     selected_items = _select_items(review, selected_indexes)
     _write_ledger(writer, user, batch, review, selected_items)
-    _resolve_items(session, batch, review, selected_items)
+    resolve_items(session, batch, review, selected_items)
     batch.status = ImportStatus.COMMITTED
     batch.committed_at = batch.committed_at or context.clock.get_now()
-    store.publish_row_counts(session, batch)
+    publish_row_counts(session, batch)
 
 
 def _repeat_review(
@@ -71,7 +65,7 @@ def _repeat_review(
     repurchase_indexes = {
         index for index, row in stored_rows.items() if row.findings and row.findings.is_repurchase
     }
-    review = store.compute_review(
+    review = compute_review(
         session,
         context,
         batch,
@@ -82,7 +76,7 @@ def _repeat_review(
     is_stale = expected_revision not in (None, batch.review_revision) or any(
         item.status != stored_rows[item.index].status for item in review.items
     )
-    store.store_review(session, batch, review, stored_rows)
+    store_review(session, batch, review, stored_rows)
     batch.ledger_revision = writer.revision
     if is_stale:
         finish_review(session, batch, review)
@@ -90,13 +84,6 @@ def _repeat_review(
         session.commit()
         raise ConflictError("import_review_stale", f"The review of import {batch.id} has changed")
     return review
-
-
-def finish_review(session: Session, batch: ImportBatchRecord, review: Review) -> None:
-    """Update the counts. In a committed batch, a row that has become a duplicate is resolved."""
-    if batch.status == ImportStatus.COMMITTED:
-        _resolve_items(session, batch, review, selected_items=[])
-    store.publish_row_counts(session, batch)
 
 
 def _select_items(review: Review, selected_indexes: Collection[int]) -> list[ReviewedRow]:
@@ -154,46 +141,3 @@ def _save_assets(
         asset_ids.add(matcher.get_asset_id(item.row.target_asset))
     assets = (matcher.assets[asset_id] for asset_id in asset_ids if asset_id)
     writer.save_assets([asset for asset in assets if asset != stored_assets.get(asset.id)])
-
-
-def _resolve_items(
-    session: Session,
-    batch: ImportBatchRecord,
-    review: Review,
-    selected_items: Sequence[ReviewedRow],
-) -> None:
-    """Resolve the imported rows and the duplicates, and link them to their transactions.
-
-    The first commit also excludes the valid rows that the user left unselected.
-    """
-    selected_indexes = {item.index for item in selected_items}
-    other_items = [item for item in review.items if item.index not in selected_indexes]
-    unwritten_ids = {item.transaction_id for item in other_items}
-    links = [link for item in selected_items for link in _generate_links(item)]
-    excluded_indexes: list[int] = []
-    for item in other_items:
-        if item.duplicated_id and item.duplicated_id not in unwritten_ids:
-            file_index = item.content.file_index
-            links += [
-                TransactionLink(transaction_id, file_index, fingerprint)
-                for transaction_id in item.regrouped_ids or [item.duplicated_id]
-                for fingerprint in item.fingerprints
-            ]
-            excluded_indexes.append(item.index)
-        elif batch.status == ImportStatus.REVIEW and item.status is not ImportRowStatus.ERROR:
-            excluded_indexes.append(item.index)
-    if links:
-        batch.commit_log = replace(batch.commit_log, links=batch.commit_log.links + links)
-    for indexes, resolution in (
-        (selected_indexes, ImportRowResolution.IMPORTED),
-        (excluded_indexes, ImportRowResolution.EXCLUDED),
-    ):
-        store.resolve_rows(session, store.match_rows(batch.id, indexes), resolution)
-
-
-def _generate_links(item: ReviewedRow) -> Iterator[TransactionLink]:
-    file_index = item.content.file_index
-    for fingerprint in item.fingerprints:
-        yield TransactionLink(item.transaction_id, file_index, fingerprint)
-    for transaction, row in zip(item.transactions, list_opening_rows(item.content), strict=False):
-        yield TransactionLink(transaction.id, file_index, compute_row_fingerprint(row))

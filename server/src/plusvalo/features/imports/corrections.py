@@ -11,12 +11,12 @@ from plusvalo.context import AppContext
 from plusvalo.core.errors import ConflictError, NotFoundError
 from plusvalo.domain.ledger import Ledger
 from plusvalo.features.imports import batches
-from plusvalo.features.imports.commit import finish_review
 from plusvalo.features.imports.models import ImportBatchRecord, ImportRowRecord
-from plusvalo.features.imports.review import store
 from plusvalo.features.imports.review.asset_matching import build_reference, derive_reference_id
+from plusvalo.features.imports.review.loading import StoredRow, compute_review, load_pending_rows
 from plusvalo.features.imports.review.market_values import needs_market_value
-from plusvalo.features.imports.review.store import StoredRow
+from plusvalo.features.imports.review.resolution import finish_review, resolve_rows
+from plusvalo.features.imports.review.store import build_row_condition, store_review
 from plusvalo.features.imports.schemas import ImportAssetInput, ImportRowInput
 from plusvalo.features.imports.values import (
     ImportRowResolution,
@@ -42,10 +42,10 @@ class ReviewEditor:
     ledger_revision: int
 
     def refresh_review(self) -> None:
-        self._update_review(store.load_pending_rows(self.session, self.batch.id), {})
+        self._update_review(load_pending_rows(self.session, self.batch.id), {})
 
     def correct_row(self, row_index: int, body: ImportRowInput) -> None:
-        stored_rows = store.load_pending_rows(self.session, self.batch.id)
+        stored_rows = load_pending_rows(self.session, self.batch.id)
         if row_index not in stored_rows:
             record = batches.get_row(self.session, self.batch.id, row_index)
             raise ConflictError(
@@ -63,7 +63,7 @@ class ReviewEditor:
 
     def correct_rows_with_error(self, error_code: str, body: ImportRowInput) -> None:
         """Apply `body` to every pending row whose error is `error_code`."""
-        stored_rows = store.load_pending_rows(self.session, self.batch.id)
+        stored_rows = load_pending_rows(self.session, self.batch.id)
         changes = {
             index: self._apply_input(content, body)
             for index, (content, status, findings) in stored_rows.items()
@@ -94,11 +94,11 @@ class ReviewEditor:
     def dismiss_rows(self, row_indexes: list[int] | None) -> None:
         """Dismiss the pending rows among `row_indexes` or, if it is None, all with an error."""
         if row_indexes is not None:
-            condition = store.match_rows(self.batch.id, row_indexes)
+            condition = build_row_condition(self.batch.id, row_indexes)
         else:
             is_error = ImportRowRecord.status == ImportRowStatus.ERROR
             condition = (ImportRowRecord.batch_id == self.batch.id) & is_error
-        store.resolve_rows(self.session, condition, ImportRowResolution.DISMISSED)
+        resolve_rows(self.session, condition, ImportRowResolution.DISMISSED)
         self.refresh_review()
 
     def _update_review(
@@ -107,10 +107,10 @@ class ReviewEditor:
         content_by_index = {
             index: changes.get(index, row.content) for index, row in stored_rows.items()
         }
-        review = store.compute_review(
+        review = compute_review(
             self.session, self.context, self.batch, self.ledger, content_by_index
         )
-        store.store_review(self.session, self.batch, review, stored_rows)
+        store_review(self.session, self.batch, review, stored_rows)
         self.batch.ledger_revision = self.ledger_revision
         finish_review(self.session, self.batch, review)
 

@@ -11,12 +11,8 @@ from plusvalo.statements.formats import TableFormat
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import convert_minor_units, set_figures
 from plusvalo.statements.rules.cash import CashKind, CashRows
-from plusvalo.statements.rules.corporate_actions import (
-    Leg,
-    append_leg,
-    pair_corporate_actions,
-    set_delivery,
-)
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
+from plusvalo.statements.rules.legs import Leg, append_leg, set_delivery
 from plusvalo.statements.rules.withholding import (
     SPANISH_RATE,
     USUAL_SOURCE_RATES,

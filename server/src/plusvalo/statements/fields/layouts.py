@@ -10,7 +10,7 @@ from plusvalo.statements.fields.labels import normalize_header, normalize_label
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import Broker
 
-_HEADER_SEARCH_ROW_COUNT = 50
+HEADER_SEARCH_ROW_COUNT = 50
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -56,14 +56,12 @@ class TableLayout:
         return not self._find_missing_keys(cells)
 
     def find_header_index(self, sheet: Sheet) -> int | None:
-        rows = sheet[:_HEADER_SEARCH_ROW_COUNT]
+        rows = sheet[:HEADER_SEARCH_ROW_COUNT]
         return next((index for index, row in enumerate(rows) if self.is_header(row.cells)), None)
 
     def find_missing_columns(self, sheet: Sheet) -> list[str]:
         """Return the required headers absent from the row of `sheet` most like a header."""
-        candidates = (
-            self._find_missing_keys(row.cells) for row in sheet[:_HEADER_SEARCH_ROW_COUNT]
-        )
+        candidates = (self._find_missing_keys(row.cells) for row in sheet[:HEADER_SEARCH_ROW_COUNT])
         return [self.required[key].partition("|")[0] for key in min(candidates, key=len)]
 
     def map_columns(self, header_cells: list[str]) -> dict[str, int]:

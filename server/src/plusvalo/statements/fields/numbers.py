@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Iterable
 from decimal import Decimal
+from functools import lru_cache
 from typing import Literal
 
 from plusvalo.domain.values import round_quantity
@@ -67,6 +68,7 @@ def find_currency(text: str) -> str | None:
     return _CURRENCY_BY_SYMBOL.get(match[0], match[0].upper()) if match else None
 
 
+@lru_cache(maxsize=256)
 def parse_currency(text: str) -> str:
     if text.lower() in ("euro", "euros"):
         return "EUR"

@@ -7,11 +7,11 @@ file. Where they give no evidence, the row gets an error that names the value.
 from collections.abc import Iterable
 from datetime import date, time
 from decimal import Decimal
-from functools import cached_property, partial
+from functools import cached_property, lru_cache
 
 from plusvalo.domain.assets import AssetType
 from plusvalo.statements.assets import build_asset_reference
-from plusvalo.statements.errors import RowErrorCode
+from plusvalo.statements.errors import InvalidRowError, RowErrorCode
 from plusvalo.statements.fields.dates import (
     DateOrder,
     find_date_orders,
@@ -89,7 +89,12 @@ class Record:
         return find_currency(text) or find_currency(self.get_header(key).partition("(")[2])
 
     def read_decimal(self, key: str) -> Decimal | None:
-        return self.row.parse_value(self.get_text(key), partial(self._table.parse_decimal, key))
+        text = self.get_text(key)
+        try:
+            return self._table.parse_decimal(key, text) if text else None
+        except InvalidRowError as exception:
+            self.row.set_error(exception.error.code, value=text, column=self.get_header(key))
+            return None
 
     def read_currency(self, key: str) -> str | None:
         return self.row.parse_value(self.get_text(key), parse_currency)
@@ -129,6 +134,9 @@ class Table:
         self.sheets = sheets
         self.records: list[Record] = []
         self._marks_by_key: dict[str, set[DecimalMark]] = {}
+        # Cells repeat. `typed` keeps a `NumericCell` apart from an equal text.
+        self.parse_decimal = lru_cache(maxsize=4096, typed=True)(self._parse_decimal)
+        self.parse_timestamp = lru_cache(maxsize=4096)(self._parse_timestamp)
         for sheet in sheets:
             header_index = layout.find_header_index(sheet)
             if header_index is not None:
@@ -152,11 +160,11 @@ class Table:
         )
         return None if may_be_month_first else "day_first"
 
-    def parse_timestamp(self, text: str) -> tuple[date, time | None]:
+    def _parse_timestamp(self, text: str) -> tuple[date, time | None]:
         parse_text = parse_utc_timestamp if self.layout.is_utc else parse_timestamp
         return parse_text(text, self._date_order)
 
-    def parse_decimal(self, key: str, text: str) -> Decimal:
+    def _parse_decimal(self, key: str, text: str) -> Decimal:
         """Parse `text`, a cell of column `key`."""
         return parse_decimal(text, lambda: self._decimal_mark or self._find_decimal_mark(key, text))
 

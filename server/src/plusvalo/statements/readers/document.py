@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from functools import cached_property
 from typing import NamedTuple
 
-from plusvalo.statements.limits import MAX_LINE_COUNT, check_row_count
+from plusvalo.statements.limits import MAX_LINE_COUNT, build_row_limit_error
 
 
 class NumericCell(str):
@@ -51,5 +51,6 @@ def build_sheet(rows: Iterable[list[str]]) -> Sheet:
     for line_number, cells in enumerate(rows, start=1):
         if any(cells):
             sheet.append(SheetRow(line_number, cells))
-            check_row_count(len(sheet), MAX_LINE_COUNT)
+        if len(sheet) > MAX_LINE_COUNT:
+            raise build_row_limit_error()
     return sheet

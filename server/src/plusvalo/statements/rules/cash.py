@@ -134,15 +134,18 @@ def reconcile_income(
     return [_build_fee_row(income, fees)] if fees else []
 
 
-def _build_fee_row(source_row: StatementRow, amount: Decimal) -> StatementRow:
+def derive_cash_row(source_row: StatementRow, id_suffix: str, amount: Decimal) -> StatementRow:
+    """Return a row with no type for a further `amount` on the line of `source_row`."""
     return StatementRow(
         line_number=source_row.line_number,
         description=source_row.description,
-        row_id=source_row.derive_row_id("fee"),
-        type="fee",
+        row_id=source_row.derive_row_id(id_suffix),
         trade_date=source_row.trade_date,
         execution_time=source_row.execution_time,
         amount=amount,
         currency=source_row.currency,
-        fee_kind=FeeKind.OTHER,
     )
+
+
+def _build_fee_row(source_row: StatementRow, amount: Decimal) -> StatementRow:
+    return replace(derive_cash_row(source_row, "fee", amount), type="fee", fee_kind=FeeKind.OTHER)

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.rows import StatementRow
-from plusvalo.statements.rules.corporate_actions import Leg, set_delivery
+from plusvalo.statements.rules.legs import Leg, set_delivery
 
 
 def require_market_value(row: StatementRow) -> None:

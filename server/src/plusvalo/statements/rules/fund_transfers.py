@@ -17,7 +17,7 @@ from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.fields.labels import normalize_label
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import allocate_proportionally, is_close
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg
+from plusvalo.statements.rules.legs import Leg, append_leg
 
 _MAX_DELAY = timedelta(days=14)
 # Estimated amounts of one transfer have been seen 4% apart.

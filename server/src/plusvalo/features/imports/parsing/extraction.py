@@ -5,22 +5,22 @@ from collections.abc import Callable, Sequence
 from datetime import date
 from decimal import Decimal
 
-from plusvalo.features.imports.parsing.parser_pool import UnreadableFileError
 from plusvalo.features.imports.values import ExtractionFlag, RowContent
 from plusvalo.providers.errors import ProviderError
 from plusvalo.providers.statement_extractor import ExtractedRow, StatementExtractor
 from plusvalo.statements.assets import build_asset_reference
 from plusvalo.statements.details import find_row_error
-from plusvalo.statements.errors import RowErrorCode, StatementErrorCode
+from plusvalo.statements.errors import RowErrorCode, StatementError, StatementErrorCode
+from plusvalo.statements.limits import check_row_count
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.ordering import sort_oldest_first
 from plusvalo.statements.rules.withholding import infer_interest_tax_origin, set_withholding
 
-MAX_AI_ROW_COUNT = 2000
-MIN_CONFIDENCE = 0.8
+_MAX_ROW_COUNT = 2000
+_MIN_CONFIDENCE = 0.8
 _CHUNK_LINE_COUNT = 40
 _HEADER_LINE_COUNT = 8
-_MAX_TEXT_LENGTH = 300
+_MAX_DESCRIPTION_LENGTH = 300
 
 _FIGURE_PATTERN = re.compile(r"[+-]?([0-9]{1,15}(?:\.[0-9]{1,18})?)")
 _NUMBER_PATTERN = re.compile(r"[0-9]+(?:[.,'][0-9]+)*")
@@ -30,9 +30,9 @@ _SPACE_GROUPED_NUMBER_PATTERN = re.compile(r"[0-9]{1,3}(?:[^\S\t][0-9]{3})+(?:[.
 def extract_rows(
     extractor: StatementExtractor, lines: Sequence[str], report_progress: Callable[[float], None]
 ) -> list[RowContent]:
-    """Return the transactions in `lines`, oldest first, or raise `UnreadableFileError`."""
+    """Return the transactions in `lines`, oldest first, or raise `StatementError`."""
     # The first line is taken to be the header.
-    _check_row_count(len(lines) - 1)
+    check_row_count(len(lines) - 1, _MAX_ROW_COUNT)
     contents: list[RowContent] = []
     for start_index in range(0, len(lines), _CHUNK_LINE_COUNT):
         report_progress(start_index / len(lines))
@@ -41,25 +41,16 @@ def extract_rows(
         try:
             extracted_rows = extractor.extract_rows(line_by_number, lines[:_HEADER_LINE_COUNT])
         except ProviderError as error:
-            raise UnreadableFileError("extraction_failed", str(error)) from error
+            raise StatementError(StatementErrorCode.EXTRACTION_FAILED, str(error)) from error
         contents += [
             _convert_row(row, line_by_number.get(row.line_number, "")) for row in extracted_rows
         ]
-        _check_row_count(len(contents))
+        check_row_count(len(contents), _MAX_ROW_COUNT)
     if not contents:
-        raise UnreadableFileError(
+        raise StatementError(
             StatementErrorCode.NO_TRANSACTIONS, "The language model found no transactions"
         )
     return _sort_contents(contents)
-
-
-def _check_row_count(row_count: int) -> None:
-    if row_count > MAX_AI_ROW_COUNT:
-        raise UnreadableFileError(
-            StatementErrorCode.TOO_MANY_ROWS,
-            f"An AI import reads at most {MAX_AI_ROW_COUNT} rows",
-            {"maxRows": str(MAX_AI_ROW_COUNT)},
-        )
 
 
 def _sort_contents(contents: list[RowContent]) -> list[RowContent]:
@@ -92,11 +83,11 @@ def _convert_row(extracted: ExtractedRow, source_line: str) -> RowContent:
     flag = None
     if not figures <= _read_numbers(source_line):
         flag = ExtractionFlag.FIGURES_NOT_IN_SOURCE
-    elif extracted.confidence < MIN_CONFIDENCE:
+    elif extracted.confidence < _MIN_CONFIDENCE:
         flag = ExtractionFlag.LOW_CONFIDENCE
     # A line can name a counterparty, so it is kept only where the user has to check it.
     if flag or row.error:
-        row.description = " ".join(source_line.split())[:_MAX_TEXT_LENGTH]
+        row.description = " ".join(source_line.split())[:_MAX_DESCRIPTION_LENGTH]
     return RowContent(row, flag=flag, confidence=extracted.confidence)
 
 
@@ -112,7 +103,7 @@ def _parse_date(row: StatementRow, text: str | None) -> date | None:
     try:
         return date.fromisoformat(text) if text else None
     except ValueError:
-        row.set_error(RowErrorCode.INVALID_DATE, value=str(text)[:_MAX_TEXT_LENGTH])
+        row.set_error(RowErrorCode.INVALID_DATE, value=str(text))
         return None
 
 
@@ -122,7 +113,7 @@ def _parse_figure(row: StatementRow, text: str | None) -> Decimal | None:
         return None
     if match := _FIGURE_PATTERN.fullmatch(text.strip()):
         return Decimal(match[1]) or None
-    row.set_error(RowErrorCode.INVALID_NUMBER, value=text[:_MAX_TEXT_LENGTH])
+    row.set_error(RowErrorCode.INVALID_NUMBER, value=text)
     return None
 
 

@@ -15,8 +15,9 @@ from plusvalo.core.events import EventTopic, publish_event
 from plusvalo.features.imports.batches import fail_parsing_batches
 from plusvalo.features.imports.models import ImportBatchRecord
 from plusvalo.features.imports.parsing.extraction import extract_rows
-from plusvalo.features.imports.parsing.parser_pool import PARSER_POOL, UnreadableFileError
-from plusvalo.features.imports.review import store
+from plusvalo.features.imports.parsing.parser_pool import PARSER_POOL
+from plusvalo.features.imports.review.loading import compute_review
+from plusvalo.features.imports.review.store import publish_row_counts, store_review
 from plusvalo.features.imports.values import (
     ErrorDetails,
     ImportBroker,
@@ -26,8 +27,8 @@ from plusvalo.features.imports.values import (
     RowContent,
 )
 from plusvalo.features.ledger.reader import load_ledger
-from plusvalo.statements.errors import StatementErrorCode
-from plusvalo.statements.limits import MAX_ROW_COUNT
+from plusvalo.statements.errors import StatementError, StatementErrorCode
+from plusvalo.statements.limits import check_row_count
 from plusvalo.statements.rows import Broker
 
 logger = logging.getLogger(__name__)
@@ -84,13 +85,10 @@ def _read_uploads(context: AppContext, job: ImportJob) -> list[_FileResult]:
         report_progress(0)
         try:
             report, contents = _read_upload(context, job.broker, upload, report_progress)
-            if row_count and row_count + len(contents) > MAX_ROW_COUNT:
-                raise UnreadableFileError(
-                    StatementErrorCode.TOO_MANY_ROWS,
-                    f"The files of one import have more than {MAX_ROW_COUNT} rows",
-                    {"maxRows": str(MAX_ROW_COUNT)},
-                )
-        except UnreadableFileError as error:
+            # The first file was checked by its lines, without the rows derived from them.
+            if row_count:
+                check_row_count(row_count + len(contents))
+        except StatementError as error:
             details = ErrorDetails(error.code, error.params, str(error))
             results.append(_FileResult(ImportFile(upload.name, error=details)))
         else:
@@ -108,7 +106,9 @@ def _read_upload(
     if broker == "ai":
         extractor = context.providers.statement_extractor
         if extractor is None:
-            raise UnreadableFileError("ai_import_unavailable", "No language model is configured")
+            raise StatementError(
+                StatementErrorCode.AI_IMPORT_UNAVAILABLE, "No language model is configured"
+            )
         lines = PARSER_POOL.extract_text_lines(upload.content)
         return _AI_REPORT, extract_rows(extractor, lines, report_progress)
     statement = PARSER_POOL.parse_statement(upload.content, Broker(broker) if broker else None)
@@ -164,12 +164,12 @@ def _store_results(context: AppContext, job: ImportJob, results: Sequence[_FileR
         if contents:
             batch.status = ImportStatus.REVIEW
             snapshot = load_ledger(session, context, job.user_id)
-            review = store.compute_review(
+            review = compute_review(
                 session, context, batch, snapshot.ledger, dict(enumerate(contents))
             )
-            store.store_review(session, batch, review, stored_rows={})
+            store_review(session, batch, review, stored_rows={})
             batch.ledger_revision = snapshot.revision
         else:
             batch.status = ImportStatus.FAILED
             batch.error = results[0].file.error
-        store.publish_row_counts(session, batch)
+        publish_row_counts(session, batch)

@@ -10,7 +10,7 @@ from typing import TypeVar
 from pebble import ProcessExpired, ProcessPool
 from pydantic import TypeAdapter
 
-from plusvalo.statements.errors import StatementError
+from plusvalo.statements.errors import StatementError, StatementErrorCode
 from plusvalo.statements.parse import extract_text_lines, parse_statement
 from plusvalo.statements.rows import Broker, ParsedStatement
 
@@ -24,15 +24,6 @@ _GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 # JSON crosses the process boundary several times faster than pickled dataclasses.
 _STATEMENT_ADAPTER = TypeAdapter(ParsedStatement)
-
-
-class UnreadableFileError(Exception):
-    """A file yields no rows. The app translates `code` with `params`."""
-
-    def __init__(self, code: str, message: str, params: dict[str, str] | None = None) -> None:
-        super().__init__(message)
-        self.code = code
-        self.params = params or {}
 
 
 class ParserPool:
@@ -78,18 +69,16 @@ class ParserPool:
         return self.run_function(extract_text_lines, content)
 
     def run_function(self, function: Callable[..., ResultT], *arguments: object) -> ResultT:
-        """Return `function(*arguments)` from a child process, or raise `UnreadableFileError`."""
+        """Return `function(*arguments)` from a child process, or raise `StatementError`."""
         future = self.start_processes().schedule(function, arguments, timeout=self._timeout_seconds)
         try:
             return future.result()
-        except StatementError as error:
-            raise UnreadableFileError(error.code, error.message, error.params) from None
         except TimeoutError:
             message = f"Reading the file took longer than {self._timeout_seconds} seconds"
-            raise UnreadableFileError("parse_timeout", message) from None
+            raise StatementError(StatementErrorCode.PARSE_TIMEOUT, message) from None
         except (MemoryError, ProcessExpired):
             message = f"Reading the file needs more than {self._memory_limit_bytes} bytes of memory"
-            raise UnreadableFileError("parse_memory_exceeded", message) from None
+            raise StatementError(StatementErrorCode.PARSE_MEMORY_EXCEEDED, message) from None
 
 
 def _initialize_process(memory_limit_bytes: int) -> None:

@@ -54,7 +54,9 @@ def start_import(
 ) -> ImportBatchRecord:
     is_ai_import = job.broker == "ai"
     if is_ai_import and context.providers.statement_extractor is None:
-        raise ServiceUnavailableError("ai_import_unavailable", "No language model is configured")
+        raise ServiceUnavailableError(
+            StatementErrorCode.AI_IMPORT_UNAVAILABLE, "No language model is configured"
+        )
     if worker.get_queued_byte_count() > _MAX_QUEUED_BYTES:
         raise ServiceUnavailableError("import_queue_full", "Too many files are waiting to be read")
     now = context.clock.get_now()

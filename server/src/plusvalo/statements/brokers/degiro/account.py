@@ -14,7 +14,8 @@ from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import check_gross_amount, remove_sign, set_figures
 from plusvalo.statements.rules.cash import CashKind, CashRows
 from plusvalo.statements.rules.commissions import merge_commissions
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
+from plusvalo.statements.rules.legs import Leg, append_leg
 from plusvalo.statements.rules.products import classify_product_name, classify_trade
 
 # The column named Variación holds the currency, and the unnamed one after it the amount.

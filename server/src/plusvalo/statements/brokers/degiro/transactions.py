@@ -7,7 +7,8 @@ from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
+from plusvalo.statements.rules.legs import Leg, append_leg
 from plusvalo.statements.rules.products import classify_trade
 
 ORDER_ID_HEADERS = "ID Orden|Order ID|ID da Ordem"

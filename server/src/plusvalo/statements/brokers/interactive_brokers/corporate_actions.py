@@ -13,7 +13,8 @@ from plusvalo.statements.errors import RowErrorCode
 from plusvalo.statements.fields.tables import Record
 from plusvalo.statements.rows import AssetReference, StatementRow
 from plusvalo.statements.rules.amounts import set_figures
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
+from plusvalo.statements.rules.legs import Leg, append_leg
 
 # The description ends with the security whose units the row moves: (TICKER, NAME, ISIN).
 _MOVED_SECURITY_PATTERN = re.compile(rf"\(([^(),]+), ([^()]+), ({ISIN_REGEX})\)$")

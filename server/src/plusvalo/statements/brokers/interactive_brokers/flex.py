@@ -8,16 +8,21 @@ from plusvalo.statements.brokers.interactive_brokers.records import (
     SKIP_REASONS_BY_ASSET_CLASS,
     add_cash_record,
     classify_symbol,
+    read_figures,
     set_commission,
     set_side,
 )
 from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.fields.labels import LabelClassifier, normalize_header
-from plusvalo.statements.fields.layouts import TableLayout, build_missing_columns_error
+from plusvalo.statements.fields.layouts import (
+    HEADER_SEARCH_ROW_COUNT,
+    TableLayout,
+    build_missing_columns_error,
+)
 from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.readers.document import Sheet
 from plusvalo.statements.rows import Broker, StatementRow
-from plusvalo.statements.rules.amounts import check_gross_amount, set_figures, sum_amounts
+from plusvalo.statements.rules.amounts import check_gross_amount, sum_amounts
 from plusvalo.statements.rules.cancellations import apply_cancellations
 from plusvalo.statements.rules.cash import CashKind, CashRows
 
@@ -83,11 +88,10 @@ _CASH_KINDS = LabelClassifier(
 )
 # From the finest to the coarsest. Rows of a coarser level repeat those of a finer one.
 _DETAIL_LEVELS = ("execution", "detail", "order", "summary")
-_DETECTION_ROW_COUNT = 50
 
 
 def is_flex_query(sheet: Sheet) -> bool:
-    return any(_is_header(row.cells) for row in sheet[:_DETECTION_ROW_COUNT])
+    return any(_is_header(row.cells) for row in sheet[:HEADER_SEARCH_ROW_COUNT])
 
 
 def parse_flex_query(sheet: Sheet) -> list[StatementRow]:
@@ -157,14 +161,7 @@ def _parse_trade(record: Record, cancellations: list[StatementRow]) -> Statement
     row = record.row
     row.description = record.get_text("side")
     row.order_id = record.get_identifier("order_id")
-    quantity = record.read_decimal("quantity")
-    set_figures(
-        row,
-        quantity=quantity,
-        unit_price=record.read_decimal("price"),
-        amount=record.read_decimal("amount"),
-        currency=record.read_currency("currency"),
-    )
+    quantity = read_figures(record)
     row.skip_reason = row.skip_reason or _classify_instrument(record)
     if row.skip_reason:
         return row

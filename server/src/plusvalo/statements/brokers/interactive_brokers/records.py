@@ -10,6 +10,7 @@ from plusvalo.statements.errors import RowErrorCode, SkipReason
 from plusvalo.statements.fields.labels import LabelClassifier, normalize_label
 from plusvalo.statements.fields.tables import Record
 from plusvalo.statements.rows import AssetReference, StatementRow
+from plusvalo.statements.rules.amounts import set_figures
 from plusvalo.statements.rules.cash import CashKind, CashRows
 from plusvalo.statements.rules.withholding import TaxOrigin
 
@@ -45,6 +46,19 @@ def find_described_asset(description: str) -> AssetReference | None:
     """Return the asset of a description that starts with `TICKER(ISIN)`."""
     match = _SECURITY_PATTERN.match(description)
     return build_asset_reference(match[2] or "", match[1]) if match else None
+
+
+def read_figures(record: Record) -> Decimal | None:
+    """Store the figures of `record` in its row, and return its signed quantity."""
+    quantity = record.read_decimal("quantity")
+    set_figures(
+        record.row,
+        quantity=quantity,
+        unit_price=record.read_decimal("price"),
+        amount=record.read_decimal("amount"),
+        currency=record.read_currency("currency"),
+    )
+    return quantity
 
 
 def set_commission(row: StatementRow, commission: Decimal, currency: str | None) -> None:

@@ -10,8 +10,9 @@ from plusvalo.statements.fields.layouts import TableLayout
 from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import set_figures
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg, pair_corporate_actions
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
 from plusvalo.statements.rules.fund_transfers import classify_fund_operation, pair_fund_transfers
+from plusvalo.statements.rules.legs import Leg, append_leg
 
 # Three columns are named Operación: the trade date under Fechas, the number and the type.
 LAYOUT = TableLayout(

@@ -7,7 +7,7 @@ from plusvalo.statements.fields.tables import Record, Table
 from plusvalo.statements.rows import StatementRow
 from plusvalo.statements.rules.amounts import remove_sign, set_figures
 from plusvalo.statements.rules.coins import require_market_value, resolve_wallet_transfers
-from plusvalo.statements.rules.corporate_actions import Leg, append_leg
+from plusvalo.statements.rules.legs import Leg, append_leg
 
 LAYOUT = TableLayout(
     required={

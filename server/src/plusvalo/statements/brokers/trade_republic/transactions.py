@@ -3,6 +3,7 @@
 The file does not name the account's branch, and only the Spanish one withholds Spanish tax.
 """
 
+from dataclasses import replace
 from decimal import Decimal
 
 from plusvalo.domain.values import ZERO
@@ -20,13 +21,9 @@ from plusvalo.statements.rules.amounts import (
     sum_amounts,
 )
 from plusvalo.statements.rules.cancellations import apply_cancellations
-from plusvalo.statements.rules.cash import CashKind, CashRows
-from plusvalo.statements.rules.corporate_actions import (
-    Leg,
-    append_leg,
-    pair_corporate_actions,
-    set_delivery,
-)
+from plusvalo.statements.rules.cash import CashKind, CashRows, derive_cash_row
+from plusvalo.statements.rules.corporate_actions import pair_corporate_actions
+from plusvalo.statements.rules.legs import Leg, append_leg, set_delivery
 from plusvalo.statements.rules.rights import is_subscription_right
 from plusvalo.statements.rules.withholding import infer_interest_tax_origin, set_withholding
 
@@ -111,7 +108,9 @@ def _read_sale_taxes(records: list[Record]) -> list[StatementRow]:
         if tax < 0 and not is_foreign_branch and _is_subject_to_withholding(record):
             row.spanish_withholding = -tax
         else:
-            tax_rows.append(_build_tax_row(row, abs(tax)))
+            tax_row = replace(derive_cash_row(row, "tax", abs(tax)), asset=row.asset)
+            tax_row.set_error(RowErrorCode.UNMATCHED_WITHHOLDING)
+            tax_rows.append(tax_row)
     return tax_rows
 
 
@@ -120,21 +119,6 @@ def _is_subject_to_withholding(sale: Record) -> bool:
     if sale.get_label("asset_class") == "fund":
         return "etf" not in sale.get_label("name").split()
     return sale.row.asset is not None and is_subscription_right(sale.row.asset)
-
-
-def _build_tax_row(sale: StatementRow, amount: Decimal) -> StatementRow:
-    row = StatementRow(
-        line_number=sale.line_number,
-        description=sale.description,
-        row_id=sale.derive_row_id("tax"),
-        trade_date=sale.trade_date,
-        execution_time=sale.execution_time,
-        asset=sale.asset,
-        amount=amount,
-        currency=sale.currency,
-    )
-    row.set_error(RowErrorCode.UNMATCHED_WITHHOLDING)
-    return row
 
 
 def _read_unit_movement(record: Record, legs: list[Leg], cancellations: list[StatementRow]) -> None:
