@@ -165,3 +165,16 @@ def test_crypto_swap_is_a_sale_and_a_purchase_at_market_value(user, portfolio_id
         ("buy", ether_id, "1000.00"),
         ("sell", bitcoin_id, "1000.00"),
     ]
+
+
+def test_custody_transfer_is_listed_in_its_target_portfolio(
+    user, portfolio_id, second_portfolio_id, asset_id, purchase_id
+):
+    body = {"type": "custody_transfer", "assetId": asset_id, "tradeDate": "2025-04-01"}
+    transfer_id = user.create_transaction(
+        portfolio_id, body | {"quantity": "10", "targetPortfolioId": second_portfolio_id}
+    )
+
+    items = user.get_json("/transactions", portfolioId=second_portfolio_id)["items"]
+
+    assert [item["id"] for item in items] == [transfer_id]

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query
 from plusvalo.core.pagination import Page, PageDependency
 from plusvalo.features.assets import service
 from plusvalo.features.assets.schemas import AssetInput, AssetMerge, AssetResponse
+from plusvalo.features.assets.search import search_assets
 from plusvalo.features.auth.dependencies import NewIdDependency
 from plusvalo.features.ledger import reader
 from plusvalo.features.ledger.dependencies import SnapshotDependency, WriterDependency
@@ -20,7 +21,7 @@ def list_assets(
     page: PageDependency,
     query: Annotated[str, Query(max_length=200)] = "",
 ) -> Page[AssetResponse]:
-    assets = service.search_assets(snapshot.ledger, query)
+    assets = search_assets(snapshot.ledger, query)
     return page.build_page(assets, AssetResponse.model_validate)
 
 

@@ -1,4 +1,3 @@
-import unicodedata
 from dataclasses import replace
 from uuid import UUID
 
@@ -8,31 +7,11 @@ from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import Transaction, get_asset_ids, replace_asset_ids
 from plusvalo.features.alerts.rules import move_asset_alerts
 from plusvalo.features.assets.schemas import AssetInput
+from plusvalo.features.assets.search import normalize_search_text as normalize_search_text
 from plusvalo.features.ledger.reader import get_asset
 from plusvalo.features.ledger.validation import validate_ledger
 from plusvalo.features.ledger.writer import LedgerWriter
 from plusvalo.features.market_data.user_data import move_user_market_data
-
-
-def normalize_search_text(text: str) -> str:
-    """Remove case and accents, so that "telefonica" finds "Telefónica"."""
-    characters = unicodedata.normalize("NFKD", text.casefold())
-    return "".join(character for character in characters if not unicodedata.combining(character))
-
-
-def search_assets(ledger: Ledger, query: str) -> list[Asset]:
-    """Return the assets whose name, ticker, ISIN or alias contains `query`, sorted by name."""
-    normalized_query = normalize_search_text(query.strip())
-    matches = [
-        asset
-        for asset in ledger.assets.values()
-        if any(
-            normalized_query in normalize_search_text(text)
-            for text in (asset.name, asset.ticker, asset.isin, *asset.aliases)
-            if text
-        )
-    ]
-    return sorted(matches, key=lambda asset: normalize_search_text(asset.name))
 
 
 def _find_asset_with_same_identity(ledger: Ledger, asset: Asset) -> Asset | None:

@@ -9,7 +9,7 @@ from plusvalo.core.errors import TooManyRequestsError
 from plusvalo.core.result_cache import ResultCache
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.ledger import Ledger
-from plusvalo.features.assets.service import search_assets
+from plusvalo.features.assets.search import search_assets
 from plusvalo.features.ledger.reader import load_ledger
 from plusvalo.features.market_data.closes import store_listings
 from plusvalo.features.market_data.schemas import (

@@ -6,7 +6,7 @@ from fastapi import APIRouter, BackgroundTasks, Query
 from plusvalo.core.pagination import Page, PageDependency
 from plusvalo.dependencies import ContextDependency, SessionDependency
 from plusvalo.domain.performance.charts import ChartRange
-from plusvalo.features.assets.service import search_assets
+from plusvalo.features.assets.search import search_assets
 from plusvalo.features.auth.dependencies import UserDependency
 from plusvalo.features.ledger.reader import get_asset
 from plusvalo.features.market_data import news

@@ -11,11 +11,11 @@ from plusvalo.features.auth.dependencies import NewIdDependency, UserDependency
 from plusvalo.features.ledger import reader
 from plusvalo.features.ledger.dependencies import SnapshotDependency, WriterDependency
 from plusvalo.features.transactions import service
+from plusvalo.features.transactions.filtering import TransactionFilter, filter_transactions
 from plusvalo.features.transactions.responses import build_transaction_response
 from plusvalo.features.transactions.schemas import (
     CryptoSwapInput,
     CryptoSwapResponse,
-    TransactionFilter,
     TransactionInput,
     TransactionResponse,
 )
@@ -43,7 +43,7 @@ def list_transactions(
     portfolio_id: Annotated[UUID | None, Query(alias="portfolioId")] = None,
 ) -> Page[TransactionResponse]:
     """List the transactions of all portfolios, or of `portfolioId`, newest first."""
-    matches = service.filter_transactions(snapshot.ledger, criteria, portfolio_id)
+    matches = filter_transactions(snapshot.ledger, criteria, portfolio_id)
     return page.build_page(matches, partial(build_transaction_response, snapshot.ledger))
 
 

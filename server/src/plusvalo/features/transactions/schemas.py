@@ -8,7 +8,7 @@ from pydantic import Field, RootModel
 
 from plusvalo.core.schemas import ApiModel
 from plusvalo.domain import transactions
-from plusvalo.domain.transactions import TradeDate, TransactionDetails, TransactionType
+from plusvalo.domain.transactions import TradeDate, TransactionDetails
 from plusvalo.domain.values import ZERO, DecimalString, NonNegativeDecimal, PositiveDecimal
 
 
@@ -26,16 +26,6 @@ class CryptoSwapInput(ApiModel):
     target_quantity: PositiveDecimal
     market_value_eur: PositiveDecimal
     fees_eur: NonNegativeDecimal = ZERO
-
-
-@dataclass(frozen=True, kw_only=True)
-class TransactionFilter:
-    """`query` matches the name, ticker or ISIN of the transaction's asset."""
-
-    query: str
-    types: list[TransactionType]
-    asset_id: UUID | None
-    year: int | None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -6,7 +6,6 @@ from uuid import UUID, uuid5
 from pydantic import ValidationError
 
 from plusvalo.core.errors import ApiError
-from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import (
     DETAILS_ADAPTER,
     AssetConversion,
@@ -14,39 +13,13 @@ from plusvalo.domain.transactions import (
     SpinOff,
     Transaction,
     TransactionDetails,
-    get_asset_ids,
 )
 from plusvalo.domain.values import ZERO, round_quantity
-from plusvalo.features.assets.service import search_assets
 from plusvalo.features.auth.sessions import CurrentUser
-from plusvalo.features.ledger.reader import get_asset, get_portfolio, get_transaction
+from plusvalo.features.ledger.reader import get_transaction
 from plusvalo.features.ledger.validation import require_editable_portfolio
 from plusvalo.features.ledger.writer import LedgerWriter
-from plusvalo.features.transactions.schemas import CryptoSwapInput, TransactionFilter
-
-
-def filter_transactions(
-    ledger: Ledger, criteria: TransactionFilter, portfolio_id: UUID | None
-) -> list[Transaction]:
-    """Return the matching transactions, newest first."""
-    matches = list(reversed(ledger.transactions))
-    if portfolio_id is not None:
-        portfolio = get_portfolio(ledger, portfolio_id)
-        matches = [item for item in matches if item.portfolio_id == portfolio.id]
-    if criteria.types:
-        matches = [item for item in matches if item.details.type in criteria.types]
-    if criteria.year is not None:
-        matches = [item for item in matches if item.details.trade_date.year == criteria.year]
-    if criteria.asset_id is not None:
-        matches = _filter_by_assets(matches, {get_asset(ledger, criteria.asset_id).id})
-    if criteria.query.strip():
-        assets = search_assets(ledger, criteria.query)
-        matches = _filter_by_assets(matches, {asset.id for asset in assets})
-    return matches
-
-
-def _filter_by_assets(transactions: list[Transaction], asset_ids: set[UUID]) -> list[Transaction]:
-    return [item for item in transactions if not asset_ids.isdisjoint(get_asset_ids(item.details))]
+from plusvalo.features.transactions.schemas import CryptoSwapInput
 
 
 def save_transaction(
