@@ -5,8 +5,9 @@ import numpy as np
 import pytest
 from hypothesis import given, strategies
 
-from plusvalo.domain.performance.arrays import select_chart_indexes
-from plusvalo.domain.performance.charts import ChartRange, TradeMarker, build_performance_chart
+from plusvalo.domain.performance.charts import ChartRange, select_chart_indexes
+from plusvalo.domain.performance.performance_chart import build_performance_chart
+from plusvalo.domain.performance.price_chart import TradeMarker
 from tests.support.tracker_builder import build_close_series
 
 

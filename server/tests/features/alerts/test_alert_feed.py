@@ -1,7 +1,7 @@
 import pytest
 
-from plusvalo.features.alerts.feed import delete_old_alerts, load_alerts
-from tests.support.api_user import get_refusal
+from plusvalo.features.alerts.feed import delete_old_alerts
+from tests.support.api_user import ApiUser, get_refusal
 
 
 @pytest.fixture
@@ -52,5 +52,6 @@ def test_alerts_are_deleted_after_450_days(investor, context, alert_ids):
 
     delete_old_alerts(context)
 
-    with context.session_factory() as session:
-        assert [str(alert.id) for alert in load_alerts(session, investor.user.id)] == alert_ids[:1]
+    # The first session has expired by now.
+    new_device = ApiUser(investor.user.client, context, investor.user.email)
+    assert [alert["id"] for alert in new_device.get_json("/alerts")["items"]] == alert_ids[:1]

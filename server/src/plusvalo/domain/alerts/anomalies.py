@@ -10,8 +10,9 @@ from plusvalo.domain.alerts.market_calendar import count_trading_days
 from plusvalo.domain.alerts.values import Alert, AlertFigures, AlertKind
 from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.holdings import CORPORATE_ACTION_TOLERANCE
-from plusvalo.domain.performance.arrays import FloatArray, IntArray, round_rate
+from plusvalo.domain.performance.arrays import FloatArray, IntArray
 from plusvalo.domain.performance.prices import MAX_PRICE_AGE_DAYS, CloseSeries, PriceHistory
+from plusvalo.domain.performance.rounding import round_rate
 from plusvalo.domain.performance.tracker import Tracker
 
 # A fund publishes its close days late, and a weekend may lie in between.
@@ -96,8 +97,8 @@ def _calculate_daily_returns(
     series: CloseSeries, days: IntArray, split_ordinals: IntArray
 ) -> tuple[IntArray, FloatArray]:
     """Return the sessions within `days` and their returns, except across a split or a long gap."""
-    start, end = series.ordinals.searchsorted([days[0], days[-1] + 1])
-    ordinals, closes = series.ordinals[start:end], series.closes[start:end]
+    start_index, end_index = series.ordinals.searchsorted([days[0], days[-1] + 1])
+    ordinals, closes = series.ordinals[start_index:end_index], series.closes[start_index:end_index]
     split_counts = split_ordinals.searchsorted(ordinals, side="right")
     is_daily = (
         (split_counts[1:] == split_counts[:-1])

@@ -9,8 +9,8 @@ from uuid import UUID
 
 from plusvalo.domain.alerts.anomalies import MAX_SESSION_AGE, is_split_like
 from plusvalo.domain.alerts.values import Alert, AlertFigures, AlertKind
-from plusvalo.domain.performance.arrays import calculate_ratio, round_price
 from plusvalo.domain.performance.prices import PriceOrigin
+from plusvalo.domain.performance.rounding import calculate_ratio, round_price
 from plusvalo.domain.performance.tracker import Tracker
 from plusvalo.domain.values import ZERO
 

@@ -16,13 +16,9 @@ from typing import NamedTuple
 
 import numpy as np
 
-from plusvalo.domain.performance.arrays import (
-    FloatArray,
-    IntArray,
-    convert_to_decimal,
-    fill_forward,
-)
+from plusvalo.domain.performance.arrays import FloatArray, IntArray, fill_forward
 from plusvalo.domain.performance.rates import ValuationRates
+from plusvalo.domain.performance.rounding import convert_to_decimal
 
 MAX_PRICE_AGE_DAYS = 7
 
@@ -44,14 +40,14 @@ class Price:
         return (today - self.price_date).days > MAX_PRICE_AGE_DAYS
 
 
-class _Observation(NamedTuple):
+class Observation(NamedTuple):
     """`price` applies from the day `ordinal`, which is after its date for a derived price."""
 
     ordinal: int
     price: Price
 
 
-class _DailyObservations(NamedTuple):
+class DailyObservations(NamedTuple):
     """The latest observation on each day. Before the first, the ordinal is -inf and price NaN."""
 
     ordinals: FloatArray
@@ -72,20 +68,20 @@ class CloseSeries:
     ordinals: IntArray
     closes: FloatArray
 
-    def find_observation(self, ordinal: int) -> _Observation | None:
+    def find_observation(self, ordinal: int) -> Observation | None:
         index = int(self.ordinals.searchsorted(ordinal, side="right")) - 1
         if index < 0:
             return None
         close_ordinal = int(self.ordinals[index])
         close = convert_to_decimal(self.closes[index])
         price = Price(close, self.currency, date.fromordinal(close_ordinal), PriceOrigin.SOURCE)
-        return _Observation(close_ordinal, price)
+        return Observation(close_ordinal, price)
 
     def build_daily_observations(
         self, ordinals: IntArray, currency: str, rates: ValuationRates
-    ) -> _DailyObservations:
+    ) -> DailyObservations:
         closes = fill_forward(self.ordinals, self.closes, ordinals, np.nan)
-        return _DailyObservations(
+        return DailyObservations(
             fill_forward(self.ordinals, self.ordinals, ordinals, -np.inf),
             closes * rates.build_conversion_factors(self.currency, currency, ordinals),
         )
@@ -108,13 +104,13 @@ class _PriceList:
             self.ordinals.append(ordinal)
             self._prices.append(price)
 
-    def find_observation(self, ordinal: int) -> _Observation | None:
+    def find_observation(self, ordinal: int) -> Observation | None:
         index = bisect_right(self.ordinals, ordinal) - 1
-        return None if index < 0 else _Observation(self.ordinals[index], self._prices[index])
+        return None if index < 0 else Observation(self.ordinals[index], self._prices[index])
 
     def build_daily_observations(
         self, ordinals: IntArray, currency: str, rates: ValuationRates
-    ) -> _DailyObservations:
+    ) -> DailyObservations:
         prices = np.full(len(ordinals), np.nan)
         for price_currency in {price.currency for price in self._prices}:
             values = [
@@ -125,7 +121,7 @@ class _PriceList:
             converted_prices = fill_forward(self.ordinals, values, ordinals, np.nan) * factors
             prices = np.where(np.isnan(prices), converted_prices, prices)
         latest_ordinals = fill_forward(self.ordinals, self.ordinals, ordinals, -np.inf)
-        return _DailyObservations(latest_ordinals, prices)
+        return DailyObservations(latest_ordinals, prices)
 
 
 class PriceHistory:
@@ -165,7 +161,7 @@ class PriceHistory:
     def find_price(self, day: date) -> Price | None:
         close = self._closes.find_observation(day.toordinal())
         if close is not None and not close.price.is_stale(day):
-            observation: _Observation | None = close
+            observation: Observation | None = close
         else:
             found = [origin.find_observation(day.toordinal()) for origin in self._ranked_origins]
             observation = max(filter(None, found), key=attrgetter("ordinal"), default=None)

@@ -4,10 +4,10 @@ from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import Decimal
 
-from plusvalo.domain.performance.arrays import calculate_ratio, round_price
 from plusvalo.domain.performance.history import Position
 from plusvalo.domain.performance.prices import Price, PriceHistory, PriceOrigin
 from plusvalo.domain.performance.rates import ValuationRates
+from plusvalo.domain.performance.rounding import calculate_ratio, round_price
 from plusvalo.domain.values import ONE, round_to_cents
 
 

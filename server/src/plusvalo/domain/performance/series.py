@@ -8,17 +8,11 @@ from uuid import UUID
 
 import numpy as np
 
-from plusvalo.domain.performance.arrays import (
-    FloatArray,
-    IntArray,
-    build_ordinals,
-    convert_to_cents,
-    fill_balances,
-    round_rate,
-)
+from plusvalo.domain.performance.arrays import FloatArray, IntArray, build_ordinals, fill_balances
 from plusvalo.domain.performance.history import PortfolioHistory
 from plusvalo.domain.performance.prices import PriceHistory
 from plusvalo.domain.performance.rates import ValuationRates
+from plusvalo.domain.performance.rounding import convert_to_cents, round_rate
 
 _MIN_CAPITAL_EUR = 0.005
 _MAX_INCOME_TO_CAPITAL_RATIO = 0.5
@@ -56,15 +50,15 @@ class DailySeries:
 
     def measure_period(self, start_date: date, end_date: date) -> Period:
         """Return the change from the end of `start_date` to the end of `end_date`."""
-        start, end = self.get_index(start_date), self.get_index(end_date)
-        start_value, end_value = map(convert_to_cents, self.values_eur[[start, end]])
-        before, after = map(convert_to_cents, self.net_contributions_eur[[start, end]])
+        start_index, end_index = self.get_index(start_date), self.get_index(end_date)
+        start_value, end_value = map(convert_to_cents, self.values_eur[[start_index, end_index]])
+        before, after = map(convert_to_cents, self.net_contributions_eur[[start_index, end_index]])
         return Period(
             start_value_eur=start_value,
             end_value_eur=end_value,
             net_contributions_eur=after - before,
             gain_eur=end_value - start_value - (after - before),
-            return_rate=round_rate(self.growth_factors[start + 1 : end + 1].prod() - 1),
+            return_rate=round_rate(self.growth_factors[start_index + 1 : end_index + 1].prod() - 1),
         )
 
 

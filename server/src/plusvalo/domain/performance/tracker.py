@@ -11,15 +11,16 @@ from uuid import UUID
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.ledger import Ledger, select_related_transactions
-from plusvalo.domain.performance.charts import ChartRange, PriceChart, build_price_chart
+from plusvalo.domain.performance.charts import ChartRange
+from plusvalo.domain.performance.dividend_forecast import forecast_dividends
 from plusvalo.domain.performance.dividends import (
     DividendPayment,
-    forecast_dividends,
     group_payments,
     list_received_dividends,
     sum_payments,
 )
 from plusvalo.domain.performance.history import MarketPrices, PortfolioHistory, ScopeHistory
+from plusvalo.domain.performance.price_chart import PriceChart, build_price_chart
 from plusvalo.domain.performance.prices import PriceHistory
 from plusvalo.domain.performance.quotes import DayChange, Quote, find_day_change, find_quote
 from plusvalo.domain.performance.rates import ValuationRates

@@ -9,11 +9,11 @@ from typing import Literal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset, AssetType
-from plusvalo.domain.performance.arrays import calculate_ratio, round_price
 from plusvalo.domain.performance.history import PortfolioHistory, Position
 from plusvalo.domain.performance.prices import PriceHistory
 from plusvalo.domain.performance.quotes import Quote, find_day_change, find_quote
 from plusvalo.domain.performance.rates import ValuationRates
+from plusvalo.domain.performance.rounding import calculate_ratio, round_price
 from plusvalo.domain.performance.xirr import calculate_xirr
 from plusvalo.domain.values import ZERO, round_to_cents
 

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 import pyxirr
 
-from plusvalo.domain.performance.arrays import round_rate
+from plusvalo.domain.performance.rounding import round_rate
 from plusvalo.domain.values import ZERO
 
 MIN_HISTORY_DAYS = 30

@@ -24,9 +24,7 @@ from plusvalo.features.ledger.writer import LedgerWriter
 _RETENTION = timedelta(days=450)
 
 
-def load_alerts(
-    session: Session, user_id: UUID, offset: int = 0, limit: int | None = None
-) -> list[AlertResponse]:
+def load_alert_page(session: Session, user_id: UUID, page: PageRequest) -> Page[AlertResponse]:
     """Return the user's alerts, newest first."""
     rows = session.execute(
         select(AlertRecord, AssetRecord.asset, PortfolioRecord.portfolio)
@@ -34,10 +32,10 @@ def load_alerts(
         .outerjoin(PortfolioRecord, PortfolioRecord.id == AlertRecord.portfolio_id)
         .where(AlertRecord.user_id == user_id)
         .order_by(AlertRecord.sequence.desc())
-        .offset(offset)
-        .limit(limit)
-    )
-    return [
+        .offset(page.offset)
+        .limit(page.limit + 1)
+    ).all()
+    items = [
         AlertResponse(
             id=record.id,
             kind=record.kind,
@@ -48,16 +46,9 @@ def load_alerts(
             created_at=record.created_at,
             **asdict(record.figures),
         )
-        for record, asset, portfolio in rows
+        for record, asset, portfolio in rows[: page.limit]
     ]
-
-
-def load_alert_page(session: Session, user_id: UUID, page: PageRequest) -> Page[AlertResponse]:
-    total_count = session.scalars(select(func.count()).where(AlertRecord.user_id == user_id)).one()
-    return Page(
-        items=load_alerts(session, user_id, page.offset, page.limit),
-        next_cursor=page.get_next_cursor(total_count),
-    )
+    return Page(items=items, next_cursor=page.get_next_cursor(page.offset + len(rows)))
 
 
 def load_alert_status(session: Session, user_id: UUID) -> AlertStatusResponse:

@@ -32,8 +32,9 @@ def evaluate_alerts(context: AppContext) -> int:
     today = context.clock.get_today()
     with context.session_factory() as session:
         users = list_due_users(session, context.clock.get_now(), today)
-    for start in range(0, len(users), _BATCH_SIZE):
-        evaluations = _evaluate_batch(context, users[start : start + _BATCH_SIZE], today)
+    for start_index in range(0, len(users), _BATCH_SIZE):
+        batch = users[start_index : start_index + _BATCH_SIZE]
+        evaluations = _evaluate_batch(context, batch, today)
         with context.session_factory.begin() as session:
             if current_evaluations := _lock_unchanged_users(session, evaluations):
                 _store_evaluations(session, context, current_evaluations)

@@ -18,20 +18,16 @@ from plusvalo.features.ledger.writer import LedgerWriter
 MAX_RULE_COUNT = 100
 
 
-def load_rules(session: Session, user_id: UUID) -> list[Rule]:
-    """Return the user's rules, newest first."""
-    query = select(AlertRuleRecord.rule).filter_by(user_id=user_id)
-    return list(session.scalars(query.order_by(AlertRuleRecord.sequence.desc())))
-
-
 def list_rule_responses(
     session: Session, user_id: UUID, tracker: Tracker
 ) -> list[AlertRuleResponse]:
+    """Return the user's rules, newest first."""
+    query = select(AlertRuleRecord.rule).filter_by(user_id=user_id)
     return [
         build_rule_response(
             replace(rule, threshold=get_current_threshold(rule, tracker)), tracker.ledger
         )
-        for rule in load_rules(session, user_id)
+        for rule in session.scalars(query.order_by(AlertRuleRecord.sequence.desc()))
     ]
 
 

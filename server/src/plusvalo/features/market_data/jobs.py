@@ -7,7 +7,7 @@ from uuid import UUID
 from plusvalo.context import AppContext
 from plusvalo.core.events import EventTopic, publish_event
 from plusvalo.features.market_data.linking import link_assets
-from plusvalo.features.market_data.news import delete_old_news, refresh_news
+from plusvalo.features.market_data.news_refresh import delete_old_news, refresh_news
 from plusvalo.features.market_data.price_refresh import backfill_user_closes, refresh_closes
 from plusvalo.providers.market_data.protocol import MarketDataProvider
 

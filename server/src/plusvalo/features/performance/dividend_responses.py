@@ -10,7 +10,7 @@ from dateutil.relativedelta import relativedelta
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.performance.dividends import DividendPayment, group_payments, sum_payments
 from plusvalo.domain.performance.tracker import Tracker
-from plusvalo.features.performance.schemas import (
+from plusvalo.features.performance.dividend_schemas import (
     DividendAmountsResponse,
     DividendAssetResponse,
     DividendForecastResponse,

@@ -7,7 +7,10 @@ from plusvalo.core.pagination import Page, PageDependency
 from plusvalo.features.ledger.reader import get_portfolio
 from plusvalo.features.performance.dependencies import TrackerDependency
 from plusvalo.features.performance.dividend_responses import build_dividends, build_payment
-from plusvalo.features.performance.schemas import DividendPaymentResponse, DividendsResponse
+from plusvalo.features.performance.dividend_schemas import (
+    DividendPaymentResponse,
+    DividendsResponse,
+)
 
 router = APIRouter(prefix="/dividends")
 

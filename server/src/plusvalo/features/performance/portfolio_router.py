@@ -4,7 +4,8 @@ from fastapi import APIRouter
 
 from plusvalo.core.pagination import PageDependency
 from plusvalo.dependencies import ContextDependency, SessionDependency
-from plusvalo.domain.performance.charts import ChartRange, build_performance_chart
+from plusvalo.domain.performance.charts import ChartRange
+from plusvalo.domain.performance.performance_chart import build_performance_chart
 from plusvalo.features.auth.dependencies import UserDependency
 from plusvalo.features.ledger import reader
 from plusvalo.features.performance import responses

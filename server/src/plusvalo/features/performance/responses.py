@@ -115,12 +115,11 @@ def build_asset_overview(
         for price in tracker.market_prices.manual_prices.get(asset_id, ())
     ]
     real_holdings = list_holdings(None)
+    total = PositionResponse.model_validate(sum_positions(real_holdings)) if real_holdings else None
     return AssetOverviewResponse(
         **dict(build_quoted_asset(tracker, asset_id, tracker.find_quote(asset_id))),
         is_followed=is_followed,
-        total=PositionResponse.model_validate(sum_positions(real_holdings))
-        if real_holdings
-        else None,
+        total=total,
         positions=positions,
         manual_prices=manual_prices,
     )

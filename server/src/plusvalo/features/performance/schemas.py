@@ -5,7 +5,7 @@ from uuid import UUID
 
 from plusvalo.core.pagination import Page
 from plusvalo.core.schemas import ApiModel
-from plusvalo.domain.performance.charts import TradeSide
+from plusvalo.domain.performance.price_chart import TradeSide
 from plusvalo.domain.performance.prices import PriceOrigin
 from plusvalo.domain.performance.valuation import AllocationType
 from plusvalo.domain.portfolios import PortfolioKind
@@ -170,43 +170,3 @@ class PriceChartResponse(ApiModel):
     points: list[PricePointResponse]
     change_rate: DecimalString | None
     trades: list[TradeMarkerResponse]
-
-
-class DividendAmountsResponse(ApiModel):
-    gross_eur: DecimalString
-    withholding_eur: DecimalString
-    net_eur: DecimalString
-
-
-class DividendMonthResponse(DividendAmountsResponse):
-    year: int
-    month: int
-
-
-class DividendAssetResponse(DividendAmountsResponse):
-    asset_id: UUID | None
-    asset_name: str | None
-
-
-class DividendPaymentResponse(DividendAssetResponse):
-    """A reversal has negative amounts."""
-
-    date: date
-
-
-class DividendYearResponse(DividendAmountsResponse):
-    year: int
-    months: list[DividendMonthResponse]
-    assets: list[DividendAssetResponse]
-
-
-class DividendForecastResponse(DividendAmountsResponse):
-    """`months` starts at tomorrow's month. It has a 13th when a payment falls in that month."""
-
-    months: list[DividendMonthResponse]
-    payments: list[DividendPaymentResponse]
-
-
-class DividendsResponse(ApiModel):
-    years: list[DividendYearResponse]
-    forecast: DividendForecastResponse
