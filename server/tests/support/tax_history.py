@@ -8,7 +8,6 @@ from uuid import UUID
 
 from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.fx_rates import FxRateTable
-from plusvalo.domain.holdings import Holdings
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.ordering import sort_transactions
 from plusvalo.domain.portfolios import Portfolio
@@ -100,12 +99,6 @@ class HistoryBuilder:
     def build_scope(self, scope_id=None):
         ledger = Ledger(self.portfolios, self.assets, sort_transactions(self.transactions))
         return ledger.build_scope(scope_id)
-
-    def compute_holdings(self):
-        holdings = Holdings()
-        for transaction in self.build_scope().transactions:
-            holdings.apply_transaction(transaction)
-        return holdings
 
     def calculate_tax(self, scope_id=None):
         scope, fx_rates = self.build_scope(scope_id), FxRateTable(self.fixings)

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
@@ -21,6 +22,9 @@ class TaxScope:
     id: UUID | None
     portfolios: Mapping[UUID, Portfolio]
     transactions: Sequence[Transaction]
+
+    def get_ownership(self, portfolio_id: UUID) -> Decimal:
+        return self.portfolios[portfolio_id].ownership_fraction
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,6 +1,5 @@
 """Hypothetical sales compared with the same sales saved in seeded random histories."""
 
-from dataclasses import replace
 from datetime import timedelta
 from decimal import Decimal
 from random import Random
@@ -21,13 +20,13 @@ def build_sale(history, quantity, unit_price, **fields):
 
 
 def generate_sale(random, history):
-    holdings = history.compute_holdings()
+    calculation = history.calculate_tax()
     quantity, portfolio_id, asset_id = random.choice(
         [
             (quantity, portfolio_id, asset_id)
-            for portfolio_id in history.portfolios
             for asset_id in history.assets
-            if (quantity := holdings.get_quantity(portfolio_id, asset_id)) >= 1
+            for portfolio_id, quantity in calculation.get_held_quantities(asset_id).items()
+            if quantity >= 1
         ]
     )
     return build_sale(
@@ -41,9 +40,8 @@ def generate_sale(random, history):
     )
 
 
-def simulate_sale(simulator, sale, **changes):
-    sale = sale._replace(trade=replace(sale.trade, **changes))
-    return simulator.assess_sales(simulator.execute_sales(sale.trade.asset_id, [sale]))
+def simulate_sale(simulator, sale):
+    return simulator.assess_sales([simulator.execute_sale(sale)])
 
 
 @pytest.mark.parametrize("seed", range(100))
@@ -68,7 +66,7 @@ def test_quantity_for_cash_reaches_the_amount_without_a_spare_unit(seed):
 
     quantity = find_quantity_for_cash(simulator, sale, cash)
 
-    surplus = simulate_sale(simulator, sale, quantity=quantity).cash_after_tax_eur - cash
+    surplus = simulate_sale(simulator, sale.replace_quantity(quantity)).cash_after_tax_eur - cash
     assert 0 <= surplus <= (Decimal("0.02") if quantity % 1 else sale.trade.unit_price)
 
 

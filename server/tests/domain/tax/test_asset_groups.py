@@ -9,6 +9,7 @@ import pytest
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.tax.calculation import calculate_tax
 from plusvalo.domain.tax.engine import replay_scope
+from plusvalo.domain.tax.gains import list_sold_lots
 from plusvalo.domain.tax.totals import sum_lines_by_year
 from plusvalo.domain.transactions import replace_asset_ids
 from tests.support.tax_history import HistoryBuilder
@@ -28,7 +29,9 @@ def generate_interleaved_history(seed):
 
 
 def list_comparable_sales(replay):
-    return [sale._replace(list_lots=sale.list_lots()) for sale in replay.sales]
+    return [
+        (sale.transaction, sale.amounts, sale.wash, list_sold_lots(sale)) for sale in replay.sales
+    ]
 
 
 def recalculate_tax(history, previous, fx_rates=None):

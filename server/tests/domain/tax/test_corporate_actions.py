@@ -1,5 +1,6 @@
 import pytest
 
+from plusvalo.domain.tax.gains import list_sold_lots
 from tests.support.tax_history import HistoryBuilder
 
 
@@ -24,7 +25,7 @@ def test_split_lots_add_up_to_the_exact_total(history):
     history.add_transaction("split", "2025-01-10", new_units=1, old_units=3)
     history.add_sale("2025-03-10", 10, 40)
 
-    assert len(history.list_sales()[0].list_lots()) == 3
+    assert len(list_sold_lots(history.list_sales()[0])) == 3
     assert history.list_open_lots() == [("2024-04-10", 10, 300)]
 
 

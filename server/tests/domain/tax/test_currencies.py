@@ -5,6 +5,7 @@ import pytest
 
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.tax.currencies import RateResolver
+from plusvalo.domain.tax.gains import list_sold_lots
 from tests.support.tax_history import HistoryBuilder, parse_decimals
 
 
@@ -40,7 +41,7 @@ def test_only_lots_in_the_sale_currency_have_an_exchange_difference(history):
     history.add_purchase("2025-01-10", 1, 1100)
     history.add_sale("2025-06-10", 2, 1430, currency="USD")
 
-    lots = history.list_sales()[0].list_lots()
+    lots = list_sold_lots(history.list_sales()[0])
 
     assert [lot.amounts for lot in lots] == [(1300, 1100, 100, 100), (1300, 1100, 200, 0)]
 

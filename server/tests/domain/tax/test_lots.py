@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 
+from plusvalo.domain.tax.gains import list_sold_lots
 from tests.support.tax_history import IMPORT_ID, HistoryBuilder, parse_decimals
 
 
@@ -17,7 +18,7 @@ def test_sale_takes_the_oldest_lots_whatever_their_entry_order(history):
 
     (sale,) = history.list_sales()
 
-    assert [(lot.quantity, lot.amounts.gain_eur) for lot in sale.list_lots()] == [
+    assert [(lot.quantity, lot.amounts.gain_eur) for lot in list_sold_lots(sale)] == [
         (10, 300),
         (5, 50),
     ]
@@ -86,7 +87,7 @@ def test_joint_account_enters_the_scope_at_the_ownership_fraction(history):
     own_sale, joint_sale = history.list_sales()
 
     assert own_sale.amounts.gain_eur == 1800 - (505 + 200)
-    assert (joint_sale.quantity, joint_sale.amounts.gain_eur) == (50, 1498 - 1000)
+    assert (joint_sale.order.quantity, joint_sale.amounts.gain_eur) == (50, 1498 - 1000)
 
 
 def test_proceeds_and_cost_are_rounded_before_the_subtraction(history):
@@ -109,7 +110,7 @@ def test_rounding_does_not_accumulate_in_the_last_lot_line(history):
         history.add_purchase("2024-01-10", 1, "1.005")
     history.add_sale("2025-03-10", 200, 2)
 
-    costs = [lot.amounts.cost_eur for lot in history.list_sales()[0].list_lots()]
+    costs = [lot.amounts.cost_eur for lot in list_sold_lots(history.list_sales()[0])]
 
     assert (sum(costs), min(costs), max(costs)) == parse_decimals("201", "1.00", "1.01")
 

@@ -9,6 +9,7 @@ import pytest
 from plusvalo.domain.fx_rates import FxRateTable
 from plusvalo.domain.tax.deferrals import list_deferrals
 from plusvalo.domain.tax.filing import build_filing_guide
+from plusvalo.domain.tax.gains import list_sold_lots
 from plusvalo.domain.transactions import Trade
 from tests.support.tax_random_history import YEARS, generate_history
 
@@ -46,13 +47,11 @@ def test_cost_is_conserved_across_sales_splits_and_transfers(history, calculatio
     assert difference <= Fraction(len(sales), 200)
 
 
-def test_open_lots_equal_the_owned_holdings(history, calculation):
-    holdings = history.compute_holdings()
-
+def test_open_lots_equal_the_owned_holdings(calculation):
     for asset_id, position in calculation.replay.positions.items():
         assert sum(lot.quantity for lot in position.queue.lots) == sum(
-            holdings.get_quantity(portfolio.id, asset_id) * portfolio.ownership_fraction
-            for portfolio in history.portfolios.values()
+            quantity * calculation.scope.get_ownership(portfolio_id)
+            for portfolio_id, quantity in calculation.get_held_quantities(asset_id).items()
         )
 
 
@@ -76,10 +75,10 @@ def test_deferred_loss_ledger_adds_up_to_the_report(calculation):
 
 def test_lot_lines_add_up_to_their_sale(calculation):
     for sale in calculation.replay.sales:
-        columns = zip(*(lot.amounts for lot in sale.list_lots()), strict=True)
+        columns = zip(*(lot.amounts for lot in list_sold_lots(sale)), strict=True)
 
         assert tuple(map(sum, columns)) == sale.amounts
-        assert sum(lot.quantity for lot in sale.list_lots()) == sale.quantity
+        assert sum(lot.quantity for lot in list_sold_lots(sale)) == sale.order.quantity
 
 
 def test_totals_equal_the_sum_of_their_lines(calculation):

@@ -22,16 +22,15 @@ def find_quantity_for_cash(
     simulator: SaleSimulator, whole_holding: HypotheticalSale, cash_after_tax_eur: Decimal
 ) -> Decimal:
     """Return the quantity that leaves `cash_after_tax_eur`, or that of `whole_holding` if less."""
-    portfolio_id, trade = whole_holding
+    trade = whole_holding.trade
     step = get_quantity_step(simulator.calculation.assets[trade.asset_id], trade.quantity)
 
     def get_quantity(step_count: int) -> Decimal:
         return min(step_count * step, trade.quantity)
 
     def compute_surplus(step_count: int) -> Decimal:
-        sale = HypotheticalSale(portfolio_id, replace(trade, quantity=get_quantity(step_count)))
-        effect = simulator.assess_sales(simulator.execute_sales(trade.asset_id, [sale]))
-        return effect.cash_after_tax_eur - cash_after_tax_eur
+        sale = simulator.execute_sale(whole_holding.replace_quantity(get_quantity(step_count)))
+        return simulator.assess_sales([sale]).cash_after_tax_eur - cash_after_tax_eur
 
     lower, lower_surplus = 0, -cash_after_tax_eur
     upper = math.ceil(trade.quantity / step)
@@ -65,7 +64,7 @@ def find_first_deductible_date(simulator: SaleSimulator, sale: HypotheticalSale)
             trade, trade_date=trade.trade_date + timedelta(days=day_count), eur_rate=eur_rate
         )
         later_sale = HypotheticalSale(portfolio_id, later_trade)
-        return not simulator.execute_sales(trade.asset_id, [later_sale])[0].deferred_loss_eur
+        return not simulator.execute_sale(later_sale).deferred_loss_eur
 
     day_count = find_first_integer(0, _MAX_WAIT_DAY_COUNT, is_deductible)
     return trade.trade_date + timedelta(days=day_count)

@@ -4,8 +4,8 @@ No stored transaction is dated after today, so such a sale continues the finishe
 on a copy of the asset's final position.
 """
 
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -13,7 +13,8 @@ from uuid import UUID
 from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
 from plusvalo.domain.tax.assessment import Assessment, assess_totals
 from plusvalo.domain.tax.calculation import TaxCalculation
-from plusvalo.domain.tax.orders import build_order
+from plusvalo.domain.tax.orders import Order, build_order
+from plusvalo.domain.tax.position import Position
 from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.totals import Totals, sum_lines, sum_totals
 from plusvalo.domain.transactions import Trade, Transaction
@@ -22,6 +23,9 @@ from plusvalo.domain.transactions import Trade, Transaction
 class HypotheticalSale(NamedTuple):
     portfolio_id: UUID
     trade: Trade
+
+    def replace_quantity(self, quantity: Decimal) -> "HypotheticalSale":
+        return HypotheticalSale(self.portfolio_id, replace(self.trade, quantity=quantity))
 
 
 @dataclass(frozen=True, slots=True)
@@ -45,18 +49,19 @@ class SaleSimulator:
         self.calculation = calculation
         self.baseline = calculation.assess_year(calculation.today.year)
 
-    @use_high_precision
-    def execute_sales(self, asset_id: UUID, sales: Iterable[HypotheticalSale]) -> list[Sale]:
-        """Return the engine's results for consecutive `sales` of `asset_id`."""
+    def copy_position(self, asset_id: UUID) -> Position:
+        return self.calculation.replay.positions[asset_id].copy()
+
+    def build_order(self, sale: HypotheticalSale) -> Order:
         scope, rates = self.calculation.scope, self.calculation.rates
-        position = self.calculation.replay.positions[asset_id].copy()
-        results: list[Sale] = []
-        for index, (portfolio_id, trade) in enumerate(sales, start=len(scope.transactions)):
-            transaction = Transaction(UUID(int=index), portfolio_id, index, trade)
-            ownership = scope.portfolios[portfolio_id].ownership_fraction
-            order = build_order(index, transaction, trade, ownership, rates)
-            results.append(position.sell_units(order))
-        return results
+        portfolio_id, trade = sale
+        index = len(scope.transactions)
+        transaction = Transaction(UUID(int=index), portfolio_id, index, trade)
+        return build_order(index, transaction, trade, scope.get_ownership(portfolio_id), rates)
+
+    @use_high_precision
+    def execute_sale(self, sale: HypotheticalSale) -> Sale:
+        return self.copy_position(sale.trade.asset_id).sell_units(self.build_order(sale))
 
     @use_high_precision
     def assess_sales(self, sales: Sequence[Sale]) -> TaxEffect:

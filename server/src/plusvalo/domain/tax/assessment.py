@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.arithmetic import ZERO_EUR, use_high_precision
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount, use_high_precision
 from plusvalo.domain.tax.bands import TaxEstimate, estimate_tax
 from plusvalo.domain.tax.foreign_credit import CountryIncome, compute_country_income
 from plusvalo.domain.tax.offsets import (
@@ -17,7 +17,7 @@ from plusvalo.domain.tax.offsets import (
     compute_savings_base,
 )
 from plusvalo.domain.tax.totals import Totals, TotalsByAsset, sum_totals
-from plusvalo.domain.values import ZERO, round_to_cents
+from plusvalo.domain.values import ZERO
 
 
 @dataclass(frozen=True, slots=True)
@@ -66,9 +66,7 @@ def assess_totals(
     estimate = estimate_tax(year, savings_base.amount_eur)
     tax_eur = estimate.tax_eur if estimate else ZERO_EUR
     # The average rate is a percentage with two decimal places (art. 80.2).
-    average_rate = (
-        round_to_cents(100 * tax_eur / savings_base.amount_eur) / 100 if tax_eur else ZERO
-    )
+    average_rate = round_amount(100 * tax_eur / savings_base.amount_eur) / 100 if tax_eur else ZERO
     countries = compute_country_income(totals_by_asset, assets, tax_eur, average_rate)
     credit_eur = sum((country.credit_eur for country in countries), ZERO_EUR)
     return Assessment(

@@ -3,9 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass, replace
+from functools import cached_property
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
+from plusvalo.domain.holdings import Holdings
 from plusvalo.domain.ledger import TaxScope, group_linked_assets
 from plusvalo.domain.tax.currencies import RateResolver
 from plusvalo.domain.tax.engine import ReplayResult, replay_scope
@@ -25,11 +27,18 @@ class AssetGroup:
     rates: RateResolver
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class GroupResult:
     group: AssetGroup
     replay: ReplayResult
     totals_by_year: Mapping[int, TotalsByAsset]
+
+    @cached_property
+    def holdings(self) -> Holdings:
+        holdings = Holdings()
+        for transaction in self.group.scope.transactions:
+            holdings.apply_transaction(transaction)
+        return holdings
 
 
 def replay_groups(
@@ -60,7 +69,7 @@ def merge_replays(scope: TaxScope, results: Collection[GroupResult]) -> ReplayRe
     payments = [payment for replay in replays for payment in replay.payments]
     issues = [issue for replay in replays for issue in replay.issues]
     return ReplayResult(
-        sales=sorted(sales, key=lambda sale: indexes[sale.fills[-1].id]),
+        sales=sorted(sales, key=lambda sale: indexes[sale.order.fills[-1].id]),
         payments=sorted(payments, key=lambda payment: indexes[payment.transaction.id]),
         issues=sorted(issues, key=lambda issue: indexes[issue.transaction.id]),
         positions={

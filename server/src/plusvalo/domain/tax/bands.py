@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from plusvalo.domain.tax.arithmetic import ZERO_EUR
-from plusvalo.domain.values import round_to_cents
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount
 
 FIRST_YEAR_WITH_BANDS = 2015
 # A later year uses this year's bands, and its report is provisional.
@@ -63,7 +62,7 @@ def _fill_bands(year: int, savings_base_eur: Decimal) -> tuple[Band, ...]:
     for lower_bound, rate_text in reversed(_BANDS_BY_FIRST_YEAR[first_year]):
         lower_eur, rate = ZERO_EUR + lower_bound, Decimal(rate_text)
         base_eur = max(ZERO_EUR, remaining_eur - lower_eur)
-        bands.append(Band(lower_eur, upper_eur, rate, base_eur, round_to_cents(base_eur * rate)))
+        bands.append(Band(lower_eur, upper_eur, rate, base_eur, round_amount(base_eur * rate)))
         remaining_eur -= base_eur
         upper_eur = lower_eur
     return tuple(reversed(bands))

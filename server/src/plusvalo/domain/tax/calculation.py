@@ -5,6 +5,7 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
@@ -26,7 +27,7 @@ Line = TypeVar("Line")
 _LAST_FILING_MONTH = 6
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class TaxCalculation:
     """A scope's whole history as of `today`, with the inputs that produced it."""
 
@@ -34,10 +35,13 @@ class TaxCalculation:
     assets: Mapping[UUID, Asset]
     rates: RateResolver
     filed_losses: FiledLosses
-    today: date
     replay: ReplayResult
     totals_by_year: Mapping[int, TotalsByAsset]
     group_results: Sequence[GroupResult]
+
+    @property
+    def today(self) -> date:
+        return self.rates.today
 
     def assess_year(self, year: int) -> Assessment:
         earlier_losses = carry_losses_into_year(year, self.totals_by_year, self.filed_losses)
@@ -49,6 +53,15 @@ class TaxCalculation:
 
     def list_payments(self, year: int) -> Sequence[Payment]:
         return _slice_year(self.replay.payments, year, lambda payment: payment.payment_date.year)
+
+    def get_held_quantities(self, asset_id: UUID) -> dict[UUID, Decimal]:
+        """Return the units of each portfolio that holds the asset, before ownership fractions."""
+        holdings = self._result_by_asset_id[asset_id].holdings
+        return {
+            portfolio_id: quantity
+            for portfolio_id in self.scope.portfolios
+            if (quantity := holdings.get_quantity(portfolio_id, asset_id))
+        }
 
     def sum_pending_losses(self, year: int) -> Decimal:
         """Return the deferred losses that are not released by the end of `year`."""
@@ -71,6 +84,10 @@ class TaxCalculation:
         years = (year for year in self.totals_by_year if year <= current_year)
         return max(years, default=current_year)
 
+    @cached_property
+    def _result_by_asset_id(self) -> dict[UUID, GroupResult]:
+        return {asset_id: item for item in self.group_results for asset_id in item.group.assets}
+
 
 def calculate_tax(
     scope: TaxScope,
@@ -84,7 +101,7 @@ def calculate_tax(
     rates = RateResolver(fx_rates, today)
     results = replay_groups(scope, assets, rates, previous_results)
     replay, totals = merge_replays(scope, results), merge_totals(results)
-    return TaxCalculation(scope, assets, rates, filed_losses, today, replay, totals, results)
+    return TaxCalculation(scope, assets, rates, filed_losses, replay, totals, results)
 
 
 def _slice_year(

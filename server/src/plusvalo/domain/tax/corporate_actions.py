@@ -78,7 +78,7 @@ def sum_spin_off_quantities(scope: TaxScope) -> dict[UUID, Decimal]:
         first_report = first_reports.setdefault(key, transaction)
         if details.trade_date - first_report.details.trade_date > SPIN_OFF_TOLERANCE:
             first_report = first_reports[key] = transaction
-        ownership = scope.portfolios[transaction.portfolio_id].ownership_fraction
+        ownership = scope.get_ownership(transaction.portfolio_id)
         quantity = details.target_quantity * ownership
         quantities[first_report.id] = quantities.get(first_report.id, ZERO) + quantity
     return quantities

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from enum import StrEnum
+from typing import NamedTuple
 
 from plusvalo.domain.fx_rates import (
     MAJOR_CURRENCY_BY_MINOR_UNIT,
@@ -10,9 +12,28 @@ from plusvalo.domain.fx_rates import (
     FxRate,
     FxRateTable,
 )
-from plusvalo.domain.tax.results import AppliedRate, Issue, IssueKind, RateSource
+from plusvalo.domain.tax.issues import Issue, IssueKind
 from plusvalo.domain.transactions import Transaction
 from plusvalo.domain.values import ONE
+
+
+class RateSource(StrEnum):
+    EURO = "euro"
+    ECB = "ecb"
+    PREVIOUS_FIXING = "previous_fixing"
+    MANUAL = "manual"
+    MISSING = "missing"
+
+
+class AppliedRate(NamedTuple):
+    """`is_provisional` is True when a fixing that is not published yet will replace `eur_rate`."""
+
+    currency: str
+    eur_rate: Decimal | None
+    source: RateSource
+    fixing_date: date | None = None
+    is_provisional: bool = False
+
 
 _EURO_RATE = AppliedRate("EUR", ONE, RateSource.EURO)
 _FRIDAY = 5

@@ -3,7 +3,6 @@
 from collections import deque
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
-from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
 
@@ -13,18 +12,20 @@ from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount, use_high_prec
 from plusvalo.domain.tax.corporate_actions import compute_rescalings, sum_spin_off_quantities
 from plusvalo.domain.tax.currencies import RateResolver, list_rate_issues
 from plusvalo.domain.tax.income import list_payments
-from plusvalo.domain.tax.lots import Lot, LotQueue, create_lot
-from plusvalo.domain.tax.orders import Order, add_transaction_taxes, build_orders
+from plusvalo.domain.tax.issues import Issue
+from plusvalo.domain.tax.lot_queue import LotQueue
+from plusvalo.domain.tax.lots import Lot, create_lot
+from plusvalo.domain.tax.orders import Order, build_orders
 from plusvalo.domain.tax.position import Position
 from plusvalo.domain.tax.results import (
     GainAmounts,
-    Issue,
     Payment,
     PaymentAmounts,
     PaymentKind,
     Sale,
     SaleKind,
 )
+from plusvalo.domain.tax.transaction_taxes import add_transaction_taxes
 from plusvalo.domain.transactions import (
     AssetConversion,
     CapitalReturn,
@@ -34,10 +35,10 @@ from plusvalo.domain.transactions import (
     Trade,
     Transaction,
 )
-from plusvalo.domain.values import ONE, ZERO
+from plusvalo.domain.values import ZERO
 
 # Until this year a sale of rights reduced the cost of the shares (disposición transitoria 29).
-FIRST_YEAR_OF_RIGHTS_AS_GAIN = 2017
+_FIRST_YEAR_OF_RIGHTS_AS_GAIN = 2017
 
 
 @dataclass(frozen=True, slots=True)
@@ -98,17 +99,16 @@ class _Replay:
     ) -> deque[tuple[LotQueue, Lot]]:
         """Create every purchase's lot in advance, because a sale looks ahead for replacements."""
         purchases: deque[tuple[LotQueue, Lot]] = deque()
-        unit_scales = {position.queue: ONE for position in self._positions.values()}
         for transaction, order in zip(self._scope.transactions, self._orders, strict=True):
             if order is None:
                 if rescaling := self._rescalings.get(transaction.id):
-                    unit_scales[self._positions[rescaling.asset_id].queue] *= rescaling.ratio
+                    self._positions[rescaling.asset_id].queue.schedule_rescaling(rescaling.ratio)
             elif not order.is_sale:
                 queue = self._positions[order.asset_id].queue
                 lot = create_lot(order, is_purchase=transaction is not exempt_purchase)
                 purchases.append((queue, lot))
                 if lot.is_purchase:
-                    queue.schedule_purchase(lot, unit_scales[queue])
+                    queue.schedule_purchase(lot)
         return purchases
 
     def _apply_other_transaction(self, index: int, transaction: Transaction) -> None:
@@ -117,7 +117,7 @@ class _Replay:
             return
         match details := transaction.details:
             case AssetConversion():
-                ownership = self._get_ownership(transaction.portfolio_id)
+                ownership = self._scope.get_ownership(transaction.portfolio_id)
                 self._positions[details.asset_id].convert_units(
                     details.quantity * ownership,
                     self._positions[details.target_asset_id],
@@ -133,17 +133,14 @@ class _Replay:
             case StakingReward():
                 self._add_reward_lot(index, transaction, details)
             case RightsSale():
-                self._sell_rights(transaction, details)
+                self._sell_rights(index, transaction, details)
             case CapitalReturn():
                 self._return_capital(transaction, details)
-
-    def _get_ownership(self, portfolio_id: UUID) -> Decimal:
-        return self._scope.portfolios[portfolio_id].ownership_fraction
 
     def _add_reward_lot(self, index: int, transaction: Transaction, reward: StakingReward) -> None:
         """The lot costs the market value that was declared as income (art. 43.1)."""
         rate = self._rates.resolve_rate(reward.currency, reward.trade_date, reward.eur_rate)
-        quantity = reward.quantity * self._get_ownership(transaction.portfolio_id)
+        quantity = reward.quantity * self._scope.get_ownership(transaction.portfolio_id)
         order = Order(
             index=index,
             is_sale=False,
@@ -157,44 +154,38 @@ class _Replay:
         )
         self._positions[reward.asset_id].queue.append_lot(create_lot(order, is_purchase=False))
 
-    def _sell_rights(self, transaction: Transaction, details: RightsSale) -> None:
+    def _sell_rights(self, index: int, transaction: Transaction, details: RightsSale) -> None:
         """The whole amount is a gain (art. 37.1.a); before 2017, only its excess over the cost."""
-        ownership = self._get_ownership(transaction.portfolio_id)
+        ownership = self._scope.get_ownership(transaction.portfolio_id)
         rate = self._rates.resolve_rate(details.currency, details.trade_date, details.eur_rate)
         issues = list_rate_issues(rate, transaction)
-        proceeds = (details.amount - details.fees) * ownership
-        gain_eur, withholding_eur = None, ZERO_EUR
-        if rate.eur_rate is not None:
-            gain_eur = round_amount(proceeds / rate.eur_rate)
-            withholding_eur = round_amount(details.spanish_withholding * ownership / rate.eur_rate)
-        if details.trade_date.year < FIRST_YEAR_OF_RIGHTS_AS_GAIN and proceeds > 0:
-            gain_eur, issues = self._positions[details.asset_id].reduce_cost(proceeds, rate, issues)
-            if gain_eur == 0 and not withholding_eur:
+        order = Order(
+            index=index,
+            is_sale=True,
+            fills=(transaction,),
+            asset_id=details.asset_id,
+            trade_date=details.trade_date,
+            rate=rate,
+            quantity=ZERO,
+            gross_amount=details.amount * ownership,
+            fees=details.fees * ownership,
+            spanish_withholding=details.spanish_withholding * ownership,
+        )
+        gain_eur = None if rate.eur_rate is None else round_amount(order.proceeds / rate.eur_rate)
+        if details.trade_date.year < _FIRST_YEAR_OF_RIGHTS_AS_GAIN and order.proceeds > 0:
+            position = self._positions[details.asset_id]
+            gain_eur, issues = position.reduce_cost(order.proceeds, rate, issues)
+            if gain_eur == 0 and not order.spanish_withholding:
                 return
         amounts = None if gain_eur is None else GainAmounts(gain_eur, ZERO_EUR, gain_eur, ZERO_EUR)
         self._sales.append(
-            Sale(
-                kind=SaleKind.RIGHTS,
-                fills=(transaction,),
-                asset_id=details.asset_id,
-                sale_date=details.trade_date,
-                rate=rate,
-                quantity=ZERO,
-                proceeds=proceeds,
-                fees=details.fees * ownership,
-                spanish_withholding_eur=withholding_eur,
-                amounts=amounts,
-                first_purchase=None,
-                list_lots=list,
-                wash=None,
-                issues=issues,
-            )
+            Sale(SaleKind.RIGHTS, order, lots=(), amounts=amounts, wash=None, issues=issues)
         )
 
     def _return_capital(self, transaction: Transaction, details: CapitalReturn) -> None:
         """The amount reduces the cost, and any excess is income (arts. 25.1.e and 33.3.a)."""
         rate = self._rates.resolve_rate(details.currency, details.trade_date, details.eur_rate)
-        amount = details.amount * self._get_ownership(transaction.portfolio_id)
+        amount = details.amount * self._scope.get_ownership(transaction.portfolio_id)
         excess_eur, issues = self._positions[details.asset_id].reduce_cost(
             amount, rate, list_rate_issues(rate, transaction)
         )

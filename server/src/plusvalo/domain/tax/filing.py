@@ -3,74 +3,14 @@
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from enum import StrEnum
-from typing import NamedTuple
 
 from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.tax.arithmetic import EPSILON, ZERO_EUR, round_amount, use_high_precision
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.deferrals import Deferral, list_deferrals
+from plusvalo.domain.tax.forms import FORM_BY_YEAR, Form, FormField, FormSection, SectionBoxes
 from plusvalo.domain.tax.gains import includes_fx_diff_in_gain
 from plusvalo.domain.tax.results import GainAmounts, Sale, SaleKind
-
-
-class FormSection(StrEnum):
-    """The sections for sales, in the order of the form."""
-
-    FUNDS = "funds"
-    ETFS = "etfs"
-    LISTED_SHARES = "listed_shares"
-    RIGHTS = "rights"
-    CRYPTO = "crypto"
-    OTHER_ASSETS = "other_assets"
-
-
-class FormField(StrEnum):
-    INTEREST = "interest"
-    DIVIDENDS = "dividends"
-    STAKING_REWARDS = "staking_rewards"
-    CUSTODY_FEES = "custody_fees"
-    EARLIER_RELEASED_LOSSES = "earlier_released_losses"
-    SAVINGS_BASE = "savings_base"
-    FOREIGN_TAX_CREDIT = "foreign_tax_credit"
-    INCOME_WITHHOLDING = "income_withholding"
-    GAINS_WITHHOLDING = "gains_withholding"
-
-
-class SectionBoxes(NamedTuple):
-    proceeds: str
-    cost: str
-    issuer: str | None = None
-
-
-class _Form(NamedTuple):
-    section_boxes: Mapping[FormSection, SectionBoxes]
-    field_boxes: Mapping[FormField, str]
-
-
-_FORM_BY_YEAR = {
-    2025: _Form(
-        section_boxes={
-            FormSection.FUNDS: SectionBoxes("0312", "0315"),
-            FormSection.ETFS: SectionBoxes("2227", "2229"),
-            FormSection.LISTED_SHARES: SectionBoxes("0328", "0331", issuer="0327"),
-            FormSection.RIGHTS: SectionBoxes("0343", "0346"),
-            FormSection.CRYPTO: SectionBoxes("1804", "1806"),
-            FormSection.OTHER_ASSETS: SectionBoxes("1633", "1637"),
-        },
-        # The form names no box for staking rewards.
-        field_boxes={
-            FormField.INTEREST: "0027",
-            FormField.DIVIDENDS: "0029",
-            FormField.CUSTODY_FEES: "0037",
-            FormField.EARLIER_RELEASED_LOSSES: "0395",
-            FormField.SAVINGS_BASE: "0460",
-            FormField.FOREIGN_TAX_CREDIT: "0588",
-            FormField.INCOME_WITHHOLDING: "0597",
-            FormField.GAINS_WITHHOLDING: "0603",
-        },
-    )
-}
 
 _SECTION_BY_ASSET_TYPE = {
     AssetType.SHARE: FormSection.LISTED_SHARES,
@@ -139,8 +79,8 @@ class FilingGuide:
 @use_high_precision
 def build_filing_guide(calculation: TaxCalculation, year: int) -> FilingGuide:
     """Use the box numbers of the known form that is nearest to `year`."""
-    form_year = min(_FORM_BY_YEAR, key=lambda form_year: abs(form_year - year))
-    form = _FORM_BY_YEAR[form_year]
+    form_year = min(FORM_BY_YEAR, key=lambda form_year: abs(form_year - year))
+    form = FORM_BY_YEAR[form_year]
     assessment = calculation.assess_year(year)
     totals = assessment.totals
     deferrals = list_deferrals(calculation.replay.sales, year)
@@ -169,7 +109,7 @@ def build_filing_guide(calculation: TaxCalculation, year: int) -> FilingGuide:
     )
 
 
-def _list_values(form: _Form, amounts: Mapping[FormField, Decimal]) -> list[FormValue]:
+def _list_values(form: Form, amounts: Mapping[FormField, Decimal]) -> list[FormValue]:
     return [
         FormValue(field, form.field_boxes.get(field), amount_eur)
         for field, amount_eur in amounts.items()
@@ -177,7 +117,7 @@ def _list_values(form: _Form, amounts: Mapping[FormField, Decimal]) -> list[Form
     ]
 
 
-def _list_sections(form: _Form, all_rows: list[FormRow]) -> list[SectionFigures]:
+def _list_sections(form: Form, all_rows: list[FormRow]) -> list[SectionFigures]:
     return [
         SectionFigures(
             section=section,
@@ -211,7 +151,7 @@ def _iterate_rows(
     """Only a loss still pending at the end of the year takes the repurchase mark."""
     is_rights_sale = sale.kind == SaleKind.RIGHTS
     section = FormSection.RIGHTS if is_rights_sale else _SECTION_BY_ASSET_TYPE[asset.type]
-    quantity, proceeds_eur, cost_eur = sale.quantity, amounts.proceeds_eur, amounts.cost_eur
+    quantity, proceeds_eur, cost_eur = sale.order.quantity, amounts.proceeds_eur, amounts.cost_eur
     if amounts.fx_diff_eur and not includes_fx_diff_in_gain(asset):
         cost_eur = amounts.cost_at_sale_rate_eur
         yield FormRow(FormSection.OTHER_ASSETS, sale, quantity, cost_eur, amounts.cost_eur)

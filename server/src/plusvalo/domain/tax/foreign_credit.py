@@ -7,11 +7,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.arithmetic import ZERO_EUR
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount
 from plusvalo.domain.tax.totals import Totals, TotalsByAsset, sum_totals
-from plusvalo.domain.values import round_to_cents
 
-ASSUMED_TREATY_RATE = Decimal("0.15")
+_ASSUMED_TREATY_RATE = Decimal("0.15")
 
 # The most that each double taxation treaty lets the source country keep of a dividend.
 _TREATY_RATE_BY_COUNTRY = {
@@ -56,10 +55,10 @@ def compute_country_income(
     remaining_tax_eur = tax_eur
     for country, totals in _sum_by_country(totals_by_asset, assets):
         gross_eur, withheld_eur = totals.gross_income_eur, totals.foreign_withholding_eur
-        treaty_rate = _TREATY_RATE_BY_COUNTRY.get(country or "", ASSUMED_TREATY_RATE)
+        treaty_rate = _TREATY_RATE_BY_COUNTRY.get(country or "", _ASSUMED_TREATY_RATE)
         # Only income taxed abroad counts (art. 80.1.b). A reversal may state no withholding.
         taxed_eur = min(gross_eur, totals.foreign_taxed_income_eur)
-        limit_eur = round_to_cents(taxed_eur * min(treaty_rate, average_rate))
+        limit_eur = round_amount(taxed_eur * min(treaty_rate, average_rate))
         credit_eur = max(ZERO_EUR, min(withheld_eur, limit_eur, remaining_tax_eur))
         remaining_tax_eur -= credit_eur
         countries.append(

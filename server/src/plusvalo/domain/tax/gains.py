@@ -1,5 +1,6 @@
 """The gain and the exchange difference of a sale (arts. 34 and 35), and their division by lot."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 
 from plusvalo.domain.assets import Asset, AssetType
@@ -14,7 +15,7 @@ from plusvalo.domain.tax.currencies import convert_denomination
 from plusvalo.domain.tax.lots import Lot
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import LotLoss
-from plusvalo.domain.tax.results import GainAmounts, SoldLot
+from plusvalo.domain.tax.results import GainAmounts, Sale, SoldLot
 from plusvalo.domain.values import ZERO
 
 _LOSS_THRESHOLD = -EPSILON
@@ -31,12 +32,10 @@ class SaleGains:
     The proceeds and each measure of cost are rounded once and then subtracted, as the form does.
     """
 
-    __slots__ = ("_costs", "_costs_at_sale_rate", "_lots", "_proceeds", "_sale", "amounts")
-
-    def __init__(self, sale: Order, eur_rate: Decimal, lots: list[Lot]) -> None:
+    def __init__(self, sale: Order, eur_rate: Decimal, lots: Sequence[Lot]) -> None:
         self._sale = sale
         self._lots = lots
-        self._proceeds = sale.gross_amount - sale.fees
+        self._proceeds = sale.proceeds
         self._costs = self._costs_at_sale_rate = [lot.cost_eur for lot in lots]
         cost = cost_at_sale_rate = round_amount(sum(self._costs, ZERO))
         fx_diff = ZERO_EUR
@@ -48,13 +47,13 @@ class SaleGains:
         proceeds = round_amount(self._proceeds)
         self.amounts = GainAmounts(proceeds, cost, proceeds - cost_at_sale_rate, fx_diff)
 
-    def list_losses(self, *, includes_fx_diff: bool) -> list[LotLoss]:
+    def list_losses(self, includes_fx_diff: bool) -> list[LotLoss]:
         """The unrounded gain decides whether a lot loses; the amount is that of its lot line."""
         total = self._get_total_gain(includes_fx_diff)
         if len(self._lots) == 1:
             quantity = self._lots[0].quantity
             return [LotLoss(self._sale, quantity, quantity, -total)] if total < ZERO else []
-        exact_gains = self._compute_lot_gains(includes_fx_diff)
+        exact_gains = self.compute_lot_gains(includes_fx_diff)
         if min(exact_gains) >= _LOSS_THRESHOLD:
             return []
         gains = allocate_cents(total, exact_gains)
@@ -66,12 +65,11 @@ class SaleGains:
             if exact_gains[index] < _LOSS_THRESHOLD and lot.quantity
         ]
 
-    @use_high_precision
     def list_lots(self) -> list[SoldLot]:
         """Return the lot lines, each of whose amounts adds up to that of the sale."""
         costs = allocate_cents(self.amounts.cost_eur, self._costs)
         gains, total_gains = (
-            allocate_cents(self._get_total_gain(with_fx), self._compute_lot_gains(with_fx))
+            allocate_cents(self._get_total_gain(with_fx), self.compute_lot_gains(with_fx))
             for with_fx in (False, True)
         )
         return [
@@ -81,18 +79,24 @@ class SaleGains:
             )
         ]
 
-    def _get_total_gain(self, includes_fx_diff: bool) -> Decimal:
-        amounts = self.amounts
-        return amounts.gain_eur + amounts.fx_diff_eur if includes_fx_diff else amounts.gain_eur
-
-    def _compute_lot_gains(self, includes_fx_diff: bool) -> list[Decimal]:
+    def compute_lot_gains(self, includes_fx_diff: bool) -> list[Decimal]:
+        """Return each lot's unrounded gain at the sale's net price."""
         costs = self._costs if includes_fx_diff else self._costs_at_sale_rate
         unit_proceeds = self._proceeds / self._sale.quantity
         return [unit_proceeds * lot.quantity - costs[index] for index, lot in enumerate(self._lots)]
 
+    def _get_total_gain(self, includes_fx_diff: bool) -> Decimal:
+        amounts = self.amounts
+        return amounts.gain_eur + amounts.fx_diff_eur if includes_fx_diff else amounts.gain_eur
 
-def list_lots_without_amounts(lots: list[Lot]) -> list[SoldLot]:
-    return [_build_sold_lot(lot, None) for lot in lots]
+
+@use_high_precision
+def list_sold_lots(sale: Sale) -> list[SoldLot]:
+    """Lot lines are computed on demand, because no total needs them."""
+    eur_rate = sale.order.rate.eur_rate
+    if sale.amounts is None or eur_rate is None:
+        return [_build_sold_lot(lot, None) for lot in sale.lots]
+    return SaleGains(sale.order, eur_rate, sale.lots).list_lots()
 
 
 def _build_sold_lot(lot: Lot, amounts: GainAmounts | None) -> SoldLot:

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from plusvalo.domain.ledger import TaxScope
 from plusvalo.domain.tax.arithmetic import round_amount
-from plusvalo.domain.tax.currencies import RateResolver, list_rate_issues
-from plusvalo.domain.tax.results import AppliedRate, Payment, PaymentAmounts, PaymentKind
+from plusvalo.domain.tax.currencies import AppliedRate, RateResolver, list_rate_issues
+from plusvalo.domain.tax.results import Payment, PaymentAmounts, PaymentKind
 from plusvalo.domain.transactions import (
     DividendReversal,
     Fee,
@@ -42,7 +42,7 @@ def list_payments(scope: TaxScope, rates: RateResolver) -> list[Payment]:
         elif details.type == "dividend_reversal" and details.eur_rate is None:
             original_rates = dividend_rates[_get_dividend_key(transaction.portfolio_id, details)]
             rate = original_rates.pop() if original_rates else rate
-        ownership = scope.portfolios[transaction.portfolio_id].ownership_fraction
+        ownership = scope.get_ownership(transaction.portfolio_id)
         payments.append(_build_payment(transaction, details, rate, ownership))
     return payments
 

@@ -10,8 +10,9 @@ from plusvalo.domain.assets import AssetType
 from plusvalo.domain.tax.assessment import Assessment
 from plusvalo.domain.tax.bands import FIRST_YEAR_WITH_BANDS, LAST_YEAR_WITH_BANDS
 from plusvalo.domain.tax.calculation import TaxCalculation
+from plusvalo.domain.tax.issues import Issue
 from plusvalo.domain.tax.offsets import CARRY_FORWARD_YEAR_COUNT
-from plusvalo.domain.tax.results import Issue, Payment, Sale
+from plusvalo.domain.tax.results import Payment, Sale
 from plusvalo.domain.tax.windows import find_last_sensitive_day, is_window_length_unconfirmed
 from plusvalo.domain.transactions import Transaction
 

@@ -5,8 +5,8 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from enum import StrEnum
 
-from plusvalo.domain.tax.arithmetic import ZERO_EUR
-from plusvalo.domain.values import ZERO, round_to_cents
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount
+from plusvalo.domain.values import ZERO
 
 CARRY_FORWARD_YEAR_COUNT = 4
 
@@ -85,7 +85,7 @@ def compute_savings_base(
     rate = _CROSS_OFFSET_RATE_BY_FIRST_YEAR.get(min(year, 2018), ZERO)
     remaining = {group: max(ZERO_EUR, balances[group]) for group in LossGroup}
     # One allowance per group, measured before any offset, serves this year's and earlier losses.
-    allowances = {group: round_to_cents(remaining[group] * rate) for group in LossGroup}
+    allowances = {group: round_amount(remaining[group] * rate) for group in LossGroup}
     offsets: list[Offset] = []
 
     def apply_loss(loss: CarriedLoss, target_group: LossGroup) -> CarriedLoss:

@@ -1,16 +1,21 @@
 """Orders: trades with their fills merged, their fees converted and the ownership share applied."""
 
 from collections import defaultdict
-from collections.abc import Hashable, Iterable
+from collections.abc import Hashable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.domain.ledger import TaxScope
-from plusvalo.domain.tax.currencies import RateResolver, convert_denomination, list_rate_issues
-from plusvalo.domain.tax.results import AppliedRate, Issue, IssueKind
-from plusvalo.domain.transactions import Fee, FeeKind, Trade, Transaction
+from plusvalo.domain.tax.currencies import (
+    AppliedRate,
+    RateResolver,
+    convert_denomination,
+    list_rate_issues,
+)
+from plusvalo.domain.tax.issues import Issue
+from plusvalo.domain.transactions import Trade, Transaction
 from plusvalo.domain.values import ONE, ZERO
 
 
@@ -18,7 +23,7 @@ from plusvalo.domain.values import ONE, ZERO
 class Order:
     """A purchase or a sale. Amounts are in `rate.currency`.
 
-    `index` is the order's index in the scope's transactions. Only this module changes an order.
+    `index` is the order's index in the scope's transactions. The replay never changes an order.
     """
 
     index: int
@@ -32,6 +37,20 @@ class Order:
     fees: Decimal = ZERO
     spanish_withholding: Decimal = ZERO
     issues: tuple[Issue, ...] = ()
+
+    @property
+    def proceeds(self) -> Decimal:
+        return self.gross_amount - self.fees
+
+    def add_fee(self, amount: Decimal, rate: AppliedRate, transaction: Transaction) -> None:
+        """Add `amount`, which `transaction` states in `rate.currency`."""
+        converted_amount = convert_denomination(amount, rate.currency, self.rate.currency)
+        if converted_amount is not None:
+            self.fees += converted_amount
+            return
+        self.issues += list_rate_issues(rate, transaction)
+        if rate.eur_rate is not None and self.rate.eur_rate is not None:
+            self.fees += amount * self.rate.eur_rate / rate.eur_rate
 
 
 def build_order(
@@ -59,7 +78,7 @@ def build_order(
         order.spanish_withholding *= ownership
     if trade.fee_currency is not None and trade.fees:
         fee_rate = rates.resolve_rate(trade.fee_currency, trade.trade_date)
-        _add_fee(order, trade.fees * ownership, fee_rate, transaction)
+        order.add_fee(trade.fees * ownership, fee_rate, transaction)
     return order
 
 
@@ -87,41 +106,6 @@ def build_orders(scope: TaxScope, rates: RateResolver) -> list[Order | None]:
     for order in map(_merge_fills, fills_by_key.values()):
         orders[order.index] = order
     return orders
-
-
-def add_transaction_taxes(
-    orders: Iterable[Order], scope: TaxScope, rates: RateResolver
-) -> list[Issue]:
-    """Add each transaction tax to the cost of that day's purchases of its asset (art. 35.1.b).
-
-    Purchases in the tax's own portfolio take precedence. Return an issue for each tax that has
-    no purchase.
-    """
-    taxes = [
-        (transaction, fee)
-        for transaction in scope.transactions
-        if isinstance(fee := transaction.details, Fee) and fee.kind == FeeKind.TRANSACTION_TAX
-    ]
-    if not taxes:
-        return []
-    purchases_by_day: defaultdict[tuple[UUID | None, date], list[Order]] = defaultdict(list)
-    for order in orders:
-        if not order.is_sale:
-            purchases_by_day[order.asset_id, order.trade_date].append(order)
-    issues: list[Issue] = []
-    for transaction, fee in taxes:
-        purchases = purchases_by_day[fee.asset_id, fee.trade_date]
-        if not purchases:
-            issues.append(Issue(IssueKind.UNASSIGNED_TRANSACTION_TAX, transaction))
-            continue
-        portfolio = scope.portfolios[transaction.portfolio_id]
-        own_purchases = [
-            order for order in purchases if order.fills[0].portfolio_id == portfolio.id
-        ]
-        rate = rates.resolve_rate(fee.currency, fee.trade_date, fee.eur_rate)
-        amount = fee.amount * portfolio.ownership_fraction
-        _distribute_fee(own_purchases or purchases, amount, rate, transaction)
-    return issues
 
 
 def _get_order_key(transaction: Transaction, trade: Trade) -> Hashable | None:
@@ -161,29 +145,3 @@ def _merge_fills(fills: list[Order]) -> Order:
     if order.is_sale:
         order.index = fills[-1].index
     return order
-
-
-def _distribute_fee(
-    orders: list[Order], amount: Decimal, rate: AppliedRate, transaction: Transaction
-) -> None:
-    """Divide `amount` among `orders` by euro value, or by quantity if one of them has no value."""
-    weights = [
-        order.gross_amount / order.rate.eur_rate if order.rate.eur_rate else ZERO
-        for order in orders
-    ]
-    if not all(weights):
-        weights = [order.quantity for order in orders]
-    total_weight = sum(weights, ZERO)
-    for order, weight in zip(orders, weights, strict=True):
-        _add_fee(order, amount * weight / total_weight, rate, transaction)
-
-
-def _add_fee(order: Order, amount: Decimal, rate: AppliedRate, transaction: Transaction) -> None:
-    """Add `amount`, which `transaction` states in `rate.currency`, to the fees of `order`."""
-    converted_amount = convert_denomination(amount, rate.currency, order.rate.currency)
-    if converted_amount is not None:
-        order.fees += converted_amount
-        return
-    order.issues += list_rate_issues(rate, transaction)
-    if rate.eur_rate is not None and order.rate.eur_rate is not None:
-        order.fees += amount * order.rate.eur_rate / rate.eur_rate

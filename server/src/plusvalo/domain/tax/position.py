@@ -3,25 +3,18 @@
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
-from functools import partial
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.tax.arithmetic import EPSILON, ZERO_EUR, round_amount
+from plusvalo.domain.tax.arithmetic import EPSILON, round_amount
 from plusvalo.domain.tax.corporate_actions import Rescaling
-from plusvalo.domain.tax.currencies import convert_denomination
-from plusvalo.domain.tax.gains import SaleGains, includes_fx_diff_in_gain, list_lots_without_amounts
-from plusvalo.domain.tax.lots import Lot, LotQueue, rescale_lots
+from plusvalo.domain.tax.currencies import AppliedRate, convert_denomination
+from plusvalo.domain.tax.gains import SaleGains, includes_fx_diff_in_gain
+from plusvalo.domain.tax.issues import Issue, IssueKind, has_unknown_amount
+from plusvalo.domain.tax.lot_queue import LotQueue
+from plusvalo.domain.tax.lots import Lot, rescale_lots
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import PendingLossQueue
-from plusvalo.domain.tax.results import (
-    AppliedRate,
-    Issue,
-    IssueKind,
-    OpenLot,
-    Sale,
-    SaleKind,
-    has_unknown_amount,
-)
+from plusvalo.domain.tax.results import OpenLot, Sale, SaleKind
 from plusvalo.domain.tax.wash_rule import apply_wash_rule, get_window_rule
 from plusvalo.domain.values import ZERO, round_quantity
 
@@ -70,28 +63,12 @@ class Position:
                 issues += lot.issues
 
         eur_rate = order.rate.eur_rate
-        gains, losses, withholding_eur = None, [], ZERO_EUR
+        amounts, losses = None, []
         if eur_rate is not None and not (issues and has_unknown_amount(issues)):
             gains = SaleGains(order, eur_rate, lots)
-            losses = gains.list_losses(includes_fx_diff=self._includes_fx_diff)
-        if eur_rate is not None and order.spanish_withholding:
-            withholding_eur = round_amount(order.spanish_withholding / eur_rate)
-        return Sale(
-            SaleKind.UNITS,
-            order.fills,
-            order.asset_id,
-            order.trade_date,
-            order.rate,
-            order.quantity,
-            order.gross_amount - order.fees,
-            order.fees,
-            withholding_eur,
-            gains.amounts if gains else None,
-            lots[0].order.fills[0] if lots else None,
-            gains.list_lots if gains else partial(list_lots_without_amounts, lots),
-            apply_wash_rule(order, losses, self._window_rule, self.queue, self.pending),
-            tuple(issues),
-        )
+            amounts, losses = gains.amounts, gains.list_losses(self._includes_fx_diff)
+        wash = apply_wash_rule(order, losses, self._window_rule, self.queue, self.pending)
+        return Sale(SaleKind.UNITS, order, lots, amounts, wash, tuple(issues))
 
     def rescale_units(self, rescaling: Rescaling) -> None:
         """Apply a split or a bonus issue: lots keep their cost and date (art. 37.1.a and 37.2)."""

@@ -4,48 +4,19 @@ Every `_eur` amount is in cents precision. A replay creates these by the ten tho
 named tuples, which are immutable and several times cheaper to create than frozen dataclasses.
 """
 
-from collections.abc import Callable, Iterable
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from plusvalo.domain.tax.arithmetic import ZERO_EUR
+from plusvalo.domain.tax.arithmetic import ZERO_EUR, round_amount
+from plusvalo.domain.tax.currencies import AppliedRate
+from plusvalo.domain.tax.issues import Issue
+from plusvalo.domain.tax.lots import Lot
+from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.transactions import Transaction
-
-
-class RateSource(StrEnum):
-    EURO = "euro"
-    ECB = "ecb"
-    PREVIOUS_FIXING = "previous_fixing"
-    MANUAL = "manual"
-    MISSING = "missing"
-
-
-class AppliedRate(NamedTuple):
-    """`is_provisional` is True when a fixing that is not published yet will replace `eur_rate`."""
-
-    currency: str
-    eur_rate: Decimal | None
-    source: RateSource
-    fixing_date: date | None = None
-    is_provisional: bool = False
-
-
-class IssueKind(StrEnum):
-    MISSING_RATE = "missing_rate"
-    UNPUBLISHED_RATE = "unpublished_rate"
-    MISSING_PURCHASE = "missing_purchase"
-    UNASSIGNED_TRANSACTION_TAX = "unassigned_transaction_tax"
-
-
-class Issue(NamedTuple):
-    """A reason why the figures that depend on `transaction` are unknown or may change."""
-
-    kind: IssueKind
-    transaction: Transaction
-    currency: str | None = None
 
 
 class GainAmounts(NamedTuple):
@@ -116,32 +87,40 @@ class SaleKind(StrEnum):
 
 
 class Sale(NamedTuple):
-    """One sale order. `proceeds`, net of `fees`, is in `rate.currency`.
+    """The result of the sale `order`, which consumed `lots`.
 
     `amounts` is None when `issues` leave a figure unknown; the sale then adds no gain to any total.
-    `wash` is None when the two-month rule had no unit to test. `list_lots` computes the lot lines
-    on demand, because no total needs them.
+    `wash` is None when the two-month rule had no unit to test.
     """
 
     kind: SaleKind
-    fills: tuple[Transaction, ...]
-    asset_id: UUID
-    sale_date: date
-    rate: AppliedRate
-    quantity: Decimal
-    proceeds: Decimal
-    fees: Decimal
-    spanish_withholding_eur: Decimal
+    order: Order
+    lots: Sequence[Lot]
     amounts: GainAmounts | None
-    first_purchase: Transaction | None
-    list_lots: Callable[[], list[SoldLot]]
     wash: WashResult | None
     issues: tuple[Issue, ...]
 
     @property
     def transaction(self) -> Transaction:
         """The first fill, whose id identifies the sale."""
-        return self.fills[0]
+        return self.order.fills[0]
+
+    @property
+    def asset_id(self) -> UUID:
+        return self.order.asset_id
+
+    @property
+    def sale_date(self) -> date:
+        return self.order.trade_date
+
+    @property
+    def first_purchase(self) -> Transaction | None:
+        return self.lots[0].order.fills[0] if self.lots else None
+
+    @property
+    def spanish_withholding_eur(self) -> Decimal:
+        withholding, eur_rate = self.order.spanish_withholding, self.order.rate.eur_rate
+        return round_amount(withholding / eur_rate) if withholding and eur_rate else ZERO_EUR
 
     @property
     def deferred_loss_eur(self) -> Decimal:
@@ -207,9 +186,3 @@ class OpenLot(NamedTuple):
     quantity: Decimal
     cost: Decimal
     cost_eur: Decimal | None
-
-
-def has_unknown_amount(issues: Iterable[Issue]) -> bool:
-    return any(
-        issue.kind in (IssueKind.MISSING_RATE, IssueKind.MISSING_PURCHASE) for issue in issues
-    )

@@ -10,7 +10,7 @@ from dateutil.relativedelta import relativedelta
 
 from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.tax.arithmetic import ZERO_EUR
-from plusvalo.domain.tax.lots import LotQueue
+from plusvalo.domain.tax.lot_queue import LotQueue
 from plusvalo.domain.tax.orders import Order
 from plusvalo.domain.tax.pending_losses import LotLoss, PendingLossQueue, remove_first_units
 from plusvalo.domain.tax.results import Release, WashResult, Window

@@ -44,7 +44,7 @@ class WashWindow:
     @property
     def loss_at_stake_eur(self) -> Decimal:
         """The part of the loss that a purchase could still defer."""
-        if self.today > self.wash.window.block_until:
+        if self.today > self.block_until:
             return ZERO_EUR
         return self.wash.loss_eur - self.wash.deferred_loss_eur
 
@@ -75,7 +75,7 @@ def is_window_length_unconfirmed(sale: Sale, asset: Asset) -> bool:
     return (
         asset.has_one_year_window is None
         and asset.type != AssetType.CRYPTO
-        and sale.rate.currency not in ("EUR", "USD")
+        and sale.order.rate.currency not in ("EUR", "USD")
         and sale.wash is not None
         and sale.wash.loss_eur > 0
     )

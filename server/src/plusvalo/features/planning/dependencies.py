@@ -1,13 +1,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
 
 from plusvalo.dependencies import ContextDependency, SessionDependency
-from plusvalo.domain.holdings import Holdings
 from plusvalo.domain.ledger import TaxScope
 from plusvalo.domain.performance.prices import Price
 from plusvalo.domain.planning.simulator import SaleSimulator
@@ -15,7 +13,7 @@ from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.notices import NoticeSeverity
 from plusvalo.features.ledger.dependencies import SnapshotDependency
 from plusvalo.features.performance.service import load_tracker
-from plusvalo.features.tax.report_responses import load_notices
+from plusvalo.features.tax.notices import load_notices
 from plusvalo.features.tax.service import load_tax_calculation
 
 
@@ -41,27 +39,9 @@ class PlanningData:
         quotes = {asset_id: tracker.find_quote(asset_id, portfolio_id) for asset_id in asset_ids}
         return {asset_id: quote.price if quote else None for asset_id, quote in quotes.items()}
 
-    def get_held_quantities(self, scope: TaxScope, asset_id: UUID) -> dict[UUID, Decimal]:
-        """Return the units of each portfolio of `scope` that holds the asset."""
-        holdings = self.snapshot.results.get_or_compute(
-            ("holdings", scope.id), lambda: _compute_holdings(scope)
-        )
-        return {
-            portfolio_id: quantity
-            for portfolio_id in scope.portfolios
-            if (quantity := holdings.get_quantity(portfolio_id, asset_id))
-        }
-
     def is_report_incomplete(self, simulator: SaleSimulator) -> bool:
         notices = load_notices(self.session, simulator.calculation, simulator.baseline)
         return any(notice.severity == NoticeSeverity.INCOMPLETE for notice in notices)
 
 
 PlanningDependency = Annotated[PlanningData, Depends()]
-
-
-def _compute_holdings(scope: TaxScope) -> Holdings:
-    holdings = Holdings()
-    for transaction in scope.transactions:
-        holdings.apply_transaction(transaction)
-    return holdings

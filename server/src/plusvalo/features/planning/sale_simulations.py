@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
@@ -7,7 +6,8 @@ from plusvalo.domain.assets import Asset
 from plusvalo.domain.performance.prices import Price
 from plusvalo.domain.planning.sale_queries import find_first_deductible_date, find_quantity_for_cash
 from plusvalo.domain.planning.simulator import HypotheticalSale, SaleSimulator
-from plusvalo.domain.tax.results import IssueKind, Sale
+from plusvalo.domain.tax.issues import IssueKind
+from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.windows import find_last_sensitive_day, is_window_length_unconfirmed
 from plusvalo.domain.transactions import Trade
 from plusvalo.domain.values import ZERO, format_decimal
@@ -23,7 +23,7 @@ def simulate_sale(data: PlanningData, request: SaleSimulationInput) -> SaleSimul
     asset = get_asset(data.snapshot.ledger, request.asset_id)
     calculation = data.load_calculation(request.portfolio_id)
     scope, today, simulator = calculation.scope, calculation.today, SaleSimulator(calculation)
-    held_quantity = data.get_held_quantities(scope, asset.id).get(request.portfolio_id, ZERO)
+    held_quantity = calculation.get_held_quantities(asset.id).get(request.portfolio_id, ZERO)
     quantity = request.quantity or held_quantity
     _require_holding(asset, quantity, held_quantity, today)
     market_price = data.find_price(scope, asset.id) if request.unit_price is None else None
@@ -31,9 +31,9 @@ def simulate_sale(data: PlanningData, request: SaleSimulationInput) -> SaleSimul
     order = HypotheticalSale(request.portfolio_id, trade)
     if request.cash_after_tax_eur is not None:
         quantity = find_quantity_for_cash(simulator, order, request.cash_after_tax_eur)
-        order = HypotheticalSale(request.portfolio_id, replace(trade, quantity=quantity))
+        order = order.replace_quantity(quantity)
 
-    (sale,) = simulator.execute_sales(asset.id, [order])
+    sale = simulator.execute_sale(order)
     _require_rates(sale)
     effect = simulator.assess_sales([sale])
     deductible_date = (
@@ -43,7 +43,7 @@ def simulate_sale(data: PlanningData, request: SaleSimulationInput) -> SaleSimul
         **get_effect_fields(effect),
         quantity=quantity,
         held_quantity=held_quantity,
-        ownership_fraction=scope.portfolios[request.portfolio_id].ownership_fraction,
+        ownership_fraction=scope.get_ownership(request.portfolio_id),
         unit_price=trade.unit_price,
         currency=trade.currency,
         market_price=build_price_response(market_price, today) if market_price else None,

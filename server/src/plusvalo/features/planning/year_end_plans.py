@@ -1,13 +1,13 @@
 from datetime import date
 from uuid import UUID
 
-from plusvalo.domain.planning.simulator import SaleSimulator
-from plusvalo.domain.planning.year_end import (
+from plusvalo.domain.planning.expiring_losses import list_expiring_losses
+from plusvalo.domain.planning.loss_sales import (
     LossSale,
     PricedHolding,
     find_best_loss_sale,
-    list_expiring_losses,
 )
+from plusvalo.domain.planning.simulator import SaleSimulator
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.savings_plans import predict_next_instalments
 from plusvalo.domain.tax.wash_rule import compute_window, get_window_rule
@@ -77,7 +77,7 @@ def _price_holdings(
     quantities_by_asset_id = {
         asset_id: quantities
         for asset_id in positions
-        if asset_id in asset_ids and (quantities := data.get_held_quantities(scope, asset_id))
+        if asset_id in asset_ids and (quantities := calculation.get_held_quantities(asset_id))
     }
     prices = data.load_prices(scope, list(quantities_by_asset_id))
     holdings: dict[UUID, PricedHolding | None] = dict.fromkeys(quantities_by_asset_id)

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.offsets import CARRY_FORWARD_YEAR_COUNT, FiledLosses, LossGroup
 from plusvalo.features.ledger.writer import LedgerWriter
+from plusvalo.features.tax.filed_loss_schemas import FiledLossInput, FiledLossResponse
 from plusvalo.features.tax.models import FiledLossRecord
-from plusvalo.features.tax.report_schemas import FiledLossInput, FiledLossResponse
 
 
 def load_filed_losses(session: Session, user_id: UUID, scope_id: UUID | None) -> FiledLosses:

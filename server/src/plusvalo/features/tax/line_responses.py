@@ -8,6 +8,7 @@ from plusvalo.domain.tax.arithmetic import use_high_precision
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.deferrals import Deferral
 from plusvalo.domain.tax.filing import FormRow
+from plusvalo.domain.tax.gains import list_sold_lots
 from plusvalo.domain.tax.notices import may_qualify_for_reduction
 from plusvalo.domain.tax.results import GainAmounts, OpenLot, Payment, Replacement, Sale, SoldLot
 from plusvalo.domain.transactions import Transaction
@@ -36,18 +37,18 @@ def build_sale_response(calculation: TaxCalculation, sale: Sale) -> SaleResponse
         **_get_gain_fields(sale.amounts),
         kind=sale.kind,
         portfolio_name=calculation.scope.portfolios[sale.transaction.portfolio_id].name,
-        fill_count=len(sale.fills),
-        quantity=sale.quantity,
-        rate=AppliedRateResponse.model_validate(sale.rate),
-        proceeds=sale.proceeds,
-        fees=sale.fees,
+        fill_count=len(sale.order.fills),
+        quantity=sale.order.quantity,
+        rate=AppliedRateResponse.model_validate(sale.order.rate),
+        proceeds=sale.order.proceeds,
+        fees=sale.order.fees,
         deferred_loss_eur=sale.deferred_loss_eur,
         released_loss_eur=sale.released_loss_eur,
         taxable_gain_eur=sale.taxable_gain_eur,
         spanish_withholding_eur=sale.spanish_withholding_eur,
         lots=[
             SoldLotResponse(**_get_lot_fields(calculation, lot), **_get_gain_fields(lot.amounts))
-            for lot in sale.list_lots()
+            for lot in list_sold_lots(sale)
         ],
     )
 

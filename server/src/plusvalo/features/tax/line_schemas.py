@@ -10,7 +10,8 @@ from pydantic import AfterValidator
 from plusvalo.core.schemas import ApiModel
 from plusvalo.domain.assets import AssetType
 from plusvalo.domain.tax.arithmetic import round_amount
-from plusvalo.domain.tax.results import PaymentKind, RateSource, SaleKind
+from plusvalo.domain.tax.currencies import RateSource
+from plusvalo.domain.tax.results import PaymentKind, SaleKind
 from plusvalo.domain.tax.wash_rule import WindowRule
 from plusvalo.domain.tax.windows import WindowStatus
 from plusvalo.domain.values import DecimalString, round_quantity

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from plusvalo.core.database import Base, UserOwned
 from plusvalo.core.encryption import Encrypted
-from plusvalo.features.tax.report_schemas import FiledLossInput
+from plusvalo.features.tax.filed_loss_schemas import FiledLossInput
 
 
 class FiledLossRecord(UserOwned, Base):

@@ -7,7 +7,8 @@ from fastapi import APIRouter
 from plusvalo.core.pagination import Page, PageDependency
 from plusvalo.dependencies import SessionDependency
 from plusvalo.domain.tax.deferrals import list_deferrals
-from plusvalo.domain.tax.filing import FormSection, build_filing_guide
+from plusvalo.domain.tax.filing import build_filing_guide
+from plusvalo.domain.tax.forms import FormSection
 from plusvalo.features.auth.dependencies import UserDependency
 from plusvalo.features.tax import line_responses
 from plusvalo.features.tax.dependencies import CalculationDependency, YearPath

@@ -18,9 +18,9 @@ from plusvalo.features.tax.dependencies import (
     PortfolioIdQuery,
     YearPath,
 )
+from plusvalo.features.tax.filed_loss_schemas import FiledLossInput, FiledLossResponse
 from plusvalo.features.tax.line_responses import build_open_lot_response
 from plusvalo.features.tax.line_schemas import OpenLotResponse, WashWindowResponse
-from plusvalo.features.tax.report_schemas import FiledLossInput, FiledLossResponse
 from plusvalo.features.tax.service import resolve_scope_id
 from plusvalo.features.tax.window_responses import WindowFilter, build_window_page
 

@@ -24,7 +24,7 @@ class WindowFilter:
         return (
             (window.is_active or not self.active_only)
             and self.asset_id in (None, window.sale.asset_id)
-            and any(map(self.matches_transaction, window.sale.fills))
+            and any(map(self.matches_transaction, window.sale.order.fills))
         )
 
     def matches_transaction(self, transaction: Transaction) -> bool:
