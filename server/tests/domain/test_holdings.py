@@ -6,6 +6,7 @@ import pytest
 
 from plusvalo.domain.holdings import Holdings, find_shortfalls, remove_repeated_splits
 from plusvalo.domain.transactions import BonusShares, Split, Trade, Transaction
+from tests.support.tax_history import HistoryBuilder
 
 ASSET_ID, FIRST_PORTFOLIO_ID, SECOND_PORTFOLIO_ID = uuid4(), uuid4(), uuid4()
 
@@ -55,3 +56,11 @@ def test_bonus_shares_need_a_holding():
     bonus = build_transaction(BonusShares, type="bonus_shares", quantity=Decimal(1))
 
     assert [shortfall.transaction for shortfall in find_shortfalls([bonus])] == [bonus]
+
+
+def test_whole_holding_of_30_digits_can_be_sold():
+    history, quantity = HistoryBuilder("crypto"), "123456789012.123456789012345611"
+    history.add_purchase("2025-01-10", quantity, 1)
+    history.add_sale("2025-02-10", quantity, 1)
+
+    assert find_shortfalls(history.transactions) == []

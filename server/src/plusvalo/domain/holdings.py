@@ -17,7 +17,7 @@ from plusvalo.domain.transactions import (
     Trade,
     Transaction,
 )
-from plusvalo.domain.values import ZERO
+from plusvalo.domain.values import HIGH_PRECISION, ZERO
 
 # Brokers book one corporate action up to this many days apart.
 CORPORATE_ACTION_TOLERANCE = timedelta(days=7)
@@ -74,13 +74,14 @@ class Holdings:
 
     def _add_units(self, portfolio_id: UUID, asset_id: UUID, quantity: Decimal) -> None:
         quantities = self._quantities[asset_id]
-        quantities[portfolio_id] = quantities.get(portfolio_id, ZERO) + quantity
+        quantities[portfolio_id] = HIGH_PRECISION.add(quantities.get(portfolio_id, ZERO), quantity)
 
     def _remove_units(
         self, transaction: Transaction, asset_id: UUID, quantity: Decimal
     ) -> Shortfall | None:
         quantities = self._quantities[asset_id]
-        remaining = quantities.get(transaction.portfolio_id, ZERO) - quantity
+        held_quantity = quantities.get(transaction.portfolio_id, ZERO)
+        remaining = HIGH_PRECISION.subtract(held_quantity, quantity)
         quantities[transaction.portfolio_id] = max(remaining, ZERO)
         return Shortfall(transaction, asset_id, -remaining) if remaining < 0 else None
 

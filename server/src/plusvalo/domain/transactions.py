@@ -8,7 +8,7 @@ rate in units of `currency` per euro; it wins over the ECB's.
 from collections.abc import Mapping
 from dataclasses import dataclass, replace
 from datetime import date, time
-from decimal import Decimal
+from decimal import Decimal, localcontext
 from enum import StrEnum
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
@@ -24,6 +24,7 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from plusvalo.domain.values import (
+    HIGH_PRECISION,
     INTERNED,
     JSON_CONFIG,
     ZERO,
@@ -157,7 +158,8 @@ class Split(_Details):
     old_units: SplitUnits
 
     def scale_quantity(self, quantity: Decimal) -> Decimal:
-        return round_quantity(quantity * self.new_units / self.old_units)
+        with localcontext(HIGH_PRECISION):
+            return round_quantity(quantity * self.new_units / self.old_units)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)

@@ -23,8 +23,11 @@ CENT = Decimal("0.01")
 
 MAX_DECIMAL_PLACES = 18
 _SMALLEST_QUANTITY = ONE.scaleb(-MAX_DECIMAL_PLACES)
-# Under the default context, `quantize` raises when its result has more than 28 digits.
-_ROUNDING_CONTEXT = Context(prec=MAX_PREC)
+# The default context has 28 digits. A valid quantity has up to 33, and the largest valid amount,
+# 10^15 units × 10^15 per unit / a rate of 10^-18, has 50 with its cents.
+HIGH_PRECISION = Context(prec=57)
+# `quantize` raises when its result has more digits than its context.
+UNLIMITED_PRECISION = Context(prec=MAX_PREC, rounding=ROUND_HALF_UP)
 
 JSON_CONFIG = ConfigDict(
     alias_generator=to_camel,
@@ -36,12 +39,12 @@ JSON_CONFIG = ConfigDict(
 
 def round_to_cents(amount: Decimal) -> Decimal:
     """Round `amount` half-up to two decimal places. Adding ZERO turns -0.00 into 0.00."""
-    return amount.quantize(CENT, ROUND_HALF_UP, _ROUNDING_CONTEXT) + ZERO
+    return UNLIMITED_PRECISION.quantize(amount, CENT) + ZERO
 
 
 def round_quantity(quantity: Decimal) -> Decimal:
     """Round a computed `quantity` to MAX_DECIMAL_PLACES, so that a sale can state it exactly."""
-    rounded = quantity.quantize(_SMALLEST_QUANTITY, ROUND_HALF_UP, _ROUNDING_CONTEXT)
+    rounded = UNLIMITED_PRECISION.quantize(quantity, _SMALLEST_QUANTITY)
     return quantity if rounded == quantity else rounded
 
 

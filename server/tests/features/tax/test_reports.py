@@ -209,3 +209,11 @@ def test_open_lots_are_listed_oldest_first(account):
 
 def test_lots_of_another_users_asset_are_not_found(account, other_user):
     assert other_user.get(f"/assets/{account.asset_id}/lots").status_code == 404
+
+
+def test_sale_of_rights_is_listed_without_lots(account):
+    account.add_payment("rights_sale", "2025-02-10", 40, assetId=account.asset_id)
+
+    (sale,) = account.list_items("/tax-reports/2025/sales")
+
+    assert select_fields(sale, "kind", "gainEur", "lots") == ("rights", "40.00", [])

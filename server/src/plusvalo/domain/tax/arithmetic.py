@@ -1,11 +1,11 @@
 """Decimal precision and rounding of the tax calculation."""
 
 from collections.abc import Callable, Sequence
-from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal, localcontext
+from decimal import Decimal, localcontext
 from functools import wraps
 from typing import ParamSpec, TypeVar
 
-from plusvalo.domain.values import CENT, ZERO, round_quantity
+from plusvalo.domain.values import CENT, HIGH_PRECISION, UNLIMITED_PRECISION, ZERO, round_quantity
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -17,9 +17,7 @@ ZERO_EUR = Decimal("0.00")
 # relative for quantities.
 EPSILON = Decimal("1e-12")
 
-# The largest valid amount is 10^15 units × 10^15 per unit / a rate of 10^-18: 50 digits with cents.
-_CALCULATION_CONTEXT = Context(prec=57)
-_quantize_half_up = Context(prec=MAX_PREC, rounding=ROUND_HALF_UP).quantize
+_quantize_half_up = UNLIMITED_PRECISION.quantize
 
 
 def use_high_precision(function: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
@@ -27,7 +25,7 @@ def use_high_precision(function: Callable[Parameters, Result]) -> Callable[Param
 
     @wraps(function)
     def call_function(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
-        with localcontext(_CALCULATION_CONTEXT):
+        with localcontext(HIGH_PRECISION):
             return function(*args, **kwargs)
 
     return call_function

@@ -94,7 +94,7 @@ class SaleGains:
 def list_sold_lots(sale: Sale) -> list[SoldLot]:
     """Lot lines are computed on demand, because no total needs them."""
     eur_rate = sale.order.rate.eur_rate
-    if sale.amounts is None or eur_rate is None:
+    if not sale.lots or sale.amounts is None or eur_rate is None:
         return [_build_sold_lot(lot, None) for lot in sale.lots]
     return SaleGains(sale.order, eur_rate, sale.lots).list_lots()
 

@@ -1,7 +1,7 @@
 """Sales, payments, lots and windows. Figures are the user's share of a joint account."""
 
 from datetime import date
-from decimal import MAX_PREC, Context, Decimal
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -14,13 +14,11 @@ from plusvalo.domain.tax.currencies import RateSource
 from plusvalo.domain.tax.results import PaymentKind, SaleKind
 from plusvalo.domain.tax.wash_rule import WindowRule
 from plusvalo.domain.tax.windows import WindowStatus
-from plusvalo.domain.values import DecimalString, round_quantity
-
-_UNBOUNDED_CONTEXT = Context(prec=MAX_PREC)
+from plusvalo.domain.values import UNLIMITED_PRECISION, DecimalString, round_quantity
 
 
 def _normalize_quantity(quantity: Decimal) -> Decimal:
-    return round_quantity(quantity).normalize(_UNBOUNDED_CONTEXT)
+    return round_quantity(quantity).normalize(UNLIMITED_PRECISION)
 
 
 Quantity = Annotated[DecimalString, AfterValidator(_normalize_quantity)]
