@@ -2,10 +2,14 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { parseCsvRows, parseHtmlRows, readTable } from '../test/exportTables';
+import { parseAmount, parseCsvRows, parseHtmlRows, readStepAmount } from '../test/exportTables';
 import { expect, test } from './fixtures';
 
 const SAMPLE_EMAIL = 'sample@plusvalo.test';
+const LABELS_BY_TEST_ID = {
+  'estimated-tax': 'Impuesto estimado',
+  'savings-base': 'Base del ahorro',
+};
 
 async function downloadExport(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
@@ -13,20 +17,21 @@ async function downloadExport(page: Page, buttonName: string) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-function readEstimatedTax(rows: string[][]) {
-  return String(readTable(rows, 'Resultado estimado')[0]?.Importe);
-}
-
-test("the screen and both exports state the same tax for the server's sample account", async ({
+test("the screen and both exports state the same results for the server's sample account", async ({
   page,
   signIn,
 }) => {
   await signIn(SAMPLE_EMAIL);
   await page.getByRole('tab', { name: 'Impuestos' }).click();
 
-  const pdfTax = readEstimatedTax(parseHtmlRows(await downloadExport(page, 'Exportar PDF')));
-  const csvTax = readEstimatedTax(parseCsvRows(await downloadExport(page, 'Exportar CSV')));
+  const pdfRows = parseHtmlRows(await downloadExport(page, 'Exportar PDF'));
+  const csvRows = parseCsvRows(await downloadExport(page, 'Exportar CSV'));
 
-  await expect(page.getByTestId('estimated-tax')).toContainText(`~${pdfTax} €`);
-  expect(csvTax).toBe(pdfTax.replaceAll('.', ''));
+  for (const [testId, label] of Object.entries(LABELS_BY_TEST_ID)) {
+    const screenAmount = parseAmount(
+      await page.getByTestId(testId).getByText('€').first().innerText(),
+    );
+    expect(readStepAmount(pdfRows, label)).toBe(screenAmount);
+    expect(readStepAmount(csvRows, label)).toBe(screenAmount);
+  }
 });

@@ -24,3 +24,18 @@ export function readTable(rows: string[][], title: string): Record<string, strin
     .slice(0, endIndex === -1 ? undefined : endIndex)
     .map((row) => Object.fromEntries(labels.map((label, index) => [label, row[index] ?? ''])));
 }
+
+/** Converts a Spanish amount with two decimals, such as `−1.234,50 €`, to an API decimal string. */
+export function parseAmount(text: string): string {
+  const match = /^[~+]?([−-]?)([\d.]+),(\d\d)(\s€)?$/.exec(text);
+  if (!match) throw new Error(`text=${text} is not an amount with two decimals.`);
+  const [, minusSign, euros = '', cents] = match;
+  return `${minusSign ? '-' : ''}${euros.replaceAll('.', '')}.${cents}`;
+}
+
+/** Returns the amount of the first calculation step named `label`. */
+export function readStepAmount(rows: string[][], label: string): string {
+  const [, text] = rows.find((row) => row.length === 2 && row[0] === label) ?? [];
+  if (text === undefined) throw new Error(`No step has label=${label}.`);
+  return parseAmount(text);
+}

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import {
   type AssetResponse,
@@ -7,7 +12,10 @@ import {
   updateAsset,
   type WashWindowResponse,
 } from './generated';
-import { listWashWindowsInfiniteOptions } from './generated/@tanstack/react-query.gen';
+import {
+  listWashWindowsInfiniteOptions,
+  listWashWindowsOptions,
+} from './generated/@tanstack/react-query.gen';
 import { cursorPaging, selectItems } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
@@ -25,6 +33,17 @@ export function useWashWindows(
     ...listWashWindowsInfiniteOptions({ query: { portfolioId } }),
     ...cursorPaging,
     select: selectItems,
+  });
+}
+
+/** The active windows of one asset or of all, in the order in which they end. */
+export function useActiveWashWindows(query: {
+  assetId?: string;
+  portfolioId?: string;
+}): UseQueryResult<WashWindowResponse[]> {
+  return useQuery({
+    ...listWashWindowsOptions({ query: { ...query, activeOnly: true } }),
+    select: (page) => page.items,
   });
 }
 

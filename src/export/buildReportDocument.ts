@@ -1,11 +1,11 @@
 import type { NoticeSeverity, TaxExportResponse } from '@/api/generated';
+import type { ReportLocale } from '@/report/reportLocale';
 import {
   describeCoverage,
   describeNotice,
   describeProvisionalStatus,
   listExclusions,
   listMethodParagraphs,
-  type ReportLocale,
 } from '@/report/reportText';
 
 import type { Callout, ReportDocument, Section } from './documentModel';

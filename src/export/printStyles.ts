@@ -21,7 +21,7 @@ aside.incomplete strong { color: ${tones.negative.text}; font-size: 12pt; }
 aside.provisional { border-color: ${tones.warning.fill}; background: ${tones.warning.tint}; }
 aside.info { border-color: ${tones.accent.fill}; background: ${tones.accent.tint}; }
 mark { margin-left: 8pt; padding: 1pt 5pt; background: ${tones.negative.tint}; color: ${tones.negative.text}; font-size: 8pt; text-transform: uppercase; }
-.tables { margin: 0 -9pt; }
+.tables { margin: 0 -9pt; orphans: 1; widows: 1; }
 .table { padding: 0 9pt; }
 .table.narrow { display: inline-block; width: 50%; vertical-align: top; }
 .table.short, section, tr { break-inside: avoid; }
@@ -30,10 +30,12 @@ th, td { padding: 2pt 4pt; text-align: left; }
 th { background: ${tones.accent.tint}; font-size: 7.5pt; vertical-align: bottom; }
 th.title { padding: 8pt 0 3pt; background: none; font-size: 10pt; }
 td { border-bottom: 0.5pt solid ${colors.divider}; vertical-align: top; white-space: nowrap; }
-td.text { max-width: 260pt; white-space: normal; overflow-wrap: break-word; }
+td.text { max-width: 280pt; white-space: normal; overflow-wrap: break-word; }
 .money, .number, .percent { text-align: right; }
-.wide th.money { width: 52pt; }
-.wide th.number, .wide th.date { width: 20pt; }
+.wide td, .wide th:not(.title) { padding: 2pt 3pt; font-size: 7pt; }
+th.money { width: 70pt; }
+th.number, th.date { width: 20pt; }
+.wide th.money { width: 44pt; }
 tr.total { break-before: avoid; }
 tr.total td { border-top: 1.5pt solid ${colors.outline}; border-bottom: none; font-weight: 700; }
 `;

@@ -7,7 +7,7 @@ import { PRINT_STYLES } from './printStyles';
 /** A short table stays on one page. If it is also narrow, it takes half of the page's width. */
 const MAX_SHORT_TABLE_ROWS = 12;
 const MAX_NARROW_TABLE_COLUMNS = 4;
-/** A wide table wraps the labels of its figures, to leave room for names. */
+/** A wide table has smaller text and wraps the labels of its figures, to leave room for names. */
 const MIN_WIDE_TABLE_COLUMNS = 11;
 
 interface RenderOptions {
@@ -57,6 +57,21 @@ function renderTableHead({ title, columns }: Table, incompleteMark: string | nul
   return `<thead><tr>${titleCell}</tr><tr>${labelCells.join('')}</tr></thead>`;
 }
 
+/** Leaves more of the page's width for names. The CSV keeps these columns. */
+function omitEmptyColumns(table: Table): Table {
+  const hasValue = table.columns.map((_column, index) =>
+    table.rows.some(({ values }) => values[index] !== null),
+  );
+  return {
+    ...table,
+    columns: table.columns.filter((_column, index) => hasValue[index]),
+    rows: table.rows.map((row) => ({
+      ...row,
+      values: row.values.filter((_value, index) => hasValue[index]),
+    })),
+  };
+}
+
 function getTableClasses({ rows, columns }: Table): string {
   const isShort = rows.length <= MAX_SHORT_TABLE_ROWS;
   const classNames = ['table'];
@@ -79,7 +94,7 @@ function renderSection(
 ): string {
   const text = `<h2>${escapeHtml(title)}</h2>${renderParagraphs(paragraphs)}`;
   if (tables.length === 0) return `<section>${text}</section>`;
-  const content = tables.map((table) => renderTable(table, options)).join('');
+  const content = tables.map((table) => renderTable(omitEmptyColumns(table), options)).join('');
   return `${text}<div class="tables">${content}</div>`;
 }
 

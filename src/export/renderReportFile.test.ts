@@ -1,11 +1,15 @@
 import {
+  buildCountryIncome,
+  buildDeferredLoss,
+  buildFilingGuide,
   buildFormRow,
+  buildIncomePayment,
   buildRate,
   buildSale,
   buildSoldLot,
   buildTaxYear,
+  CARRIED_LOSS_FIELDS,
   MISSING_RATE_FIELDS,
-  SALE_REFERENCE,
 } from '../../test/api/fixtures/tax';
 import { parseCsvRows, parseHtmlRows, readTable } from '../../test/exportTables';
 import { renderReportFile } from './renderReportFile';
@@ -55,30 +59,77 @@ describe.each([
 
     expect(sale).toMatchObject({
       Cambio: '1,1252',
-      Fuente: 'BCE\u00a009/05/2025',
+      Fuente: 'BCE 09/05/2025',
     });
   });
 
   it('names the purchase that defers a loss', () => {
-    const loss = {
-      ...SALE_REFERENCE,
-      deferredQuantity: '4',
-      deferredLossEur: '80.00',
-      releasedEarlierEur: '0.00',
-      releasedLossEur: '0.00',
-      pendingLossEur: '80.00',
-      blockingPurchases: [{ purchaseDate: '2025-06-20', quantity: '4' }],
-      releases: [],
-    };
-
     const purchases = readExportTable(
-      buildTaxYear({}, { deferredLosses: [loss] }),
+      buildTaxYear({}, { deferredLosses: [buildDeferredLoss()] }),
       'Compras que la aplazan',
     );
 
     expect(purchases).toMatchObject([
       { 'N.º': '1', 'Fecha de compra': expect.stringMatching(/2025-06-20|20\/06\/2025/) },
     ]);
+  });
+
+  it('names the portfolio of each sale when the report covers several', () => {
+    const portfolios = ['Principal', 'Otra'].map((name) => ({ name, ownershipFraction: '1' }));
+
+    expect(readExportTable(buildTaxYear({ portfolios }), 'Ventas')[0].Cartera).toBe('Principal');
+  });
+
+  it('marks a sale that has no figures', () => {
+    const taxYear = buildTaxYear({}, { sales: [buildSale({ gainEur: null })] });
+
+    expect(readExportTable(taxYear, 'Ventas')[0].Activo).toBe('Ejemplo SA · Faltan datos');
+  });
+
+  it('shows no quantity for a sale of rights', () => {
+    const sales = [buildSale({ kind: 'rights', quantity: '0' }), buildSale()];
+
+    expect(readExportTable(buildTaxYear({}, { sales }), 'Ventas')[0].Cantidad).toBe('');
+  });
+
+  it.each([
+    ['Compensadas este año', 'Pérdidas en ventas de 2023', '350,00'],
+    [
+      'Quedan para los próximos años',
+      'Pérdidas en ventas de 2023 · Compensable hasta 2027',
+      '650,00',
+    ],
+  ])('lists a carried loss under "%s"', (title, expectedLabel, expectedAmount) => {
+    expect(readExportTable(buildTaxYear(CARRIED_LOSS_FIELDS), title)).toEqual([
+      { Concepto: expectedLabel, Importe: expectedAmount },
+    ]);
+  });
+
+  it('lists the foreign tax credit of each country', () => {
+    const taxYear = buildTaxYear({ incomeByCountry: [buildCountryIncome()] });
+
+    expect(readExportTable(taxYear, 'Rendimientos por país')[0]).toMatchObject({
+      País: 'Estados Unidos',
+      'Deducción por doble imposición': '150,00',
+    });
+  });
+
+  it('lists each payment with its rate and withholdings', () => {
+    const taxYear = buildTaxYear({}, { payments: [buildIncomePayment()] });
+
+    expect(readExportTable(taxYear, 'Cobros y gastos')[0]).toMatchObject({
+      Cambio: '1,1',
+      'Retención en España': '0,00',
+      'Retención en origen': '300,00',
+    });
+  });
+
+  it("cautions when the box numbers are those of another year's form", () => {
+    const taxYear = buildTaxYear({}, { filingGuide: buildFilingGuide({ year: 2026 }) });
+
+    expect(renderReportFile(taxYear, fileType, 'es').content).toContain(
+      'En el modelo de 2026 los números pueden variar',
+    );
   });
 
   it.each([
@@ -94,7 +145,9 @@ describe.each([
     const file = renderReportFile(buildTaxYear(MISSING_RATE_FIELDS), fileType, 'es');
 
     expect(file.fileName).toBe(`plusvalo-renta-2025-INCOMPLETO.${fileType}`);
-    expect(file.content).toContain('Pampa SA, 3 mar 2025: falta el tipo de cambio de ARS.');
+    expect(file.content).toContain(
+      'Pampa SA, 3\u00a0mar\u00a02025: falta el tipo de cambio de ARS.',
+    );
   });
 
   it('does not mark a complete report', () => {
@@ -117,6 +170,12 @@ describe('the PDF', () => {
     const { content } = renderReportFile(buildYearWithName('=1+1'), 'pdf', 'es');
 
     expect(readTable(parseHtmlRows(content), 'Ventas')[0].Activo).toBe('=1+1');
+  });
+
+  it('omits a column that has no value', () => {
+    const { content } = renderReportFile(buildTaxYear(), 'pdf', 'es');
+
+    expect(readTable(parseHtmlRows(content), 'Ventas')[0]).not.toHaveProperty('Cambio');
   });
 
   it('marks every table of an incomplete report', () => {

@@ -2,7 +2,7 @@ import type { LossOffsetResponse, TaxReportResponse } from '@/api/generated';
 import { getSign } from '@/format';
 
 import { isNonZero, negateAmount } from './amounts';
-import type { ReportLocale } from './reportText';
+import type { ReportLocale } from './reportLocale';
 
 /** The list that holds the lines behind a figure. */
 export type StepSource = 'sales' | 'income' | 'deferred-losses' | 'prior-losses';
@@ -53,17 +53,15 @@ export function listIncomeSteps(report: TaxReportResponse, { t }: ReportLocale):
   ];
 }
 
-function createOffsetStep(
-  { originYear, sourceGroup, targetGroup, amountEur }: LossOffsetResponse,
+export function describeOffset(
+  { originYear, sourceGroup, targetGroup }: LossOffsetResponse,
   report: TaxReportResponse,
   { t, format }: ReportLocale,
-): CalculationStep {
+): Pick<CalculationStep, 'label' | 'hint'> {
   const rate = format.formatPercent(report.crossOffsetRate);
   return {
     label: t(`losses.${sourceGroup}`, { year: originYear }),
     hint: sourceGroup === targetGroup ? undefined : t(`losses.against.${targetGroup}`, { rate }),
-    amountEur: negateAmount(amountEur),
-    source: originYear < report.year ? 'prior-losses' : undefined,
   };
 }
 
@@ -74,9 +72,14 @@ export function listBaseSteps(report: TaxReportResponse, locale: ReportLocale): 
     { label: t('figures.positiveGains'), amountEur: report.taxableGainEur },
     { label: t('figures.positiveIncome'), amountEur: report.netIncomeEur },
   ];
+  const offsetSteps = report.offsets.map<CalculationStep>((offset) => ({
+    ...describeOffset(offset, report, locale),
+    amountEur: negateAmount(offset.amountEur),
+    source: offset.originYear < report.year ? 'prior-losses' : undefined,
+  }));
   return [
     ...balances.filter(({ amountEur }) => getSign(amountEur) > 0),
-    ...report.offsets.map((offset) => createOffsetStep(offset, report, locale)),
+    ...offsetSteps,
     { label: t('figures.savingsBase'), amountEur: report.savingsBaseEur, isTotal: true },
   ];
 }

@@ -1,34 +1,25 @@
-import type { TFunction } from 'i18next';
-
 import type {
   AppliedRateResponse,
   TaxBandResponse,
   TaxNoticeResponse,
   TaxReportResponse,
 } from '@/api/generated';
-import { type Formatter, useFormat } from '@/format';
-import { useTranslation } from '@/i18n';
 
-/** The screens pass a formatter that applies privacy mode; the exports pass one that does not. */
-export interface ReportLocale {
-  t: TFunction<'tax'>;
-  format: Formatter;
-}
-
-export function useReportLocale(): ReportLocale {
-  const { t } = useTranslation('tax');
-  return { t, format: useFormat() };
-}
+import type { ReportLocale } from './reportLocale';
 
 /** Joins the non-empty `parts` into one caption. */
 export function joinCaption(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+export function describeValue(label: string, value: string, { t }: ReportLocale): string {
+  return t('figures.labelledValue', { label, value });
+}
+
 export function getCountryName(countryCode: string | null, { t }: ReportLocale): string {
   if (countryCode === null) return t('income.unknownCountry');
   const countryNames: Record<string, string> = t('countries', { returnObjects: true });
-  return countryNames[countryCode] ?? countryCode;
+  return countryNames[countryCode] ?? t('income.otherCountry', { code: countryCode });
 }
 
 export function describeQuantity(quantity: string, { t, format }: ReportLocale): string {
@@ -80,23 +71,31 @@ export function describeProvisionalStatus(
     : t('status.provisionalUntil', { date: format.formatDate(provisionalUntil) });
 }
 
+export function isJointAccount(ownershipFraction: string): boolean {
+  return Number(ownershipFraction) < 1;
+}
+
 /** Names the portfolios of the report, with the user's share of each joint account. */
 export function describeCoverage(
   { portfolios }: TaxReportResponse,
   { t, format }: ReportLocale,
 ): string {
   const names = portfolios.map(({ name, ownershipFraction }) =>
-    Number(ownershipFraction) === 1 ? name : `${name} (${format.formatPercent(ownershipFraction)})`,
+    isJointAccount(ownershipFraction)
+      ? `${name} (${format.formatPercent(ownershipFraction)})`
+      : name,
   );
   return t('report.covers', { names: names.join(', ') });
 }
 
 export function listMethodParagraphs(
-  { crossOffsetRate }: TaxReportResponse,
+  { crossOffsetRate, portfolios }: TaxReportResponse,
   { t, format }: ReportLocale,
 ): string[] {
+  const hasJointAccount = portfolios.some((item) => isJointAccount(item.ownershipFraction));
   return [
     t('about.method.fifo'),
+    ...(hasJointAccount ? [t('about.method.jointAccounts')] : []),
     t('about.method.currency'),
     t('about.method.repurchase'),
     t('about.method.offsets', { rate: format.formatPercent(crossOffsetRate) }),

@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconButton, PrivacyButton, ScreenFrame } from '@/components';
-import { useReportParams } from '@/components/tax/navigation';
 import { TaxReportView } from '@/components/tax/TaxReportView';
 import { useTranslation } from '@/i18n';
 
 export default function TaxScreen(): ReactElement {
   const { t } = useTranslation(['common', 'planning']);
-  const params = useReportParams();
   return (
     <ScreenFrame
       kind="tab"
@@ -24,7 +22,7 @@ export default function TaxScreen(): ReactElement {
         </>
       }
     >
-      <TaxReportView year={params.year} onYearChange={(year) => router.setParams({ year })} />
+      <TaxReportView />
     </ScreenFrame>
   );
 }

@@ -6,13 +6,10 @@ import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
 export function PriceLine({ price }: { price: PriceResponse }): ReactElement {
-  const { t } = useTranslation(['planning', 'tracker']);
+  const { t } = useTranslation('tracker');
   const { formatDate } = useFormat();
   return (
-    <LabelValue
-      label={t('effect.price')}
-      hint={t(`tracker:price.origins.${price.origin}`, { date: formatDate(price.date) })}
-    >
+    <LabelValue label={t(`price.origins.${price.origin}`, { date: formatDate(price.date) })}>
       <Price
         value={price.value}
         currency={price.currency}

@@ -21,10 +21,7 @@ export function ReportFrame({ report, ...frameProps }: ReportFrameProps): ReactE
   return (
     <ScreenFrame
       {...frameProps}
-      subtitle={joinCaption(
-        t('report.yearLabel', { year }),
-        isProvisional && t('status.provisional'),
-      )}
+      subtitle={joinCaption(String(year), isProvisional && t('status.provisional'))}
       actions={<PrivacyButton />}
       footer={isIncomplete ? <IncompleteNotice /> : undefined}
     />

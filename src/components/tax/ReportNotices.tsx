@@ -1,66 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import type { NoticeSeverity, TaxNoticeResponse } from '@/api/generated';
-import { Button, type ButtonAction, Column, ExpandableCard, Icon, Row, Text } from '@/components';
-import { describeNotice, describeProvisionalStatus, useReportLocale } from '@/report/reportText';
+import type { NoticeSeverity } from '@/api/generated';
+import { Column, ExpandableCard, Icon, Row, Text } from '@/components';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeProvisionalStatus } from '@/report/reportText';
 
 import { IncompleteNotice } from './IncompleteNotice';
-import { openLossSales, openTransaction } from './navigation';
 import type { ReportProps } from './ReportLoader';
-import { TruncatedList } from './TruncatedList';
-import { useWindowLengthQuestion } from './useWindowLengthQuestion';
+import { ReportNoticeList } from './ReportNoticeList';
 
-function NoticeItem({
-  notice,
-  portfolioId,
-}: {
-  notice: TaxNoticeResponse;
-  portfolioId: string | undefined;
-}): ReactElement {
-  const locale = useReportLocale();
-  const { t } = locale;
-  const askWindowLength = useWindowLengthQuestion();
-
-  function getAction(): ButtonAction | null {
-    const { kind, importId, assetId, assetName, transactionId } = notice;
-    if (importId !== null) {
-      return {
-        label: t('noticeActions.fixRows'),
-        onPress: () => router.push({ pathname: '/imports/[id]', params: { id: importId } }),
-      };
-    }
-    if (kind === 'unconfirmed_window_length' && assetId !== null && assetName !== null) {
-      return {
-        label: t('noticeActions.answer'),
-        onPress: () => void askWindowLength({ assetId, assetName }),
-      };
-    }
-    if (kind === 'open_window') {
-      return { label: t('noticeActions.openWindows'), onPress: () => openLossSales(portfolioId) };
-    }
-    if (transactionId === null) return null;
-    return {
-      label: t(
-        kind === 'missing_rate' ? 'noticeActions.enterRate' : 'noticeActions.openTransaction',
-      ),
-      onPress: () => openTransaction(notice),
-    };
-  }
-
-  const action = getAction();
-  return (
-    <Column gap="sm">
-      <Text variant="description" tone="primary">
-        {describeNotice(notice, locale)}
-      </Text>
-      {action && <Button {...action} variant="secondary" size="small" style={styles.action} />}
-    </Column>
-  );
-}
-
-/** The notices of one severity, each with the action that settles it. Renders nothing without any. */
+/** The notices of one severity. Renders nothing without any. */
 export function ReportNotices({
   report,
   scope,
@@ -71,14 +20,14 @@ export function ReportNotices({
   const notices = report.notices.filter((notice) => notice.severity === severity);
   if (notices.length === 0) return null;
 
-  const list = (
-    <TruncatedList
-      items={notices}
-      initialCount={severity === 'incomplete' ? 2 : undefined}
-      renderItem={(notice) => <NoticeItem notice={notice} portfolioId={scope.portfolioId} />}
-    />
-  );
-  if (severity === 'incomplete') return <IncompleteNotice>{list}</IncompleteNotice>;
+  const listProps = { notices, portfolioId: scope.portfolioId };
+  if (severity === 'incomplete') {
+    return (
+      <IncompleteNotice>
+        <ReportNoticeList {...listProps} initialCount={2} />
+      </IncompleteNotice>
+    );
+  }
 
   const isProvisional = severity === 'provisional';
   return (
@@ -98,11 +47,7 @@ export function ReportNotices({
         </Row>
       }
     >
-      {list}
+      <ReportNoticeList {...listProps} />
     </ExpandableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', maxWidth: '100%' },
-});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportScope } from '@/api/taxReports';
 import { Column } from '@/components';
 import type { CalculationStep } from '@/report/calculationSteps';
+import { spacing } from '@/theme';
 
 import { AmountLine } from './AmountLine';
 import { openReportScreen } from './navigation';
@@ -19,9 +20,9 @@ interface StepListProps {
 
 export function StepList({ steps, scope }: StepListProps): ReactElement {
   return (
-    <Column gap="none">
+    <Column gap="sm">
       {steps.map(({ amountEur, source, ...lineProps }, index) => (
-        <View key={index} style={[styles.step, scope && !source && styles.inset]}>
+        <View key={index} style={scope && !source && styles.inset}>
           <AmountLine
             {...lineProps}
             value={amountEur}
@@ -34,6 +35,5 @@ export function StepList({ steps, scope }: StepListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { minHeight: 36, justifyContent: 'center' },
-  inset: { paddingRight: CHEVRON_INSET },
+  inset: { paddingRight: CHEVRON_INSET, paddingVertical: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 const PAGE_SIZE = 25;
 

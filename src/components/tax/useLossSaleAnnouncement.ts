@@ -2,7 +2,7 @@ import type { WashWindowResponse } from '@/api/generated';
 import { fetchWashWindows, type SaleSource } from '@/api/washWindows';
 import { showDialog, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
-import { type ReportLocale, useReportLocale } from '@/report/reportText';
+import { type ReportLocale, useReportLocale } from '@/report/reportLocale';
 
 import { openLossSales } from './navigation';
 import { useWindowLengthQuestion } from './useWindowLengthQuestion';

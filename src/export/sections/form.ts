@@ -1,8 +1,9 @@
 import type { FormRowResponse, FormSectionResponse, FormValueResponse } from '@/api/generated';
-import { isNonZero } from '@/report/amounts';
+import { describeFormYear, getSectionGainLabel, getSectionNote } from '@/report/formSections';
 
 import { buildTable, defineColumn, type Section, type Table } from '../documentModel';
-import { defineSaleColumns, type ExportContext } from './exportContext';
+import type { ExportContext } from './exportContext';
+import { defineQuantityColumn, defineSaleColumns } from './sharedColumns';
 
 function buildValueTable(title: string, values: FormValueResponse[], { t }: ExportContext): Table {
   return buildTable(title, values, [
@@ -16,14 +17,14 @@ function buildValueTable(title: string, values: FormValueResponse[], { t }: Expo
 }
 
 function buildOperationTable(figures: FormSectionResponse, context: ExportContext): Table {
-  const { t, format, formRows } = context;
-  const { section, boxes, deferredLossEur } = figures;
+  const { t, formRows } = context;
+  const { section, boxes } = figures;
   const rows = formRows.filter((row) => row.section === section);
   const table = buildTable(t(`guide.sections.${section}`), rows, [
-    ...defineSaleColumns(context, (row: FormRowResponse) => row, t('export.total')),
+    ...defineSaleColumns(context, (row: FormRowResponse) => row, t('figures.total')),
     defineColumn(t('export.columns.isin'), 'text', (row) => row.isin),
     defineColumn(t('figures.firstPurchaseDate'), 'date', (row) => row.firstPurchaseDate),
-    defineColumn(t('figures.quantity'), 'number', (row) => row.quantity),
+    defineQuantityColumn(context),
     defineColumn(
       `${t('figures.proceeds')} (${boxes.proceeds})`,
       'money',
@@ -37,7 +38,7 @@ function buildOperationTable(figures: FormSectionResponse, context: ExportContex
       figures.costEur,
     ),
     defineColumn(
-      t(section === 'other_assets' ? 'figures.fxDiff' : 'figures.gain'),
+      getSectionGainLabel(section, context),
       'money',
       (row) => row.gainEur,
       figures.gainEur,
@@ -46,17 +47,14 @@ function buildOperationTable(figures: FormSectionResponse, context: ExportContex
       row.hasRepurchaseMark ? t('export.yes') : null,
     ),
   ]);
-  if (!isNonZero(deferredLossEur)) return table;
-  return {
-    ...table,
-    note: t('export.markedLoss', { amount: format.formatMoney(deferredLossEur) }),
-  };
+  return { ...table, note: getSectionNote(figures, context) };
 }
 
 export function buildFormSection(context: ExportContext): Section {
   const { t, filingGuide } = context;
   return {
-    title: t('export.form', { formYear: filingGuide.formYear }),
+    title: t('export.form'),
+    paragraphs: [describeFormYear(filingGuide, context)],
     tables: [
       buildValueTable(t('guide.incomeTitle'), filingGuide.incomeValues, context),
       ...filingGuide.sections.map((figures) => buildOperationTable(figures, context)),

@@ -1,7 +1,36 @@
 import { getCountryName } from '@/report/reportText';
 
-import { buildTable, defineColumn, type Section, type Table } from '../documentModel';
-import { defineRateColumns, type ExportContext } from './exportContext';
+import {
+  buildTable,
+  type ColumnDefinition,
+  defineColumn,
+  type Section,
+  type Table,
+} from '../documentModel';
+import type { ExportContext } from './exportContext';
+import { defineRateColumns } from './sharedColumns';
+
+interface Withholdings {
+  spanishWithholdingEur: string | null;
+  foreignWithholdingEur: string | null;
+}
+
+function defineWithholdingColumns({ t, report }: ExportContext): ColumnDefinition<Withholdings>[] {
+  return [
+    defineColumn(
+      t('figures.spanishWithholding'),
+      'money',
+      (item) => item.spanishWithholdingEur,
+      report.incomeWithholdingEur,
+    ),
+    defineColumn(
+      t('figures.foreignWithholding'),
+      'money',
+      (item) => item.foreignWithholdingEur,
+      report.foreignWithholdingEur,
+    ),
+  ];
+}
 
 function buildCountryTable(context: ExportContext): Table {
   const { t, report } = context;
@@ -10,21 +39,10 @@ function buildCountryTable(context: ExportContext): Table {
       t('export.columns.country'),
       'text',
       (income) => getCountryName(income.country, context),
-      t('export.total'),
+      t('figures.total'),
     ),
     defineColumn(t('figures.gross'), 'money', (income) => income.grossEur, report.grossIncomeEur),
-    defineColumn(
-      t('figures.spanishWithholding'),
-      'money',
-      (income) => income.spanishWithholdingEur,
-      report.incomeWithholdingEur,
-    ),
-    defineColumn(
-      t('figures.foreignWithholding'),
-      'money',
-      (income) => income.foreignWithholdingEur,
-      report.foreignWithholdingEur,
-    ),
+    ...defineWithholdingColumns(context),
     defineColumn(t('figures.treatyRate'), 'percent', (income) => income.treatyRate),
     defineColumn(
       t('figures.foreignTaxCredit'),
@@ -43,25 +61,14 @@ function buildPaymentTable(context: ExportContext): Table {
       t('export.columns.concept'),
       'text',
       ({ kind }) => t(`income.kinds.${kind}`),
-      t('export.total'),
+      t('figures.total'),
     ),
     defineColumn(t('export.columns.asset'), 'text', (payment) => payment.assetName),
     defineColumn(t('export.columns.country'), 'text', (payment) => payment.country),
     defineColumn(t('export.columns.payment'), 'money', (payment) => payment.amount),
     ...defineRateColumns(context),
     defineColumn(t('figures.gross'), 'money', (payment) => payment.grossEur, report.netIncomeEur),
-    defineColumn(
-      t('figures.spanishWithholding'),
-      'money',
-      (payment) => payment.spanishWithholdingEur,
-      report.incomeWithholdingEur,
-    ),
-    defineColumn(
-      t('figures.foreignWithholding'),
-      'money',
-      (payment) => payment.foreignWithholdingEur,
-      report.foreignWithholdingEur,
-    ),
+    ...defineWithholdingColumns(context),
   ]);
 }
 

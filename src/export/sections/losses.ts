@@ -1,10 +1,11 @@
 import type { DeferredLossResponse } from '@/api/generated';
 import { isNonZero } from '@/report/amounts';
 import { listCarriedLossGroups } from '@/report/carriedLosses';
-import { joinCaption } from '@/report/reportText';
 
 import { buildTable, defineColumn, type Section, type Table } from '../documentModel';
-import { defineSaleColumns, type ExportContext } from './exportContext';
+import type { ExportContext } from './exportContext';
+import { defineQuantityColumn, defineSaleColumns } from './sharedColumns';
+import { buildStepTable } from './stepTable';
 
 function getDeferringSale({ loss }: { loss: DeferredLossResponse }): DeferredLossResponse {
   return loss;
@@ -17,7 +18,7 @@ function hasChangedInYear(loss: DeferredLossResponse, year: number): boolean {
 function buildLedgerTable(context: ExportContext): Table {
   const { t, report, deferredLosses } = context;
   return buildTable(t('export.deferredBalance'), deferredLosses, [
-    ...defineSaleColumns(context, (loss: DeferredLossResponse) => loss, t('export.total')),
+    ...defineSaleColumns(context, (loss: DeferredLossResponse) => loss, t('figures.total')),
     defineColumn(t('figures.quantity'), 'number', (loss) => loss.deferredQuantity),
     defineColumn(t('figures.deferredLoss'), 'money', (loss) => loss.deferredLossEur),
     defineColumn(t('deferred.releasedEarlier'), 'money', (loss) => loss.releasedEarlierEur),
@@ -45,7 +46,7 @@ function buildBlockingPurchaseTable(context: ExportContext): Table {
   return buildTable(t('deferred.blockedBy'), purchases, [
     ...defineSaleColumns(context, getDeferringSale),
     defineColumn(t('figures.purchaseDate'), 'date', (purchase) => purchase.purchaseDate),
-    defineColumn(t('figures.quantity'), 'number', (purchase) => purchase.quantity),
+    defineQuantityColumn(context),
   ]);
 }
 
@@ -57,7 +58,7 @@ function buildReleaseTable(context: ExportContext): Table {
   return buildTable(t('deferred.releasedBy'), releases, [
     ...defineSaleColumns(context, getDeferringSale),
     defineColumn(t('export.columns.releaseDate'), 'date', (release) => release.saleDate),
-    defineColumn(t('figures.quantity'), 'number', (release) => release.quantity),
+    defineQuantityColumn(context),
     defineColumn(t('figures.releasedLoss'), 'money', (release) => release.lossEur),
   ]);
 }
@@ -80,14 +81,8 @@ export function buildCarryForwardSection(context: ExportContext): Section {
   const { t, report } = context;
   return {
     title: t('losses.carryForward'),
-    tables: listCarriedLossGroups(report, context).map(({ title, losses }) =>
-      buildTable(title, losses, [
-        defineColumn(t('export.columns.concept'), 'text', ({ group, originYear, isFiled }) =>
-          joinCaption(t(`losses.${group}`, { year: originYear }), isFiled && t('losses.filed')),
-        ),
-        defineColumn(t('export.columns.lastYear'), 'text', (loss) => String(loss.lastYear)),
-        defineColumn(t('export.columns.amount'), 'money', (loss) => loss.amountEur),
-      ]),
+    tables: listCarriedLossGroups(report, context).map(({ title, steps }) =>
+      buildStepTable(title, steps, context),
     ),
   };
 }

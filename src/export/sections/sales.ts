@@ -2,18 +2,28 @@ import type { SaleResponse } from '@/api/generated';
 import { joinCaption } from '@/report/reportText';
 
 import { buildTable, defineColumn, type Section, type Table } from '../documentModel';
-import { defineRateColumns, defineSaleColumns, type ExportContext } from './exportContext';
+import type { ExportContext } from './exportContext';
+import {
+  definePortfolioColumns,
+  defineQuantityColumn,
+  defineRateColumns,
+  defineSaleColumns,
+} from './sharedColumns';
 
 function buildSaleTable(context: ExportContext): Table {
   const { t, report } = context;
-  const sales = context.sales.map((sale) =>
-    sale.kind === 'rights'
-      ? { ...sale, assetName: joinCaption(sale.assetName, t('sales.rights')) }
-      : sale,
-  );
+  const sales = context.sales.map((sale) => ({
+    ...sale,
+    assetName: joinCaption(
+      sale.assetName,
+      sale.kind === 'rights' && t('sales.rights'),
+      sale.gainEur === null && t('sales.missingData'),
+    ),
+  }));
   return buildTable(t('sales.title'), sales, [
-    ...defineSaleColumns(context, (sale: SaleResponse) => sale, t('export.total')),
-    defineColumn(t('figures.quantity'), 'number', (sale) => sale.quantity),
+    ...defineSaleColumns(context, (sale: SaleResponse) => sale, t('figures.total')),
+    ...definePortfolioColumns(context),
+    defineQuantityColumn(context),
     defineColumn(t('export.columns.fees'), 'money', (sale) => sale.fees),
     defineColumn(t('export.columns.proceeds'), 'money', (sale) => sale.proceeds),
     ...defineRateColumns(context),
@@ -43,8 +53,8 @@ function buildLotTable(context: ExportContext): Table {
   return buildTable(t('sales.lots'), lots, [
     ...defineSaleColumns(context, (lot: { sale: SaleResponse }) => lot.sale),
     defineColumn(t('figures.purchaseDate'), 'date', (lot) => lot.purchaseDate),
-    defineColumn(t('export.columns.portfolio'), 'text', (lot) => lot.portfolioName),
-    defineColumn(t('figures.quantity'), 'number', (lot) => lot.quantity),
+    ...definePortfolioColumns(context),
+    defineQuantityColumn(context),
     defineColumn(t('export.columns.cost'), 'money', (lot) => lot.cost),
     ...defineRateColumns(context),
     defineColumn(t('figures.costAtPurchaseRate'), 'money', (lot) => lot.costEur),

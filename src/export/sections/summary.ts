@@ -1,28 +1,14 @@
 import {
-  type CalculationStep,
   listBaseSteps,
   listGainSteps,
   listIncomeSteps,
   listSettlementSteps,
 } from '@/report/calculationSteps';
-import { describeBandRange, joinCaption } from '@/report/reportText';
+import { describeBandRange } from '@/report/reportText';
 
 import { buildTable, defineColumn, type Section, type Table } from '../documentModel';
 import type { ExportContext } from './exportContext';
-
-function buildStepTable(title: string, steps: CalculationStep[], { t }: ExportContext): Table {
-  return {
-    title,
-    columns: [
-      { label: t('export.columns.concept'), type: 'text' },
-      { label: t('export.columns.amount'), type: 'money' },
-    ],
-    rows: steps.map(({ label, hint, amountEur, isTotal = false }) => ({
-      values: [joinCaption(label, hint), amountEur],
-      isTotal,
-    })),
-  };
-}
+import { buildStepTable } from './stepTable';
 
 function buildBandTable(context: ExportContext): Table {
   const { t, report } = context;
@@ -31,7 +17,7 @@ function buildBandTable(context: ExportContext): Table {
       t('export.columns.band'),
       'text',
       (band) => describeBandRange(band, context),
-      t('export.total'),
+      t('figures.total'),
     ),
     defineColumn(t('export.columns.taxRate'), 'percent', (band) => band.rate),
     defineColumn(t('export.columns.base'), 'money', (band) => band.baseEur, report.savingsBaseEur),

@@ -58,3 +58,9 @@ test('assets without a price are named', async () => {
 
   expect(await screen.findByText(/quedan fuera: Otra SA/)).toBeOnTheScreen();
 });
+
+test('a plan from an incomplete report warns that it may be wrong', async () => {
+  await renderPlanner({ isReportIncomplete: true });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/puede ser errónea/);
+});

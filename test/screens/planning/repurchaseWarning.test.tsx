@@ -28,6 +28,15 @@ test('the form states the deferred loss, the change in tax and the first safe da
   expect(screen.getByText('+38,00 €')).toBeOnTheScreen();
 });
 
+test('the form states a release that the purchase would cancel', async () => {
+  await enterPurchase(() =>
+    buildPurchaseCheck({ cancelledReleaseEur: '60.00', firstSafeDate: '2025-07-11' }),
+  );
+
+  expect(await screen.findByText('Pérdida que deja de liberarse')).toBeOnTheScreen();
+  expect(screen.getByText('60,00 €')).toBeOnTheScreen();
+});
+
 test('the warning does not block saving', async () => {
   const app = await enterPurchase(() => deferringCheck);
   await app.fillField('Precio por unidad', '80');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HttpError } from '../../api';
 import { buildAsset } from '../../api/fixtures/ledger';
 import { buildSaleSimulation } from '../../api/fixtures/planning';
-import { buildSale, buildSoldLot } from '../../api/fixtures/tax';
+import { buildBands, buildReport, buildSale, buildSoldLot } from '../../api/fixtures/tax';
 import { buildHolding } from '../../api/fixtures/tracker';
 import { createTaxApi, renderTaxApp } from '../tax/renderTaxApp';
 
@@ -74,6 +74,32 @@ test('a lower tax is shown as a saving', async () => {
   await renderSimulator({ taxChangeEur: '-38.00' });
 
   expect(screen.getByTestId('simulation')).toHaveTextContent(/Ahorro de impuesto en 2025~38,00 €/);
+});
+
+test('a sale that reaches the next band shows both rates', async () => {
+  await renderSimulator({ after: buildReport({ currentBand: buildBands()[1] }) });
+
+  expect(screen.getByText('De 19 % a 21 %')).toBeOnTheScreen();
+});
+
+test('the exchange difference and a released loss are lines of their own', async () => {
+  await renderSimulator({ sale: buildSale({ fxDiffEur: '90.91', releasedLossEur: '80.00' }) });
+
+  expect(screen.getByTestId('simulated-sale')).toHaveTextContent(
+    /Diferencia de cambio\+90,91 €Pérdida liberada−80,00 €/,
+  );
+});
+
+test('an amount that the whole position does not reach is pointed out', async () => {
+  await renderSimulator({ isCashReached: false });
+
+  expect(screen.getByText(/Ni vendiendo todo/)).toBeOnTheScreen();
+});
+
+test('a loss names the last day of its window', async () => {
+  await renderSimulator({ blockUntil: '2025-07-10' });
+
+  expect(screen.getByText(/hasta el 10 de julio de 2025, incluido/)).toBeOnTheScreen();
 });
 
 test('lots of another portfolio are pointed out', async () => {

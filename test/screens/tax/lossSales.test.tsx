@@ -12,6 +12,7 @@ const BREACHED_FIELDS = {
   lossAtStakeEur: '0.00',
   blockingPurchases: [{ purchaseDate: '2025-06-20', quantity: '10' }],
 };
+const CLEARED_FIELDS = { status: 'cleared', isActive: false, daysLeft: null };
 
 /** The window belongs to the next transaction that the API creates. */
 function createApiWithWindow(windowFields) {
@@ -58,6 +59,37 @@ test('a partly breached window still shows its date', async () => {
   expect(card).toHaveTextContent(/No compres hasta el10 jul 2025.*Con recompra.*en juego120,00 €/);
 });
 
+test('a window includes its last day and names the day after it', async () => {
+  const card = await renderWindowCard({ blockUntil: '2026-02-28', assetBlockUntil: '2026-02-28' });
+
+  expect(card).toHaveTextContent(/28 feb 2026incluidoDesde el 1 mar 2026, comprar ya no aplaza/);
+});
+
+test.each([
+  [{ assetBlockUntil: '2025-07-20' }, /alarga el plazo hasta el 20 jul 2025, incluido/],
+  [{ isWindowLengthUnconfirmed: true }, /de dos meses o de un año/],
+])('a window with %j warns instead of naming a safe day', async (fields, expectedWarning) => {
+  const card = await renderWindowCard(fields);
+
+  expect(card).toHaveTextContent(expectedWarning);
+  expect(card).not.toHaveTextContent(/comprar ya no aplaza/);
+});
+
+test('a cleared window is in a section below the open ones', async () => {
+  const api = createApiWithWindow();
+  api.state.tax.washWindows.push(buildWashWindow(CLEARED_FIELDS));
+  await renderTaxApp({ url: '/loss-sales', api });
+
+  const texts = await screen.findAllByText(/^Plazos abiertos|^No compres|cumplidos?$/);
+
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Plazos abiertos',
+    'No compres hasta el',
+    'Con recompra o cumplidos',
+    'Plazo cumplido',
+  ]);
+});
+
 test("a window names the savings plan's next instalment", async () => {
   expect(await renderWindowCard({ nextInstalmentDate: '2025-07-01' })).toHaveTextContent(
     /aportación periódica, prevista para el 1 jul 2025/,
@@ -69,7 +101,7 @@ describe('saving a sale', () => {
     await saveSale(createApiWithWindow({ assetBlockUntil: '2025-07-20' }));
 
     expect(await screen.findByTestId('dialog')).toHaveTextContent(
-      /Ejemplo SA: no compres hasta el 20 de julio de 2025/,
+      /Ejemplo SA: no compres hasta el 20 de julio de 2025, incluido/,
     );
   });
 
@@ -80,7 +112,7 @@ describe('saving a sale', () => {
   });
 
   it('shows no dialog for a window that has ended', async () => {
-    await saveSale(createApiWithWindow({ status: 'cleared', isActive: false, daysLeft: null }));
+    await saveSale(createApiWithWindow(CLEARED_FIELDS));
 
     expect(screen.queryByTestId('dialog')).toBeNull();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { TaxExportResponse } from '@/api/generated';
+import type { TaxExportResponse, TaxReportResponse } from '@/api/generated';
 
 import { InMemoryApi } from '../../api';
 import { buildAsset, buildPortfolio, buildTrade } from '../../api/fixtures/ledger';
@@ -38,4 +38,12 @@ export async function renderTaxApp({
   }
 
   return { ...app, pressControl, fillField };
+}
+
+export function renderReport(
+  reportFields?: Partial<TaxReportResponse>,
+  lines?: Partial<TaxExportResponse>,
+  url?: string,
+) {
+  return renderTaxApp({ url, api: createTaxApi(buildTaxYear(reportFields, lines)) });
 }

@@ -1,21 +1,14 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { HttpError } from '../../api';
 import {
   buildBands,
-  buildNotice,
+  buildDeferredLoss,
   buildRate,
   buildSale,
   buildSoldLot,
-  buildTaxYear,
-  MISSING_RATE_FIELDS,
-  SALE_REFERENCE,
+  CARRIED_LOSS_FIELDS,
 } from '../../api/fixtures/tax';
-import { createTaxApi, renderTaxApp } from './renderTaxApp';
-
-function renderReport(reportFields, lines, url) {
-  return renderTaxApp({ url, api: createTaxApi(buildTaxYear(reportFields, lines)) });
-}
+import { renderReport, renderTaxApp } from './renderTaxApp';
 
 test('acceptance check 2: a sale shows its gain of 350 EUR and expands to its FIFO lots', async () => {
   const app = await renderReport();
@@ -99,31 +92,21 @@ test('a net loss reaches the base only as its offset against income', async () =
   );
 });
 
-test('a carried loss shows its expiry', async () => {
-  const carryForwards = [
-    { originYear: 2025, group: 'gains', amountEur: '4000.00', lastYear: 2029, isFiled: false },
-  ];
-  const app = await renderReport({ carryForwardEur: '4000.00', carryForwards });
+test('a carried loss shows what the year used, what remains and its expiry', async () => {
+  const app = await renderReport(CARRIED_LOSS_FIELDS);
 
   await app.pressControl(/Pérdidas por compensar/);
 
   expect(screen.getByTestId('carry-forward')).toHaveTextContent(
-    /Compensable hasta 20294\.000,00 €/,
+    /Venían.*1\.000,00 €Compensadas este año.*350,00 €Quedan.*Compensable hasta 2027650,00 €/,
   );
 });
 
 test('the deferred loss step leads to the purchase that blocked it', async () => {
-  const loss = {
-    ...SALE_REFERENCE,
-    deferredQuantity: '4',
-    deferredLossEur: '80.00',
-    releasedEarlierEur: '0.00',
-    releasedLossEur: '0.00',
-    pendingLossEur: '80.00',
-    blockingPurchases: [{ purchaseDate: '2025-06-20', quantity: '4' }],
-    releases: [],
-  };
-  const app = await renderReport({ deferredLossEur: '80.00' }, { deferredLosses: [loss] });
+  const app = await renderReport(
+    { deferredLossEur: '80.00' },
+    { deferredLosses: [buildDeferredLoss()] },
+  );
 
   await app.pressControl(/Base del ahorro/);
   await app.pressControl(/Pérdida aplazada/);
@@ -131,21 +114,27 @@ test('the deferred loss step leads to the purchase that blocked it', async () =>
   expect(await screen.findByRole('button', { name: /20 jun 2025/ })).toHaveTextContent(/4 uds\./);
 });
 
-test('income by country shows the foreign tax credit', async () => {
-  const income = {
-    country: 'US',
-    grossEur: '1000.00',
-    spanishWithholdingEur: '0.00',
-    foreignWithholdingEur: '300.00',
-    treatyRate: '0.15',
-    creditEur: '150.00',
-    uncreditedEur: '150.00',
-  };
-  const app = await renderReport({ incomeByCountry: [income] }, {}, '/tax-report/income?year=2025');
+test('the released loss step leads to the sale that released it', async () => {
+  const loss = buildDeferredLoss({
+    releasedLossEur: '60.00',
+    pendingLossEur: '20.00',
+    releases: [{ saleDate: '2025-11-03', quantity: '3', lossEur: '60.00' }],
+  });
+  const app = await renderReport({ releasedLossEur: '60.00' }, { deferredLosses: [loss] });
 
-  await app.pressControl(/Estados Unidos/);
+  await app.pressControl(/Base del ahorro/);
+  await app.pressControl(/Pérdida liberada/);
 
-  expect(screen.getByText('~150,00 €')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /3 nov 2025/ })).toHaveTextContent(
+    /3 uds\.60,00 €/,
+  );
+});
+
+test('a year before 2015 shows its base and no tax', async () => {
+  await renderReport({ estimatedTaxEur: null, amountDueEur: null, bands: [], currentBand: null });
+
+  expect(await screen.findByTestId('savings-base')).toHaveTextContent(/350,00 €/);
+  expect(screen.queryByTestId('estimated-tax')).toBeNull();
 });
 
 test('a year with 300 sales shows five and links to the rest', async () => {
@@ -168,20 +157,23 @@ test('selecting another year shows its report', async () => {
   expect(await screen.findByText('Sin ventas ni cobros en 2026')).toBeOnTheScreen();
 });
 
-test('a provisional year says until when and why', async () => {
-  const notices = [
-    buildNotice({
-      kind: 'open_window',
-      severity: 'provisional',
-      assetName: 'Ejemplo SA',
-      untilDate: '2026-02-28',
-    }),
-  ];
-  const app = await renderReport({ isProvisional: true, provisionalUntil: '2026-02-28', notices });
+test("the report names its portfolios and the user's share of a joint account", async () => {
+  await renderReport({
+    portfolios: [
+      { id: 'portfolio-1', name: 'Principal', ownershipFraction: '1' },
+      { id: 'portfolio-2', name: 'Común', ownershipFraction: '0.5' },
+    ],
+  });
 
-  await app.pressControl(/Provisional hasta el 28 feb 2026/);
+  expect(await screen.findByText('Carteras incluidas: Principal, Común (50 %).')).toBeOnTheScreen();
+});
 
-  expect(screen.getByText(/Comprar Ejemplo SA hasta el 28 feb 2026/)).toBeOnTheScreen();
+test('the report lists what is outside it', async () => {
+  const app = await renderReport();
+
+  await app.pressControl(/Método y límites/);
+
+  expect(screen.getByText(/País Vasco y Navarra/)).toBeOnTheScreen();
 });
 
 test('the report has the ECB notice and the disclaimer', async () => {
@@ -199,50 +191,32 @@ test('privacy mode hides the amounts and quantities of an expanded sale', async 
   expect(screen.queryAllByText(/\d (€|uds)/)).toEqual([]);
 });
 
-describe('an incomplete report', () => {
-  it('labels its tax as partial', async () => {
-    await renderReport(MISSING_RATE_FIELDS);
+describe("a portfolio's Tax tab", () => {
+  const url = '/portfolios/portfolio-1?tab=tax';
 
-    expect(await screen.findByTestId('estimated-tax')).toHaveTextContent(
-      /Impuesto parcial de 2025Incompleto/,
-    );
+  it("requests the selected year for that portfolio's scope", async () => {
+    const app = await renderTaxApp({ url });
+
+    await app.pressControl('2026', 'radio');
+
+    expect(app.api.getRequests('getTaxReport').at(-1)).toMatchObject({
+      path: { year: '2026' },
+      query: { portfolioId: 'portfolio-1' },
+    });
   });
 
-  it('is not shown as an empty year', async () => {
-    await renderReport({ ...MISSING_RATE_FIELDS, saleCount: 0 });
+  it.each([
+    ['Rellenar la renta', '/tax-report/filing-guide'],
+    ['Pérdidas de otros años', '/tax-report/prior-losses'],
+    ['Simular una venta', '/simulator'],
+    ['Plan de fin de año', '/planner'],
+    ['Ventas con pérdidas', '/loss-sales'],
+  ])('opens "%s" for the same scope', async (label, expectedPathname) => {
+    const app = await renderTaxApp({ url });
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Informe incompleto/);
+    await app.pressControl(new RegExp(label));
+
+    expect(app.getPathname()).toBe(expectedPathname);
+    expect(app.getSearchParams()).toMatchObject({ portfolioId: 'portfolio-1' });
   });
-
-  it('opens the transaction that lacks a rate', async () => {
-    const app = await renderReport(MISSING_RATE_FIELDS);
-
-    await app.pressControl('Anotar el cambio');
-
-    expect(app.getPathname()).toBe('/transactions/form');
-    expect(app.getSearchParams()).toMatchObject({ transactionId: 'transaction-1' });
-  });
-
-  it.each(['sales', 'income', 'deferred-losses', 'filing-guide'])(
-    'warns on the %s screen',
-    async (name) => {
-      await renderReport(MISSING_RATE_FIELDS, {}, `/tax-report/${name}?year=2025`);
-
-      expect(
-        within(await screen.findByRole('alert')).getByText('Informe incompleto'),
-      ).toBeOnTheScreen();
-    },
-  );
-});
-
-test('the filing guide shows no value while the completeness of the report is unknown', async () => {
-  const api = createTaxApi();
-  api.handlers.getTaxReport = () => {
-    throw new HttpError(500, 'internal_error');
-  };
-
-  await renderTaxApp({ api, url: '/tax-report/filing-guide?year=2025' });
-
-  expect(await screen.findByRole('button', { name: 'Reintentar' })).toBeOnTheScreen();
-  expect(screen.queryByText(/Casilla/)).toBeNull();
 });

@@ -5,9 +5,9 @@ import { Card, Checkbox, Divider, Text } from '@/components';
 import { AmountLine } from '@/components/tax/AmountLine';
 import { WindowCaveats } from '@/components/tax/windows/WindowCaveats';
 import { EntityRow } from '@/components/tracker/EntityRow';
-import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
-import { joinCaption } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity, describeValue, joinCaption } from '@/report/reportText';
 
 import { CarryForwardChangeLine } from '../CarryForwardChangeLine';
 import { PriceLine } from '../PriceLine';
@@ -24,17 +24,21 @@ export function PlannedSaleCard({
   onToggle,
 }: PlannedSaleCardProps): ReactElement {
   const { t } = useTranslation(['planning', 'tax']);
-  const { formatDate, formatQuantity } = useFormat();
+  const locale = useReportLocale();
+  const { formatDate, formatQuantity } = locale.format;
+  const quantityCaption =
+    sale.quantity === sale.heldQuantity
+      ? describeQuantity(sale.quantity, locale)
+      : t('planner.quantity', {
+          quantity: formatQuantity(sale.quantity),
+          held: formatQuantity(sale.heldQuantity),
+        });
   const orderCaptions = sale.orders.map(({ portfolioName, quantity }) =>
-    sale.orders.length > 1 ? `${portfolioName}: ${formatQuantity(quantity)}` : portfolioName,
+    sale.orders.length > 1
+      ? describeValue(portfolioName, formatQuantity(quantity), locale)
+      : portfolioName,
   );
-  const subtitle = joinCaption(
-    t('planner.quantity', {
-      quantity: formatQuantity(sale.quantity),
-      held: formatQuantity(sale.heldQuantity),
-    }),
-    ...orderCaptions,
-  );
+  const subtitle = joinCaption(quantityCaption, ...orderCaptions);
   return (
     <Card testID="planned-sale">
       <Checkbox label={`${sale.assetName}, ${subtitle}`} value={isSelected} onChange={onToggle}>
@@ -47,7 +51,7 @@ export function PlannedSaleCard({
       <CarryForwardChangeLine amountEur={sale.carryForwardChangeEur} />
       <PriceLine price={sale.price} />
       <Text variant="caption">
-        {t('simulator.blockUntil', { date: formatDate(sale.blockUntil, 'long') })}
+        {t('effect.blockUntil', { date: formatDate(sale.blockUntil, 'long') })}
       </Text>
       <WindowCaveats sale={sale} />
     </Card>

@@ -41,7 +41,7 @@ export function SimulationNotices({
       {blockUntil !== null && (
         <Notice
           icon="calendar-clock-outline"
-          message={t('simulator.blockUntil', { date: formatDate(blockUntil, 'long') })}
+          message={t('effect.blockUntil', { date: formatDate(blockUntil, 'long') })}
         />
       )}
       <WindowCaveats sale={{ ...sale, isWindowLengthUnconfirmed }} />

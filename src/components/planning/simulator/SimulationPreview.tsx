@@ -42,7 +42,7 @@ export function SimulationPreview({ input }: { input: SaleSimulationInput | null
           )}
           <SimulationSummary simulation={simulation} />
           <SimulationNotices simulation={simulation} />
-          <Card>
+          <Card testID="simulated-sale">
             <SaleCalculation sale={simulation.sale} />
           </Card>
         </PendingResult>

@@ -6,7 +6,8 @@ import { AmountLine } from '@/components/tax/AmountLine';
 import { getSign } from '@/format';
 import { useTranslation } from '@/i18n';
 import { negateAmount } from '@/report/amounts';
-import { describeQuantity, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity, isJointAccount } from '@/report/reportText';
 
 import { CarryForwardChangeLine } from '../CarryForwardChangeLine';
 import { PriceLine } from '../PriceLine';
@@ -64,7 +65,7 @@ export function SimulationSummary({
       </LabelValue>
       <CarryForwardChangeLine amountEur={simulation.carryForwardChangeEur} />
       {marketPrice && <PriceLine price={marketPrice} />}
-      {Number(ownershipFraction) < 1 && (
+      {isJointAccount(ownershipFraction) && (
         <Text variant="caption">
           {t('simulator.jointAccount', { share: formatPercent(ownershipFraction) })}
         </Text>

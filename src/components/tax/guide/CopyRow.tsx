@@ -5,11 +5,12 @@ import { Amount, Column, Icon, Text, Touchable } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { formatFormAmount } from './formText';
+import { formatFormAmount, formatFormDate } from './formText';
 import type { ValueCopier } from './useValueCopier';
 
 interface FieldProps {
   label: string;
+  hint?: string;
   box?: string | null;
   /** Identifies the card that holds the row. */
   groupKey: string;
@@ -19,13 +20,14 @@ interface FieldProps {
 interface CopyRowProps extends FieldProps {
   /** What a tap copies. */
   text: string;
-  /** Shown instead of `text`. */
+  /** A short value, shown beside the label. Without it, `text` is shown below the label. */
   children?: ReactNode;
 }
 
 /** One field of the tax form. */
 export function CopyRow({
   label,
+  hint,
   box,
   groupKey,
   copier,
@@ -49,14 +51,10 @@ export function CopyRow({
           </Text>
         )}
         <Text variant="label">{label}</Text>
+        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+        {!children && <Text variant="bodyStrong">{text}</Text>}
       </Column>
-      <Column style={styles.value}>
-        {children ?? (
-          <Text variant="bodyStrong" align="right">
-            {text}
-          </Text>
-        )}
-      </Column>
+      {children ? <Column style={styles.value}>{children}</Column> : null}
       <Icon
         name={isCopied ? 'check-circle' : 'content-copy'}
         size={20}
@@ -73,6 +71,15 @@ export function AmountCopyRow({
   return (
     <CopyRow {...fieldProps} text={formatFormAmount(amountEur)}>
       <Amount value={amountEur} />
+    </CopyRow>
+  );
+}
+
+export function DateCopyRow({ date, ...fieldProps }: FieldProps & { date: string }): ReactElement {
+  const text = formatFormDate(date);
+  return (
+    <CopyRow {...fieldProps} text={text}>
+      <Text variant="bodyStrong">{text}</Text>
     </CopyRow>
   );
 }

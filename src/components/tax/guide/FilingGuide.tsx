@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import type { FilingGuideResponse } from '@/api/generated';
 import { useFilingGuide } from '@/api/taxReports';
 import { ChipTrack, type Choice, Notice, QueryState, ScreenScroll } from '@/components';
-import { describeCoverage, type ReportLocale, useReportLocale } from '@/report/reportText';
+import { describeFormYear } from '@/report/formSections';
+import { type ReportLocale, useReportLocale } from '@/report/reportLocale';
+import { describeCoverage } from '@/report/reportText';
 
 import { Footnote } from '../Footnote';
 import { ReportFrame } from '../ReportFrame';
@@ -43,12 +45,14 @@ export function FilingGuide({ report, scope }: ReportProps): ReactElement {
       </ReportFrame>
     );
   }
-  const { year, formYear } = guide;
   const header = (
     <>
       <QueryState query={query} />
-      <Footnote text={`${t('guide.help', { formYear })} ${describeCoverage(report, locale)}`} />
-      {formYear !== year && <Notice message={t('guide.otherForm', { year })} />}
+      <Footnote text={describeCoverage(report, locale)} />
+      <Notice
+        icon="content-copy"
+        message={`${t('guide.help')} ${describeFormYear(guide, locale)}`}
+      />
       <ReportNotices report={report} scope={scope} severity="provisional" />
     </>
   );
@@ -69,6 +73,7 @@ export function FilingGuide({ report, scope }: ReportProps): ReactElement {
       <FilingGuideList
         key={filter}
         guide={guide}
+        report={report}
         scope={scope}
         filter={filter}
         copier={copier}

@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { FilingGuideResponse, FormRowResponse, FormSection } from '@/api/generated';
-import { type ReportScope, useFormRows } from '@/api/taxReports';
-import { Column, QueryState, ScreenList, SectionTitle } from '@/components';
+import { useFormRows } from '@/api/taxReports';
+import { Column, QueryState, ScreenList } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { Footnote } from '../Footnote';
+import type { ReportProps } from '../ReportLoader';
+import { BroughtForwardGroup } from './BroughtForwardGroup';
 import { FormRowCard } from './FormRowCard';
+import { FormSectionHeader } from './FormSectionHeader';
 import { FormValueGroup } from './FormValueGroup';
 import type { ValueCopier } from './useValueCopier';
 
 export type GuideFilter = 'all' | 'income' | FormSection | 'closing';
 
-interface FilingGuideListProps {
+interface FilingGuideListProps extends ReportProps {
   guide: FilingGuideResponse;
-  scope: ReportScope;
   filter: GuideFilter;
   copier: ValueCopier;
   header: ReactNode;
@@ -26,6 +28,7 @@ function getRowKey({ section, transactionId, hasRepurchaseMark }: FormRowRespons
 
 export function FilingGuideList({
   guide,
+  report,
   scope,
   filter,
   copier,
@@ -45,7 +48,7 @@ export function FilingGuideList({
     return (
       <Column>
         {query.data?.[index - 1]?.section !== row.section && (
-          <SectionTitle title={t(`guide.sections.${row.section}`)} count={figures.rowCount} />
+          <FormSectionHeader figures={figures} />
         )}
         <FormRowCard row={row} rowKey={getRowKey(row)} boxes={figures.boxes} copier={copier} />
       </Column>
@@ -75,11 +78,14 @@ export function FilingGuideList({
       footer={
         <>
           {((showsAll && hasAllRows) || filter === 'closing') && (
-            <FormValueGroup
-              title={t('guide.closing')}
-              values={guide.closingValues}
-              copier={copier}
-            />
+            <>
+              <BroughtForwardGroup losses={report.lossesBroughtForward} copier={copier} />
+              <FormValueGroup
+                title={t('guide.closing')}
+                values={guide.closingValues}
+                copier={copier}
+              />
+            </>
           )}
           <Footnote text={t('about.disclaimer')} />
         </>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import type { FormRowResponse, FormSection, SectionBoxesResponse } from '@/api/generated';
 import { Card, Column, Divider, Notice } from '@/components';
 import { isNonZero } from '@/report/amounts';
-import { describeQuantity, joinCaption, useReportLocale } from '@/report/reportText';
+import { getSectionGainLabel } from '@/report/formSections';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity, joinCaption } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
-import { AmountCopyRow, CopyRow } from './CopyRow';
-import { formatFormDate } from './formText';
+import { AmountCopyRow, CopyRow, DateCopyRow } from './CopyRow';
 import type { ValueCopier } from './useValueCopier';
 
 const SECTIONS_WITH_DATES: FormSection[] = ['crypto', 'other_assets'];
@@ -30,17 +31,13 @@ export function FormRowCard({ row, rowKey, boxes, copier }: FormRowCardProps): R
       <Column gap="none">
         <CopyRow {...copyProps} label={t('guide.name')} box={boxes.issuer} text={row.assetName} />
         {hasDates && (
-          <CopyRow
-            {...copyProps}
-            label={t('figures.saleDate')}
-            text={formatFormDate(row.saleDate)}
-          />
+          <DateCopyRow {...copyProps} label={t('figures.saleDate')} date={row.saleDate} />
         )}
         {hasDates && row.firstPurchaseDate !== null && (
-          <CopyRow
+          <DateCopyRow
             {...copyProps}
             label={t('figures.firstPurchaseDate')}
-            text={formatFormDate(row.firstPurchaseDate)}
+            date={row.firstPurchaseDate}
           />
         )}
         <AmountCopyRow
@@ -61,7 +58,7 @@ export function FormRowCard({ row, rowKey, boxes, copier }: FormRowCardProps): R
       )}
       <Divider />
       <AmountLine
-        label={t(row.section === 'other_assets' ? 'figures.fxDiff' : 'figures.gain')}
+        label={getSectionGainLabel(row.section, locale)}
         hint={joinCaption(
           format.formatDate(row.saleDate),
           isNonZero(row.quantity) && describeQuantity(row.quantity, locale),

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { FormValueResponse } from '@/api/generated';
 import { ListGroup, SectionTitle } from '@/components';
 import { useTranslation } from '@/i18n';
-import { joinCaption } from '@/report/reportText';
 
 import { AmountCopyRow } from './CopyRow';
 import type { ValueCopier } from './useValueCopier';
@@ -20,19 +19,26 @@ export function FormValueGroup({
   copier,
 }: FormValueGroupProps): ReactElement | null {
   const { t } = useTranslation('tax');
+
+  function getHint({ field, box }: FormValueResponse): string | undefined {
+    if (field === 'savings_base') return t('guide.computedByForm');
+    return box === null ? t('guide.noBox') : undefined;
+  }
+
   if (values.length === 0) return null;
   return (
     <>
       <SectionTitle title={title} />
       <ListGroup>
-        {values.map(({ field, box, amountEur }) => (
+        {values.map((value) => (
           <AmountCopyRow
-            key={field}
-            groupKey={field}
+            key={value.field}
+            groupKey={value.field}
             copier={copier}
-            label={joinCaption(t(`guide.fields.${field}`), box === null && t('guide.noBox'))}
-            box={box}
-            amountEur={amountEur}
+            label={t(`guide.fields.${value.field}`)}
+            hint={getHint(value)}
+            box={value.box}
+            amountEur={value.amountEur}
           />
         ))}
       </ListGroup>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { CountryIncomeResponse } from '@/api/generated';
 import { ExpandableCard, LabelValue, Percent } from '@/components';
-import { getCountryName, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { getCountryName } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useIncomePayments } from '@/api/taxReports';
 import { Card, Column, EmptyState, QueryState, ScreenList, SectionTitle } from '@/components';
 import { listIncomeSteps } from '@/report/calculationSteps';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 import { ReportFrame } from '../ReportFrame';
 import type { ReportProps } from '../ReportLoader';

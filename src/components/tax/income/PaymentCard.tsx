@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import type { IncomePaymentResponse } from '@/api/generated';
 import { Amount, Card, Column } from '@/components';
 import { EntityRow } from '@/components/tracker/EntityRow';
-import { describeRate, joinCaption, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeRate, joinCaption } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 import { openTransaction } from '../navigation';

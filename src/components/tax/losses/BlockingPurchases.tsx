@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { PurchaseReference } from '@/api/generated';
 import { LabelValue } from '@/components';
-import { describeQuantity, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity } from '@/report/reportText';
 
 import { DetailGroup } from '../DetailGroup';
 import { openTransaction } from '../navigation';

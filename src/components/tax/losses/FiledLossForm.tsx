@@ -7,7 +7,7 @@ import { useSaveFiledLosses } from '@/api/filedLosses';
 import type { FiledLossResponse } from '@/api/generated';
 import { navigateBack, Notice, showToast } from '@/components';
 import { createDecimalSchema, DecimalField, FormScreen, FormSection } from '@/components/form';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 const FRACTION_OF_CENT_PATTERN = /\.\d{3}/;
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import type { SaleResponse } from '@/api/generated';
 import { Divider } from '@/components';
 import { isNonZero, negateAmount } from '@/report/amounts';
-import { describeRate, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeRate } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 import { DetailGroup } from '../DetailGroup';

@@ -1,24 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { SaleResponse } from '@/api/generated';
-import {
-  Amount,
-  AssetMonogram,
-  Button,
-  Column,
-  ExpandableCard,
-  Pill,
-  PillRow,
-  Row,
-  Text,
-} from '@/components';
+import { Button, ExpandableCard, Pill, PillRow } from '@/components';
 import { isNonZero } from '@/report/amounts';
-import { describeQuantity, joinCaption, useReportLocale } from '@/report/reportText';
-import { useIsCompact } from '@/theme';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity, describeValue, joinCaption } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 import { openTransaction } from '../navigation';
 import { SaleCalculation } from './SaleCalculation';
+import { SaleHeader } from './SaleHeader';
 
 interface SaleCardProps {
   sale: SaleResponse;
@@ -27,9 +18,20 @@ interface SaleCardProps {
 }
 
 export function SaleCard({ sale, ...expansionProps }: SaleCardProps): ReactElement {
-  const { t } = useReportLocale();
+  const locale = useReportLocale();
+  const { t, format } = locale;
+  const caption = joinCaption(
+    format.formatDate(sale.saleDate, 'dayMonth'),
+    sale.kind === 'rights' ? t('sales.rights') : describeQuantity(sale.quantity, locale),
+    sale.portfolioName,
+  );
   return (
-    <ExpandableCard {...expansionProps} testID="sale" summary={<SaleSummary sale={sale} />}>
+    <ExpandableCard
+      {...expansionProps}
+      testID="sale"
+      summary={<SaleHeader sale={sale} caption={caption} />}
+      summaryFooter={<SaleResult sale={sale} />}
+    >
       <SaleCalculation key={sale.transactionId} sale={sale} />
       <Button
         label={t('sales.open')}
@@ -41,44 +43,33 @@ export function SaleCard({ sale, ...expansionProps }: SaleCardProps): ReactEleme
   );
 }
 
-function SaleSummary({ sale }: { sale: SaleResponse }): ReactElement {
+function SaleResult({ sale }: { sale: SaleResponse }): ReactElement {
   const locale = useReportLocale();
   const { t, format } = locale;
-  const isCompact = useIsCompact();
-  const size = sale.kind === 'rights' ? t('sales.rights') : describeQuantity(sale.quantity, locale);
-  const isMissingData = sale.gainEur === null;
-  const isDeferred = isNonZero(sale.deferredLossEur);
-  const isReleasing = isNonZero(sale.releasedLossEur);
+  if (sale.gainEur === null) {
+    return (
+      <PillRow>
+        <Pill tone="negative" label={t('sales.missingData')} />
+      </PillRow>
+    );
+  }
+  const adjustments = [
+    { tone: 'warning' as const, label: t('figures.deferredLoss'), amountEur: sale.deferredLossEur },
+    { tone: 'info' as const, label: t('figures.releasedLoss'), amountEur: sale.releasedLossEur },
+  ].filter(({ amountEur }) => isNonZero(amountEur));
   return (
     <>
-      <Row align="flex-start">
-        {!isCompact && <AssetMonogram name={sale.assetName} type={sale.assetType} />}
-        <Column fill gap="xxs">
-          <Text variant="bodyMedium" numberOfLines={2}>
-            {sale.assetName}
-          </Text>
-          <Text variant="caption">
-            {joinCaption(format.formatDate(sale.saleDate, 'dayMonth'), size)}
-          </Text>
-        </Column>
-        <Amount value={sale.gainEur} kind="change" />
-      </Row>
+      <AmountLine label={t('figures.gain')} value={sale.gainEur} kind="change" />
       <AmountLine label={t('figures.fxDiff')} value={sale.fxDiffEur} kind="change" isOptional />
-      {(isMissingData || isDeferred || isReleasing) && (
+      {adjustments.length > 0 && (
         <PillRow>
-          {isMissingData && <Pill tone="negative" label={t('sales.missingData')} />}
-          {isDeferred && (
+          {adjustments.map(({ tone, label, amountEur }) => (
             <Pill
-              tone="warning"
-              label={`${t('figures.deferredLoss')}: ${format.formatMoney(sale.deferredLossEur)}`}
+              key={label}
+              tone={tone}
+              label={describeValue(label, format.formatMoney(amountEur), locale)}
             />
-          )}
-          {isReleasing && (
-            <Pill
-              tone="info"
-              label={`${t('figures.releasedLoss')}: ${format.formatMoney(sale.releasedLossEur)}`}
-            />
-          )}
+          ))}
         </PillRow>
       )}
     </>

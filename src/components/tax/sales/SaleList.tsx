@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSales } from '@/api/taxReports';
 import { Card, EmptyState, QueryState, ScreenList } from '@/components';
 import { listGainSteps } from '@/report/calculationSteps';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 import { ReportFrame } from '../ReportFrame';
 import type { ReportProps } from '../ReportLoader';

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { SoldLotResponse } from '@/api/generated';
 import { Amount, Chevron, Column, Row, Text, Touchable } from '@/components';
 import { isNonZero } from '@/report/amounts';
-import { describeQuantity, describeRate, joinCaption, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity, describeRate, joinCaption } from '@/report/reportText';
 import { spacing } from '@/theme';
 
 import { openTransaction } from '../navigation';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { TaxSummaryResponse } from '@/api/generated';
 import { Amount, Column, Percent, Row, Text } from '@/components';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 /** The band that applies and the distance to the next one. */
 export function BandPosition({ summary }: { summary: TaxSummaryResponse }): ReactElement | null {

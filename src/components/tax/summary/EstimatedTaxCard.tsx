@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { TaxBandResponse, TaxReportResponse } from '@/api/generated';
 import { Amount, Column, ExpandableCard, Pill, Row, Text } from '@/components';
 import { isNonZero } from '@/report/amounts';
-import { describeBandRange, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeBandRange } from '@/report/reportText';
 
 import { AmountLine } from '../AmountLine';
 import { BandBar } from './BandBar';
 import { BandPosition } from './BandPosition';
-
-/** The width that `ExpandableCard` reserves beside its summary. */
-const CHEVRON_COLUMN_WIDTH = 30;
 
 export function EstimatedTaxCard({ report }: { report: TaxReportResponse }): ReactElement {
   const { t } = useReportLocale();
@@ -20,28 +17,28 @@ export function EstimatedTaxCard({ report }: { report: TaxReportResponse }): Rea
     <ExpandableCard
       testID="estimated-tax"
       summary={
+        <Column gap="xxs">
+          <Row wrap gap="sm">
+            <Text variant="label">
+              {t(isIncomplete ? 'report.partialTax' : 'report.estimatedTax', { year })}
+            </Text>
+            {isIncomplete && <Pill tone="negative" label={t('status.incomplete')} />}
+            {!isIncomplete && isProvisional && (
+              <Pill tone="warning" label={t('status.provisional')} />
+            )}
+          </Row>
+          <Amount
+            value={estimatedTaxEur}
+            kind="estimate"
+            tone={isIncomplete ? 'secondary' : 'tax'}
+            variant="figureLarge"
+          />
+        </Column>
+      }
+      summaryFooter={
         <Column>
-          <Column gap="xxs">
-            <Row wrap gap="sm">
-              <Text variant="label">
-                {t(isIncomplete ? 'report.partialTax' : 'report.estimatedTax', { year })}
-              </Text>
-              {isIncomplete && <Pill tone="negative" label={t('status.incomplete')} />}
-              {!isIncomplete && isProvisional && (
-                <Pill tone="warning" label={t('status.provisional')} />
-              )}
-            </Row>
-            <Amount
-              value={estimatedTaxEur}
-              kind="estimate"
-              tone={isIncomplete ? 'secondary' : 'tax'}
-              variant="figureLarge"
-            />
-          </Column>
-          <Column style={styles.fullWidth}>
-            <BandBar report={report} />
-            <BandPosition summary={report} />
-          </Column>
+          <BandBar report={report} />
+          <BandPosition summary={report} />
         </Column>
       }
     >
@@ -70,7 +67,3 @@ function BandLine({ band }: { band: TaxBandResponse }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  fullWidth: { marginRight: -CHEVRON_COLUMN_WIDTH },
-});

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWriteGuard } from '@/api/useWriteGuard';
 import { Button, confirmAction, Row, Text, useErrorToast } from '@/components';
-import { useProGate } from '@/components/account/useProGate';
+import { runProAction, useIsPro } from '@/components/account/proGate';
 import type { ReportFileType } from '@/export/renderReportFile';
 import { useShareReport } from '@/export/useShareReport';
 import { useTranslation } from '@/i18n';
@@ -14,7 +14,7 @@ const FILE_TYPES: ReportFileType[] = ['pdf', 'csv'];
 
 export function ExportButtons({ report, scope }: ReportProps): ReactElement {
   const { t } = useTranslation('tax');
-  const { isPro, runProAction } = useProGate();
+  const isPro = useIsPro();
   const { offlineMessage, checkCanWrite } = useWriteGuard('export');
   const showErrorToast = useErrorToast();
   const shareReport = useShareReport(scope);

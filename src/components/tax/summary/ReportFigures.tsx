@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { CarriedLossResponse } from '@/api/generated';
 import { Divider, Text } from '@/components';
 import { negateAmount } from '@/report/amounts';
 import {
@@ -12,9 +11,8 @@ import {
   listSettlementSteps,
 } from '@/report/calculationSteps';
 import { listCarriedLossGroups } from '@/report/carriedLosses';
-import { joinCaption, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
-import { AmountLine } from '../AmountLine';
 import { DetailGroup } from '../DetailGroup';
 import type { ReportProps } from '../ReportLoader';
 import { StepList } from '../StepList';
@@ -83,27 +81,11 @@ function CarryForwardCard({ report }: ReportProps): ReactElement | null {
       value={report.carryForwardEur}
       isIncomplete={report.isIncomplete}
     >
-      {groups.map(({ title, losses }) => (
+      {groups.map(({ title, steps }) => (
         <DetailGroup key={title} title={title}>
-          {losses.map((loss) => (
-            <CarriedLossLine key={`${loss.originYear}-${loss.group}`} loss={loss} />
-          ))}
+          <StepList steps={steps} />
         </DetailGroup>
       ))}
     </FigureCard>
-  );
-}
-
-function CarriedLossLine({ loss }: { loss: CarriedLossResponse }): ReactElement {
-  const { t } = useReportLocale();
-  return (
-    <AmountLine
-      label={t(`losses.${loss.group}`, { year: loss.originYear })}
-      hint={joinCaption(
-        t('losses.lastYear', { year: loss.lastYear }),
-        loss.isFiled && t('losses.filed'),
-      )}
-      value={loss.amountEur}
-    />
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { TaxReportResponse } from '@/api/generated';
 import { Column, ExpandableCard, Text } from '@/components';
-import { listExclusions, listMethodParagraphs, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { listExclusions, listMethodParagraphs } from '@/report/reportText';
 
 import { Footnote } from '../Footnote';
 

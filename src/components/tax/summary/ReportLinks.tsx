@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components';
-import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 import { isNonZero } from '@/report/amounts';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeValue } from '@/report/reportText';
 
 import { openLossSales, openReportScreen } from '../navigation';
 import type { ReportProps } from '../ReportLoader';
 
 export function DetailLinks({ report, scope }: ReportProps): ReactElement {
-  const { t } = useTranslation('tax');
-  const { formatMoney } = useFormat();
+  const locale = useReportLocale();
+  const { t, format } = locale;
   const { paymentCount, pendingLossEur, releasedLossEur } = report;
   return (
     <ListGroup title={t('tools.details')}>
@@ -27,7 +28,11 @@ export function DetailLinks({ report, scope }: ReportProps): ReactElement {
         <ListRow
           icon="timer-sand"
           label={t('deferred.title')}
-          description={`${t('deferred.pending')}: ${formatMoney(pendingLossEur)}`}
+          description={describeValue(
+            t('deferred.pending'),
+            format.formatMoney(pendingLossEur),
+            locale,
+          )}
           onPress={() => openReportScreen('deferred-losses', scope)}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSales } from '@/api/taxReports';
 import { Button, Column, QueryState, SectionTitle } from '@/components';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 import { openReportScreen } from '../navigation';
 import type { ReportProps } from '../ReportLoader';

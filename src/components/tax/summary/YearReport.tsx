@@ -4,7 +4,8 @@ import type { TaxReportResponse } from '@/api/generated';
 import { type ReportScope, useTaxReport } from '@/api/taxReports';
 import { Button, EmptyState, QueryState } from '@/components';
 import { useEntryActions } from '@/components/tracker/useEntryActions';
-import { describeCoverage, useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeCoverage } from '@/report/reportText';
 
 import { Footnote } from '../Footnote';
 import { openReportScreen } from '../navigation';
@@ -23,11 +24,13 @@ function isEmptyReport(report: TaxReportResponse): boolean {
 }
 
 export function YearReport({ scope }: { scope: ReportScope }): ReactElement {
+  const locale = useReportLocale();
   const query = useTaxReport(scope);
   return (
     <QueryState query={query}>
       {(report) => (
         <>
+          {report.portfolios.length > 0 && <Footnote text={describeCoverage(report, locale)} />}
           {isEmptyReport(report) ? (
             <EmptyReport scope={scope} />
           ) : (
@@ -43,15 +46,14 @@ export function YearReport({ scope }: { scope: ReportScope }): ReactElement {
 }
 
 function ReportBody(props: ReportProps): ReactElement {
-  const locale = useReportLocale();
+  const { t } = useReportLocale();
   const { report, scope } = props;
   return (
     <>
       <ReportNotices {...props} severity="incomplete" />
       <ReportFigures {...props} />
-      <Footnote text={describeCoverage(report, locale)} />
       <Button
-        label={locale.t('guide.open')}
+        label={t('guide.open')}
         icon="clipboard-text-outline"
         onPress={() => openReportScreen('filing-guide', scope)}
       />
@@ -59,7 +61,7 @@ function ReportBody(props: ReportProps): ReactElement {
       <ReportNotices {...props} severity="provisional" />
       <ReportNotices {...props} severity="info" />
       {report.omittedNoticeCount > 0 && (
-        <Footnote text={locale.t('status.omitted', { count: report.omittedNoticeCount })} />
+        <Footnote text={t('status.omitted', { count: report.omittedNoticeCount })} />
       )}
       {report.saleCount > 0 && <SalesPreview {...props} />}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components';
-import { useReportLocale } from '@/report/reportText';
+import { useReportLocale } from '@/report/reportLocale';
 
 import { type NamedAsset, useWindowLengthQuestion } from '../useWindowLengthQuestion';
 
@@ -27,7 +27,10 @@ export function WindowCaveats({ sale }: WindowCaveatsProps): ReactElement {
           kind="warning"
           icon="help-circle-outline"
           message={t('notices.unconfirmed_window_length', { asset: sale.assetName })}
-          action={{ label: t('noticeActions.answer'), onPress: () => void askWindowLength(sale) }}
+          action={{
+            label: t('noticeActions.stateListing'),
+            onPress: () => void askWindowLength(sale),
+          }}
         />
       )}
     </>
