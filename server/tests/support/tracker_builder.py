@@ -81,12 +81,13 @@ class TrackerBuilder:
             date.fromisoformat(day): Decimal(rate) for day, rate in rate_by_date.items()
         }
 
-    def build_tracker(self, today="2025-12-31"):
+    def build_tracker(self, today="2025-12-31", quoted_asset_ids=None):
         return Tracker(
             Ledger(self.portfolios, self.assets, sort_transactions(self.transactions)),
             MarketPrices(self.closes, self.manual_prices),
             FxRateTable(self.fixings),
             date.fromisoformat(today),
+            quoted_asset_ids,
         )
 
     def build_valuation(self, today="2025-12-31"):

@@ -26,6 +26,10 @@ class MarketPrices:
     closes: Mapping[UUID, CloseSeries] = field(default_factory=dict)
     manual_prices: Mapping[UUID, Sequence[Price]] = field(default_factory=dict)
 
+    def has_recent_close(self, asset_id: UUID, today: date) -> bool:
+        close = self.closes.get(asset_id, EMPTY_CLOSE_SERIES).find_observation(today.toordinal())
+        return close is not None and not close.price.is_stale(today)
+
     def build_price_history(self, asset_id: UUID) -> PriceHistory:
         return PriceHistory(
             self.closes.get(asset_id, EMPTY_CLOSE_SERIES), self.manual_prices.get(asset_id, ())

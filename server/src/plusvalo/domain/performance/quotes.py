@@ -1,14 +1,21 @@
 """An asset's current price and its move in the latest session."""
 
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import Decimal
+from itertools import takewhile
+from uuid import UUID
 
-from plusvalo.domain.performance.history import Position
-from plusvalo.domain.performance.prices import Price, PriceHistory, PriceOrigin
+from plusvalo.domain.ledger import select_related_transactions
+from plusvalo.domain.performance.history import MarketPrices, Position
+from plusvalo.domain.performance.prices import MAX_PRICE_AGE_DAYS, Price, PriceHistory, PriceOrigin
 from plusvalo.domain.performance.rates import ValuationRates
 from plusvalo.domain.performance.rounding import calculate_ratio, round_price
+from plusvalo.domain.transactions import BonusShares, SpinOff, Split, Transaction
 from plusvalo.domain.values import ONE, round_to_cents
+
+_MAX_PREVIOUS_CLOSE_AGE = timedelta(days=2 * MAX_PRICE_AGE_DAYS + 1)
 
 
 @dataclass(frozen=True, slots=True)
@@ -87,3 +94,28 @@ def find_day_change(
     opening_quantity = position.get_closing_quantity(previous_date) / price_factor
     quantity = min(position.get_closing_quantity(today), opening_quantity)
     return DayChange(move, round_to_cents(quantity * move.change))
+
+
+def select_pricing_transactions(
+    transactions: Sequence[Transaction],
+    asset_ids: Iterable[UUID],
+    market_prices: MarketPrices,
+    today: date,
+) -> list[Transaction]:
+    """Return those sorted `transactions` on which the quotes of `asset_ids` depend.
+
+    An asset with a recent close needs none, unless a corporate action adjusts its last two closes.
+    """
+    first_date = today - _MAX_PREVIOUS_CLOSE_AGE
+    recent = takewhile(lambda item: item.details.trade_date >= first_date, reversed(transactions))
+    adjusted_ids = {
+        item.details.asset_id
+        for item in recent
+        if isinstance(item.details, Split | BonusShares | SpinOff)
+    }
+    dependent_ids = [
+        asset_id
+        for asset_id in asset_ids
+        if asset_id in adjusted_ids or not market_prices.has_recent_close(asset_id, today)
+    ]
+    return select_related_transactions(transactions, dependent_ids) if dependent_ids else []

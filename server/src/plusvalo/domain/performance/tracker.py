@@ -1,7 +1,7 @@
 """The entry point of this package: every performance figure of one user on one day."""
 
 from collections import Counter
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
@@ -10,7 +10,7 @@ from uuid import UUID
 
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.fx_rates import FxRateTable
-from plusvalo.domain.ledger import Ledger, select_related_transactions
+from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.performance.charts import ChartRange
 from plusvalo.domain.performance.dividend_forecast import forecast_dividends
 from plusvalo.domain.performance.dividends import (
@@ -22,7 +22,13 @@ from plusvalo.domain.performance.dividends import (
 from plusvalo.domain.performance.history import MarketPrices, PortfolioHistory, ScopeHistory
 from plusvalo.domain.performance.price_chart import PriceChart, build_price_chart
 from plusvalo.domain.performance.prices import PriceHistory
-from plusvalo.domain.performance.quotes import DayChange, Quote, find_day_change, find_quote
+from plusvalo.domain.performance.quotes import (
+    DayChange,
+    Quote,
+    find_day_change,
+    find_quote,
+    select_pricing_transactions,
+)
 from plusvalo.domain.performance.rates import ValuationRates
 from plusvalo.domain.performance.replay import replay_scope
 from plusvalo.domain.performance.series import (
@@ -44,8 +50,8 @@ from plusvalo.domain.values import ZERO
 class Tracker:
     """Replays `ledger` once and memoizes valuations and series.
 
-    A `portfolio_id` of None means all portfolios but the simulated ones. With `asset_id`, only
-    that asset's transactions are replayed, and only its prices and units are meaningful.
+    A `portfolio_id` of None means all portfolios but the simulated ones. With `quoted_asset_ids`,
+    only the transactions that their quotes need are replayed, and no other figure is meaningful.
     """
 
     def __init__(
@@ -54,11 +60,13 @@ class Tracker:
         market_prices: MarketPrices,
         fx_rates: FxRateTable,
         today: date,
-        asset_id: UUID | None = None,
+        quoted_asset_ids: Collection[UUID] | None = None,
     ) -> None:
         self.rates = ValuationRates(fx_rates, ledger.transactions)
-        if asset_id is not None:
-            transactions = select_related_transactions(ledger.transactions, [asset_id])
+        if quoted_asset_ids is not None:
+            transactions = select_pricing_transactions(
+                ledger.transactions, quoted_asset_ids, market_prices, today
+            )
             ledger = replace(ledger, transactions=transactions)
         self.ledger = ledger
         self.market_prices = market_prices
