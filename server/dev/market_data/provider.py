@@ -16,7 +16,7 @@ from plusvalo.context import AppContext
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.languages import Language
 from plusvalo.domain.performance.rates import ValuationRates
-from plusvalo.features.assets.service import normalize_search_text
+from plusvalo.features.assets.search import normalize_search_text
 from plusvalo.features.fx_rates.service import load_fx_rates
 from plusvalo.features.ledger.models import AssetRecord
 from plusvalo.features.ledger.reader import load_ledger

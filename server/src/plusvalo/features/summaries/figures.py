@@ -6,8 +6,8 @@ from datetime import date
 from decimal import Decimal
 
 from plusvalo.domain.assets import Asset
-from plusvalo.domain.performance.arrays import calculate_ratio
 from plusvalo.domain.performance.dividends import sum_payments
+from plusvalo.domain.performance.rounding import calculate_ratio
 from plusvalo.domain.performance.tracker import Tracker
 from plusvalo.domain.performance.valuation import PositionFigures, Valuation, sum_positions
 from plusvalo.domain.tax.calculation import TaxCalculation
