@@ -33,9 +33,9 @@ export function parseAmount(text: string): string {
   return `${minusSign ? '-' : ''}${euros.replaceAll('.', '')}.${cents}`;
 }
 
-/** Returns the amount of the first calculation step named `label`. */
+/** Returns the amount of the first calculation step whose text starts with `label`. */
 export function readStepAmount(rows: string[][], label: string): string {
-  const [, text] = rows.find((row) => row.length === 2 && row[0] === label) ?? [];
+  const [, text] = rows.find((row) => row.length === 2 && row[0]?.startsWith(label)) ?? [];
   if (text === undefined) throw new Error(`No step has label=${label}.`);
   return parseAmount(text);
 }

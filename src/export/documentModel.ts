@@ -25,7 +25,7 @@ export interface Section {
 /** Values are API strings: decimals, fractions for `percent`, and ISO dates. */
 export type ValueType = 'text' | 'money' | 'number' | 'percent' | 'date';
 
-export interface TableColumn {
+interface TableColumn {
   label: string;
   type: ValueType;
 }

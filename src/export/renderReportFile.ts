@@ -13,7 +13,7 @@ const fileTypes = {
 
 export type ReportFileType = keyof typeof fileTypes;
 
-export interface ReportFile {
+interface ReportFile {
   fileName: string;
   mimeType: string;
   /** For a PDF, the HTML to print. */

@@ -29,12 +29,18 @@ export function listGainSteps(report: TaxReportResponse, { t }: ReportLocale): C
     createStep(t('figures.gain'), report.gainEur, 'sales'),
     createStep(t('figures.fxDiff'), report.fxDiffEur, 'sales'),
     ...omitZeroSteps([
-      createStep(t('figures.deferredLoss'), report.deferredLossEur, 'deferred-losses'),
-      createStep(
-        t('figures.releasedLoss'),
-        negateAmount(report.releasedLossEur),
-        'deferred-losses',
-      ),
+      {
+        label: t('figures.deferredLoss'),
+        hint: t('figures.deferredLossHint'),
+        amountEur: report.deferredLossEur,
+        source: 'deferred-losses',
+      },
+      {
+        label: t('figures.releasedLoss'),
+        hint: t('figures.releasedLossHint'),
+        amountEur: negateAmount(report.releasedLossEur),
+        source: 'deferred-losses',
+      },
     ]),
     { label: t('figures.taxableGain'), amountEur: report.taxableGainEur, isTotal: true },
   ];

@@ -19,7 +19,8 @@ export default function FiledLossScreen(): ReactElement {
     );
   }
   const loss = query.data.find((item) => item.year === year);
-  if (!loss)
+  if (!loss) {
     return <Redirect href={{ pathname: '/tax-report/prior-losses', params: { portfolioId } }} />;
+  }
   return <FiledLossForm loss={loss} portfolioId={portfolioId} />;
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-export interface KeySet {
+interface KeySet {
   keys: ReadonlySet<string>;
   addKey: (key: string) => void;
   toggleKey: (key: string) => void;

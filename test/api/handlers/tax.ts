@@ -15,8 +15,7 @@ export function createTaxState() {
   };
 }
 
-function getTaxYear(path: { year: number }, { tax }: ApiState): TaxExportResponse {
-  const year = Number(path.year);
+function getTaxYear({ year }: { year: number }, { tax }: ApiState): TaxExportResponse {
   return (
     tax.taxYears.find(({ report }) => report.year === year) ?? {
       ...buildTaxYear(),
@@ -30,7 +29,7 @@ function getTaxYear(path: { year: number }, { tax }: ApiState): TaxExportRespons
 
 function slicePage<Item>(items: Item[], query: { cursor?: string | null; limit?: number } = {}) {
   const start = Number(query.cursor ?? 0);
-  const end = start + Number(query.limit ?? PAGE_SIZE);
+  const end = start + (query.limit ?? PAGE_SIZE);
   return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
 }
 
@@ -68,7 +67,7 @@ export const taxHandlers: Handlers = {
   listFiledLosses: ({ query }, { tax }) => slicePage(tax.filedLosses, query),
   saveFiledLosses({ path, body }, { tax }) {
     tax.filedLosses = tax.filedLosses.map((loss) =>
-      loss.year === Number(path.year) ? { ...loss, ...body } : loss,
+      loss.year === path.year ? { ...loss, ...body } : loss,
     );
   },
 };

@@ -11,7 +11,7 @@ test('the report leads to each payment with its rate and withholding', async () 
   await app.pressControl(/Dividendos e intereses/);
 
   expect(await screen.findByRole('button', { name: /7 mar/ })).toHaveTextContent(
-    /1\.000,00 €1 € = 1,10 USD · BCE1\.100,00 USDRetención en origen300,00 €/,
+    /1\.000,00 €1\.100,00 USD · 1 € = 1,10 USD · BCERetención en origen300,00 €/,
   );
 });
 

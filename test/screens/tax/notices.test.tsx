@@ -69,7 +69,7 @@ describe('an incomplete report', () => {
   it('opens the transaction that lacks a rate', async () => {
     const app = await renderReport(MISSING_RATE_FIELDS);
 
-    await app.pressControl('Anotar el cambio');
+    await app.pressControl('Anotar el tipo de cambio');
 
     expect(app.getPathname()).toBe('/transactions/form');
     expect(app.getSearchParams()).toMatchObject({ transactionId: 'transaction-1' });

@@ -88,7 +88,7 @@ test('a net loss reaches the base only as its offset against income', async () =
 
   expect(screen.queryByText('Saldo positivo de ventas')).toBeNull();
   expect(screen.getByTestId('savings-base')).toHaveTextContent(
-    /positivo de rendimientos4\.000,00 €.*hasta el 25 %−1\.000,00 €Base del ahorro3\.000,00 €/,
+    /positivo de rendimientos4\.000,00 €.*Hasta el 25 % del saldo de rendimientos−1\.000,00 €Base del ahorro3\.000,00 €/,
   );
 });
 
@@ -200,7 +200,7 @@ describe("a portfolio's Tax tab", () => {
     await app.pressControl('2026', 'radio');
 
     expect(app.api.getRequests('getTaxReport').at(-1)).toMatchObject({
-      path: { year: '2026' },
+      path: { year: 2026 },
       query: { portfolioId: 'portfolio-1' },
     });
   });

@@ -4,7 +4,6 @@ import type { LossSaleResponse } from '@/api/generated';
 import { Card, Checkbox, Divider, Text } from '@/components';
 import { AmountLine } from '@/components/tax/AmountLine';
 import { WindowCaveats } from '@/components/tax/windows/WindowCaveats';
-import { EntityRow } from '@/components/tracker/EntityRow';
 import { useTranslation } from '@/i18n';
 import { useReportLocale } from '@/report/reportLocale';
 import { describeQuantity, describeValue, joinCaption } from '@/report/reportText';
@@ -42,7 +41,8 @@ export function PlannedSaleCard({
   return (
     <Card testID="planned-sale">
       <Checkbox label={`${sale.assetName}, ${subtitle}`} value={isSelected} onChange={onToggle}>
-        <EntityRow title={sale.assetName} subtitle={subtitle} />
+        <Text variant="bodyMedium">{sale.assetName}</Text>
+        <Text variant="caption">{subtitle}</Text>
       </Checkbox>
       <Divider />
       <AmountLine label={t('planner.taxSaved')} value={sale.taxSavedEur} kind="estimate" isTotal />

@@ -20,12 +20,13 @@ export function SelectionSummary({ selection }: { selection: PlanSelectionInput 
     const retryAction = { label: t('ui:actions.retry'), onPress: () => void refetch() };
     return <Notice kind="error" message={getErrorMessage(error)} action={retryAction} />;
   }
-  if (!effect)
+  if (!effect) {
     return (
       <Text variant="description" align="center">
         {t('planner.calculating')}
       </Text>
     );
+  }
   return (
     <PendingResult isPending={isPlaceholderData}>
       <Column accessible aria-live="polite" gap="xs" testID="plan-selection">

@@ -68,6 +68,7 @@ export function FilingGuideList({
           {(showsAll || filter === 'income') && (
             <FormValueGroup
               title={t('guide.incomeTitle')}
+              note={t('guide.incomeNote')}
               values={guide.incomeValues}
               copier={copier}
             />

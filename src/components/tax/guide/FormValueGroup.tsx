@@ -4,17 +4,20 @@ import type { FormValueResponse } from '@/api/generated';
 import { ListGroup, SectionTitle } from '@/components';
 import { useTranslation } from '@/i18n';
 
+import { Footnote } from '../Footnote';
 import { AmountCopyRow } from './CopyRow';
 import type { ValueCopier } from './useValueCopier';
 
 interface FormValueGroupProps {
   title: string;
+  note?: string;
   values: FormValueResponse[];
   copier: ValueCopier;
 }
 
 export function FormValueGroup({
   title,
+  note,
   values,
   copier,
 }: FormValueGroupProps): ReactElement | null {
@@ -29,6 +32,7 @@ export function FormValueGroup({
   return (
     <>
       <SectionTitle title={title} />
+      {note !== undefined && <Footnote text={note} />}
       <ListGroup>
         {values.map((value) => (
           <AmountCopyRow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useIncomePayments } from '@/api/taxReports';
 import { Card, Column, EmptyState, QueryState, ScreenList, SectionTitle } from '@/components';
+import { useEntryActions } from '@/components/tracker/useEntryActions';
 import { listIncomeSteps } from '@/report/calculationSteps';
 import { useReportLocale } from '@/report/reportLocale';
 
@@ -15,6 +16,7 @@ export function IncomeList({ report, scope }: ReportProps): ReactElement {
   const locale = useReportLocale();
   const { t } = locale;
   const query = useIncomePayments(scope);
+  const { importStatement } = useEntryActions(scope.portfolioId);
   return (
     <ReportFrame title={t('income.title')} report={report}>
       <ScreenList
@@ -46,6 +48,7 @@ export function IncomeList({ report, scope }: ReportProps): ReactElement {
             icon="hand-coin-outline"
             title={t('income.emptyTitle')}
             message={t('income.emptyMessage')}
+            action={importStatement}
           />
         }
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { IncomePaymentResponse } from '@/api/generated';
-import { Amount, Card, Column } from '@/components';
+import { Amount, Card, Column, Text } from '@/components';
 import { EntityRow } from '@/components/tracker/EntityRow';
 import { useReportLocale } from '@/report/reportLocale';
 import { describeRate, joinCaption } from '@/report/reportText';
@@ -27,11 +27,12 @@ export function PaymentCard({ payment }: { payment: IncomePaymentResponse }): Re
           <Amount value={payment.grossEur} />
         </EntityRow>
         {rate.source !== 'euro' && (
-          <AmountLine
-            label={describeRate(rate, locale)}
-            value={payment.amount}
-            currency={rate.currency}
-          />
+          <Text variant="caption">
+            {joinCaption(
+              format.formatMoney(payment.amount, { currency: rate.currency }),
+              describeRate(rate, locale),
+            )}
+          </Text>
         )}
         <AmountLine
           label={t('figures.foreignWithholding')}
