@@ -43,6 +43,22 @@ def test_simultaneous_transfers_of_equal_amounts_stay_apart():
     ]
 
 
+def test_simultaneous_transfers_with_estimated_amounts_stay_apart():
+    assert list_transfers((3, 1, -1, 100), (3, 2, -2, 900), (5, 3, 3, 890), (5, 4, 4, 101)) == [
+        "F1 1 F4 4",
+        "F2 2 F3 3",
+    ]
+
+
+def test_legs_that_could_pair_either_way_are_divided_by_their_amounts():
+    assert list_transfers((3, 1, -2, 100), (3, 2, -4, 100), (5, 3, 6, 99), (5, 4, 8, 99)) == [
+        "F1 1 F3 3",
+        "F1 1 F4 4",
+        "F2 2 F3 3",
+        "F2 2 F4 4",
+    ]
+
+
 def test_consecutive_transfers_with_estimated_amounts_stay_apart():
     assert list_transfers((3, 1, -1, 100), (5, 2, 2, 96), (10, 3, -3, 500), (12, 4, 4, 510)) == [
         "F1 1 F2 2",

@@ -5,12 +5,12 @@ legs that do not balance are left to the user.
 """
 
 import re
-from collections import defaultdict, deque
+from collections import Counter, defaultdict, deque
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import timedelta
 from decimal import Decimal
-from itertools import groupby
+from itertools import chain, combinations, groupby
 
 from plusvalo.domain.values import CENT, ZERO
 from plusvalo.statements.errors import RowErrorCode, SkipReason
@@ -55,7 +55,8 @@ def pair_fund_transfers(legs: list[Leg]) -> list[StatementRow]:
     legs = sorted(legs, key=lambda leg: (leg.trade_date, leg.is_incoming))
     groups = _find_equal_pairs(legs)
     paired_legs = {leg for group in groups for leg in group}
-    groups += _group_by_balance([leg for leg in legs if leg not in paired_legs])
+    for group in _group_by_balance([leg for leg in legs if leg not in paired_legs]):
+        groups += _find_close_pairs(group) or [group]
     additional_rows: list[StatementRow] = []
     for group in groups:
         if _is_balanced(group):
@@ -79,6 +80,18 @@ def _find_equal_pairs(legs: list[Leg]) -> list[list[Leg]]:
         elif pending_legs and pending_legs[0].asset_key != leg.asset_key:
             pairs.append([pending_legs.popleft(), leg])
     return pairs
+
+
+def _find_close_pairs(group: list[Leg]) -> list[list[Leg]]:
+    """Return `group` as one-to-one transfers if each leg balances exactly one other, else none."""
+    if len(group) > _MAX_GROUP_SIZE:
+        return []
+    pairs = [
+        [earlier, later]
+        for earlier, later in combinations(group, 2)
+        if later.is_incoming and _is_balanced([earlier, later])
+    ]
+    return pairs if Counter(chain.from_iterable(pairs)) == Counter(group) else []
 
 
 def _group_by_balance(legs: list[Leg]) -> Iterator[list[Leg]]:

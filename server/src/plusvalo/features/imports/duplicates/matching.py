@@ -9,11 +9,8 @@ from collections.abc import Callable, Collection, Hashable, Iterable, Iterator, 
 from decimal import Decimal
 from uuid import UUID
 
+from plusvalo.features.imports.duplicates.daily_totals import match_daily_totals
 from plusvalo.features.imports.duplicates.fingerprints import CASH_TYPES, Fingerprint
-from plusvalo.features.imports.duplicates.order_totals import (
-    group_trade_quantities,
-    match_order_totals,
-)
 from plusvalo.features.imports.duplicates.records import Candidate, Duplicate, RowQuery
 from plusvalo.features.imports.values import Report
 
@@ -37,7 +34,7 @@ def find_duplicates(
     if not candidates:
         return {}
     matcher = _Matcher(queries, report, candidates)
-    matcher.match_regrouped_trades()
+    matcher.match_by_daily_total()
     matcher.match_within_report()
     matcher.match_by_fingerprint()
     matcher.match_across_reports()
@@ -61,29 +58,22 @@ class _Matcher:
             item.transaction_id for item in self._list_same_report() if item.fingerprint.row_id
         }
 
-    def match_regrouped_trades(self) -> None:
-        """Match the orders of one of the broker's reports to their fills in another."""
-        transaction_ids = {
-            candidate.transaction_id
+    def match_by_daily_total(self) -> None:
+        """Match operations that another of the broker's reports divides differently."""
+        tolerance_by_id = {
+            candidate.transaction_id: report.date_tolerance_days
             for candidate in self._candidates
             if (report := candidate.report)
             and report.broker == self._report.broker
             and report.kind != self._report.kind
         }
-        if not transaction_ids:
+        if not tolerance_by_id:
             return
-        # The stored details come last and win, because a linked row may itself be regrouped.
-        candidates = sorted(self._candidates, key=lambda candidate: candidate.report is None)
-        stored_groups = group_trade_quantities(
-            (item.transaction_id, item)
-            for item in candidates
-            if item.transaction_id in transaction_ids
-        )
-        row_groups = group_trade_quantities((query.row_index, query) for query in self._queries)
-        for key in row_groups.keys() & stored_groups.keys():
-            for row_index, ids in match_order_totals(row_groups[key], stored_groups[key]).items():
-                self._matched_ids.update(ids)
-                self.duplicates[row_index] = Duplicate(ids[0], None, regrouped_ids=ids)
+        candidates = (item for item in self._candidates if item.transaction_id in tolerance_by_id)
+        tolerance_days = max(self._report.date_tolerance_days, *tolerance_by_id.values())
+        for row_index, ids in match_daily_totals(self._queries, candidates, tolerance_days).items():
+            self._matched_ids.update(ids)
+            self.duplicates[row_index] = Duplicate(ids[0], None, regrouped_ids=ids)
 
     def match_within_report(self) -> None:
         """Match identical rows, then equal row ids. Brokers reuse an id on another day."""
