@@ -12,7 +12,7 @@ export default function AlertsScreen(): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
   const openRuleForm = useOpenRuleForm();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('feed');
-  const SectionList = section === 'feed' ? AlertFeed : RuleList;
+  const SectionView = section === 'feed' ? AlertFeed : RuleList;
   const title = t('common:tabs.alerts');
 
   function startNewRule(): void {
@@ -36,7 +36,7 @@ export default function AlertsScreen(): ReactElement {
         </>
       }
     >
-      <SectionList
+      <SectionView
         onCreateRule={startNewRule}
         header={
           <SegmentedControl

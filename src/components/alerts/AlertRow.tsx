@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { AlertResponse } from '@/api/generated';
-import { Card, Column, IconBadge, Pill, Row, Text } from '@/components';
+import { Card, Column, IconBadge, Pill, Text } from '@/components';
+import { EntityRow } from '@/components/tracker/EntityRow';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { ALERT_APPEARANCE } from './alertAppearance';
+import { appearancesByKind } from './alertAppearance';
 
 interface AlertRowProps {
   alert: AlertResponse;
@@ -15,7 +16,7 @@ interface AlertRowProps {
 export function AlertRow({ alert, onPress }: AlertRowProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDate, formatMoney, formatPercent, formatPrice } = useFormat();
-  const { icon, tone } = ALERT_APPEARANCE[alert.kind];
+  const { icon, tone } = appearancesByKind[alert.kind];
   const priceOptions = { currency: alert.currency ?? undefined };
   const figures = {
     date: formatDate(alert.eventDate),
@@ -29,18 +30,14 @@ export function AlertRow({ alert, onPress }: AlertRowProps): ReactElement {
   return (
     <Card onPress={onPress}>
       <Column gap="sm">
-        <Row>
-          <IconBadge name={icon} tone={tone} />
-          <Column fill gap="xxs">
-            <Text variant={alert.isRead ? 'bodyMedium' : 'bodyStrong'} numberOfLines={2}>
-              {alert.subjectName ?? t('allPortfolios')}
-            </Text>
-            <Text variant="caption">
-              {t(`kinds.${alert.kind}.title`)} · {formatDate(alert.createdAt)}
-            </Text>
-          </Column>
+        <EntityRow
+          leading={<IconBadge name={icon} tone={tone} />}
+          title={alert.subjectName ?? t('allPortfolios')}
+          subtitle={t(`kinds.${alert.kind}.title`)}
+        >
           {!alert.isRead && <Pill label={t('feed.unread')} tone="accent" />}
-        </Row>
+          <Text variant="caption">{formatDate(alert.createdAt)}</Text>
+        </EntityRow>
         <Text variant="description" tone={alert.isRead ? 'secondary' : 'primary'}>
           {t(`kinds.${alert.kind}.message`, figures)}
         </Text>

@@ -7,7 +7,7 @@ import { convertFractionToPercent, useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { ALERT_APPEARANCE } from './alertAppearance';
+import { appearancesByKind } from './alertAppearance';
 
 interface RuleRowProps {
   rule: AlertRuleResponse;
@@ -20,7 +20,7 @@ interface RuleRowProps {
 export function RuleRow({ rule, isActive, onPress, onActiveChange }: RuleRowProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { formatDate, formatDecimalInput, formatPrice } = useFormat();
-  const { icon, tone } = ALERT_APPEARANCE[rule.kind];
+  const { icon, tone } = appearancesByKind[rule.kind];
   const subjectName = rule.subjectName ?? t('allPortfolios');
   const condition = t(`rules.conditions.${rule.kind}`, {
     threshold:

@@ -2,7 +2,7 @@ import type { AlertKind } from '@/api/generated';
 import type { IconName } from '@/components';
 import type { Tone } from '@/theme';
 
-export const ALERT_APPEARANCE: Record<AlertKind, { icon: IconName; tone: Tone }> = {
+export const appearancesByKind: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   price_above: { icon: 'trending-up', tone: 'positive' },
   price_below: { icon: 'trending-down', tone: 'negative' },
   portfolio_drop: { icon: 'briefcase-download-outline', tone: 'negative' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListingSearch } from '@/api/assets';
@@ -89,7 +89,7 @@ export function ListingSearch({
   );
 }
 
-export function ListingCard(props: Parameters<typeof AssetListRow>[0]): ReactElement {
+export function ListingCard(props: ComponentProps<typeof AssetListRow>): ReactElement {
   return (
     <Card style={styles.card}>
       <AssetListRow {...props} />

@@ -11,19 +11,27 @@ import { useDayCaption } from './useDayCaption';
 interface ValuationHeroProps {
   label: string;
   valuation: ValuationResponse;
-  isSpacious?: boolean;
+  hasLargePadding?: boolean;
 }
 
 /** From this value on, cents would not fit a narrow phone. */
 const MIN_VALUE_WITHOUT_CENTS = { regular: 1e7, compact: 1e5 };
 
-export function ValuationHero({ label, valuation, isSpacious }: ValuationHeroProps): ReactElement {
+export function ValuationHero({
+  label,
+  valuation,
+  hasLargePadding,
+}: ValuationHeroProps): ReactElement {
   const { valueEur, dayChangeEur, dayChangeRate, priceDate } = valuation;
   const dayCaption = useDayCaption(priceDate);
   const hideCents =
     Number(valueEur) >= MIN_VALUE_WITHOUT_CENTS[useIsCompact() ? 'compact' : 'regular'];
   return (
-    <Column accessible gap="xs" style={isSpacious ? styles.spaciousHero : styles.hero}>
+    <Column
+      accessible
+      gap="xs"
+      style={hasLargePadding ? styles.largePadding : styles.regularPadding}
+    >
       <Text variant="description" align="center">
         {label}
       </Text>
@@ -41,6 +49,6 @@ export function ValuationHero({ label, valuation, isSpacious }: ValuationHeroPro
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingVertical: spacing.md },
-  spaciousHero: { paddingTop: spacing.xxxl, paddingBottom: spacing.xxxl + spacing.sm },
+  regularPadding: { paddingVertical: spacing.md },
+  largePadding: { paddingTop: spacing.xxxl, paddingBottom: spacing.xxxl + spacing.sm },
 });

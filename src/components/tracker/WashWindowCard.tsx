@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { WashWindowResponse } from '@/api/generated';
-import { useActiveWashWindows } from '@/api/activeWashWindows';
+import { useActiveWashWindows } from '@/api/washWindows';
 import { Card, Chevron, Column, Icon, Notice, Row, Text } from '@/components';
 import { openLossSales } from '@/components/tax/navigation';
 import { useFormat } from '@/format';

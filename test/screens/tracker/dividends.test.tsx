@@ -70,3 +70,13 @@ test('a forecast payment is marked as an estimate', async () => {
 
   expect(await screen.findByRole('button', { name: /15 may 2026/ })).toHaveTextContent(/~162,00 €/);
 });
+
+test("a portfolio's tab requests only its own dividends", async () => {
+  const app = await renderApp({ api: createFundedApi(), url: '/portfolios/portfolio-1' });
+
+  await app.user.press(await screen.findByRole('tab', { name: 'Dividendos' }));
+
+  expect(app.api.getRequests('getDividends').map(({ query }) => query)).toEqual([
+    { portfolioId: 'portfolio-1' },
+  ]);
+});

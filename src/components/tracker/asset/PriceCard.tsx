@@ -95,7 +95,10 @@ function PriceChart({ chart, rangeCaption, ...selectionProps }: PriceChartProps)
         data={data}
         formatX={formatDate}
         formatY={(value) =>
-          formatPrice(value, { currency: chart.currency, minimumFractionDigits: 0 })
+          formatPrice(value, {
+            currency: chart.currency,
+            minimumFractionDigits: Number.isInteger(value) ? 0 : 2,
+          })
         }
       />
       <Row wrap gap="sm" justify="space-between">

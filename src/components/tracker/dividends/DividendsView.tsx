@@ -1,24 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useDividendPayments, useDividends } from '@/api/dividends';
-import type { DividendForecastResponse } from '@/api/generated';
-import {
-  Amount,
-  ChipTrack,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  QueryState,
-  ScreenList,
-  SectionTitle,
-  SegmentedControl,
-  Text,
-} from '@/components';
+import { ChipTrack, EmptyState, QueryState, ScreenList, SegmentedControl } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { useEntryActions } from '../useEntryActions';
 import { DividendCard } from './DividendCard';
 import { DividendSummaryCard } from './DividendSummaryCard';
+import { ForecastLink, ForecastSummary } from './Forecast';
 
 const GROUPINGS = ['assets', 'payments'] as const;
 
@@ -37,17 +26,19 @@ export function DividendsView({ portfolioId, header }: DividendsViewProps): Reac
   const [period, setPeriod] = useState<Period | null>(null);
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('assets');
   const { years = [], forecast } = dividends.data ?? {};
-  const received =
+  const selectedYear =
     period === 'forecast' ? undefined : (years.find(({ year }) => year === period) ?? years[0]);
-  const paymentYear = grouping === 'payments' ? received?.year : undefined;
+  const paymentYear = grouping === 'payments' ? selectedYear?.year : undefined;
   const payments = useDividendPayments(portfolioId, paymentYear);
 
   return (
     <ScreenList
-      data={paymentYear === undefined ? (received?.assets ?? forecast?.payments) : payments.data}
+      data={
+        paymentYear === undefined ? (selectedYear?.assets ?? forecast?.payments) : payments.data
+      }
       keyExtractor={(_dividend, index) => String(index)}
       renderItem={({ item }) => (
-        <DividendCard dividend={item} portfolioId={portfolioId} isForecast={!received} />
+        <DividendCard dividend={item} portfolioId={portfolioId} isForecast={!selectedYear} />
       )}
       pagination={payments}
       header={
@@ -61,16 +52,16 @@ export function DividendsView({ portfolioId, header }: DividendsViewProps): Reac
                 { value: 'forecast', label: t('dividends.forecast') },
                 ...years.map(({ year }) => ({ value: year, label: String(year) })),
               ]}
-              value={received?.year ?? 'forecast'}
+              value={selectedYear?.year ?? 'forecast'}
               onChange={setPeriod}
             />
           )}
-          {received ? (
+          {selectedYear ? (
             <>
               <DividendSummaryCard
-                key={received.year}
-                label={t('dividends.receivedIn', { year: received.year })}
-                summary={received}
+                key={selectedYear.year}
+                label={t('dividends.receivedIn', { year: selectedYear.year })}
+                summary={selectedYear}
               />
               <ForecastLink forecast={forecast} onPress={() => setPeriod('forecast')} />
               <SegmentedControl
@@ -91,42 +82,6 @@ export function DividendsView({ portfolioId, header }: DividendsViewProps): Reac
       }
       empty={<NoDividends portfolioId={portfolioId} hasHistory={years.length > 0} />}
     />
-  );
-}
-
-interface ForecastProps {
-  forecast: DividendForecastResponse | undefined;
-}
-
-function ForecastLink({
-  forecast,
-  onPress,
-}: ForecastProps & { onPress: () => void }): ReactElement | null {
-  const { t } = useTranslation('tracker');
-  if (!forecast?.payments.length) return null;
-  return (
-    <ListGroup>
-      <ListRow
-        icon="calendar-arrow-right"
-        label={t('dividends.nextTwelveMonths')}
-        trailing={<Amount value={forecast.netEur} kind="estimate" hideCents />}
-        onPress={onPress}
-      />
-    </ListGroup>
-  );
-}
-
-function ForecastSummary({ forecast }: ForecastProps): ReactElement | null {
-  const { t } = useTranslation('tracker');
-  if (!forecast?.payments.length) return null;
-  return (
-    <>
-      <DividendSummaryCard label={t('dividends.forecastTotal')} summary={forecast} isForecast />
-      <Text variant="caption" align="center">
-        {t('dividends.forecastMethod')}
-      </Text>
-      <SectionTitle title={t('dividends.upcomingPayments')} count={forecast.payments.length} />
-    </>
   );
 }
 

@@ -25,7 +25,7 @@ export function PortfolioOverview({ items, totals }: PortfolioListResponse): Rea
     <>
       {hasTransactions ? (
         <>
-          <ValuationHero label={t('home.totalValue')} valuation={totals} isSpacious />
+          <ValuationHero label={t('home.totalValue')} valuation={totals} hasLargePadding />
           <ValuationTiles valuation={totals} />
           <WashWindowCard />
           <ValuationNotice valuation={totals} />
@@ -74,7 +74,7 @@ function FirstImportPrompt({ portfolioId }: { portfolioId: string | undefined })
         message={t('home.emptyMessage')}
         action={{ label: t('home.importFirstStatement'), onPress: importStatement.onPress }}
         secondaryAction={{
-          label: t('home.startByHand'),
+          label: t('home.startManually'),
           onPress: portfolioId ? addTransaction.onPress : startNewPortfolio,
         }}
       />

@@ -81,7 +81,7 @@ function LifetimeFigures({ portfolio }: { portfolio: PortfolioSummaryResponse })
         <LabelValue label={t('figures.totalGain')} hint={t('explanations.totalGain')}>
           <Amount value={portfolio.totalGainEur} kind="change" />
         </LabelValue>
-        <LabelValue label={t('figures.portfolioValue')} isTotal>
+        <LabelValue label={t('figures.value')} isTotal>
           <Amount value={portfolio.valueEur} />
         </LabelValue>
         <Divider />

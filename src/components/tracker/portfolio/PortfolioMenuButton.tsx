@@ -27,12 +27,5 @@ export function PortfolioMenuButton({ portfolio }: { portfolio: PortfolioRespons
     });
   }
 
-  return (
-    <IconButton
-      icon="dots-horizontal"
-      label={t('ui:actions.more')}
-
-      onPress={openMenu}
-    />
-  );
+  return <IconButton icon="dots-horizontal" label={t('ui:actions.more')} onPress={openMenu} />;
 }
