@@ -10,8 +10,6 @@ from decimal import Decimal
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from plusvalo.domain.performance.rounding import calculate_ratio as calculate_ratio
-
 FloatArray = NDArray[np.float64]
 IntArray = NDArray[np.int64]
 

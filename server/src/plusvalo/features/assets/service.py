@@ -7,7 +7,6 @@ from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import Transaction, get_asset_ids, replace_asset_ids
 from plusvalo.features.alerts.rules import move_asset_alerts
 from plusvalo.features.assets.schemas import AssetInput
-from plusvalo.features.assets.search import normalize_search_text as normalize_search_text
 from plusvalo.features.ledger.reader import get_asset
 from plusvalo.features.ledger.validation import validate_ledger
 from plusvalo.features.ledger.writer import LedgerWriter

@@ -1,6 +1,5 @@
 """Decrypted ledgers and the results computed from them, held in memory."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from threading import Lock
 from uuid import UUID
@@ -28,7 +27,7 @@ class LedgerSnapshot:
     revision: int
     ledger: Ledger
     results: ResultCache = field(default_factory=lambda: ResultCache(_RESULTS_PER_SNAPSHOT))
-    group_results: dict[UUID | None, Sequence[GroupResult]] = field(default_factory=dict)
+    group_results: dict[UUID | None, list[GroupResult]] = field(default_factory=dict)
 
     def get_scope(self, scope_id: UUID | None) -> TaxScope:
         return self.results.get_or_compute(

@@ -1,10 +1,11 @@
 """Rules that a ledger must satisfy after every write."""
 
 from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from plusvalo.core.errors import ApiError, ConflictError
-from plusvalo.domain.assets import AssetType
+from plusvalo.domain.assets import Asset, AssetType
 from plusvalo.domain.holdings import find_shortfalls
 from plusvalo.domain.ledger import Ledger
 from plusvalo.domain.transactions import (
@@ -17,6 +18,18 @@ from plusvalo.domain.transactions import (
 from plusvalo.domain.values import format_decimal
 from plusvalo.features.auth.sessions import CurrentUser
 from plusvalo.features.ledger.reader import get_asset, get_portfolio
+
+
+class QuantityExceedsHoldingsError(ConflictError):
+    def __init__(self, asset: Asset, trade_date: date, missing_quantity: Decimal) -> None:
+        super().__init__(
+            "quantity_exceeds_holdings",
+            f"Quantity exceeds holdings of asset {asset.id} on {trade_date}",
+            asset_id=str(asset.id),
+            asset_name=asset.name,
+            date=trade_date.isoformat(),
+            missing_quantity=format_decimal(missing_quantity),
+        )
 
 
 def is_portfolio_read_only(ledger: Ledger, user: CurrentUser, portfolio_id: UUID) -> bool:
@@ -61,18 +74,13 @@ def validate_transfer(ledger: Ledger, transaction: Transaction) -> None:
 
 def _validate_holdings(ledger: Ledger, scope_id: UUID | None) -> None:
     shortfalls = find_shortfalls(ledger.build_scope(scope_id).transactions)
-    if not shortfalls:
-        return
-    shortfall = shortfalls[0]
-    trade_date = shortfall.transaction.details.trade_date
-    raise ConflictError(
-        "quantity_exceeds_holdings",
-        f"Quantity exceeds holdings of asset {shortfall.asset_id} on {trade_date}",
-        asset_id=str(shortfall.asset_id),
-        asset_name=ledger.assets[shortfall.asset_id].name,
-        date=trade_date.isoformat(),
-        missing_quantity=format_decimal(shortfall.missing_quantity),
-    )
+    if shortfalls:
+        shortfall = shortfalls[0]
+        raise QuantityExceedsHoldingsError(
+            ledger.assets[shortfall.asset_id],
+            shortfall.transaction.details.trade_date,
+            shortfall.missing_quantity,
+        )
 
 
 def _validate_custody_transfer(

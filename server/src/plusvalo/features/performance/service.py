@@ -14,9 +14,7 @@ from plusvalo.features.market_data.closes import load_close_series
 from plusvalo.features.market_data.user_data import load_manual_prices
 
 
-def load_tracker(
-    session: Session, context: AppContext, snapshot: LedgerSnapshot, _asset_id: UUID | None = None
-) -> Tracker:
+def load_tracker(session: Session, context: AppContext, snapshot: LedgerSnapshot) -> Tracker:
     """Return all of the user's figures, without contacting the provider."""
     return _load_cached_tracker(session, context, snapshot, quoted_asset_ids=None)
 
