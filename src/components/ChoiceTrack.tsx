@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { playHaptic, sizes } from '@/theme';
+
+import { HorizontalScroll } from './HorizontalScroll';
 
 export interface Choice<Value> {
   value: Value;
@@ -56,14 +58,7 @@ export function ChoiceTrack<Value>({
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-    >
+    <HorizontalScroll ref={scrollRef}>
       <View role={role} aria-label={label} style={[styles.track, style]}>
         {options.map((option) => (
           <View
@@ -81,7 +76,7 @@ export function ChoiceTrack<Value>({
           </View>
         ))}
       </View>
-    </ScrollView>
+    </HorizontalScroll>
   );
 }
 
@@ -90,7 +85,5 @@ function scrollToItem(scrollView: ScrollView | null, itemOffset: number, animate
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.screenMargin },
-  content: { flexGrow: 1 },
   track: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: sizes.screenMargin },
 });

@@ -23,13 +23,22 @@ const dehydrateOptions: DehydrateOptions = {
 
 let openCache: { persister: Persister; unsubscribe: () => void } | null = null;
 
+/** The first tab is always mounted, so its queries are among these. */
+function listActiveQueryHashes(): string[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .map(({ queryHash }) => queryHash);
+}
+
 /** Fills the query client from the encrypted cache, and from then on writes its changes back. */
 export async function openOfflineCache(crypto: Crypto, cacheKey: string): Promise<void> {
   closeOfflineCache();
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: CACHE_STORAGE_KEY,
-    serialize: (client) => crypto.encryptText(serializeCache(client), cacheKey),
+    serialize: (client) =>
+      crypto.encryptText(serializeCache(client, listActiveQueryHashes()), cacheKey),
     deserialize: async (ciphertext) => JSON.parse(await crypto.decryptText(ciphertext, cacheKey)),
   });
   const [unsubscribe, restoration] = persistQueryClient({

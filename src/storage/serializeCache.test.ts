@@ -8,12 +8,15 @@ function buildQuery(name, data, dataUpdatedAt = 1) {
   return { queryKey: [name], queryHash: name, state: { status: 'success', data, dataUpdatedAt } };
 }
 
-function serializeQueries(queries) {
-  return serializeCache({ buster: '1.0.0', timestamp: 1, clientState: { queries, mutations: [] } });
+function serializeQueries(queries, activeQueryHashes = []) {
+  return serializeCache(
+    { buster: '1.0.0', timestamp: 1, clientState: { queries, mutations: [] } },
+    activeQueryHashes,
+  );
 }
 
-function getStoredQueries(queries) {
-  return JSON.parse(serializeQueries(queries)).clientState.queries;
+function getStoredQueries(queries, activeQueryHashes = []) {
+  return JSON.parse(serializeQueries(queries, activeQueryHashes)).clientState.queries;
 }
 
 it('keeps only the first pages of a list of 10,000 transactions', () => {
@@ -47,6 +50,15 @@ it('drops the least recently fetched query first', () => {
   ];
 
   expect(getStoredQueries(queries).map((query) => query.queryHash)).toEqual(['newest', 'new']);
+});
+
+it("keeps a mounted screen's query before a more recent one", () => {
+  const data = 'x'.repeat(MAXIMUM_CACHE_BYTES * 0.6);
+  const queries = [buildQuery('portfolios', data, 1), buildQuery('sales', data, 2)];
+
+  expect(getStoredQueries(queries, ['portfolios']).map((query) => query.queryHash)).toEqual([
+    'portfolios',
+  ]);
 });
 
 it('keeps the other queries when one exceeds the limit by itself', () => {

@@ -28,17 +28,27 @@ function serializeQuery(query: StoredQuery): string {
   return JSON.stringify({ ...query, state });
 }
 
-/** Returns `client` as JSON of at most MAXIMUM_CACHE_BYTES, preferring recently fetched queries. */
-export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+/**
+ * Returns the client as JSON of at most MAXIMUM_CACHE_BYTES. The queries in `activeQueryHashes`
+ * are kept first, then the most recently fetched.
+ */
+export function serializeCache(
+  { buster, timestamp, clientState }: PersistedClient,
+  activeQueryHashes: string[],
+): string {
   const prefix = `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"queries":[`;
   const suffix = ']}}';
   const newestFirst = [...clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
+  const activeQueries = newestFirst.filter(({ queryHash }) =>
+    activeQueryHashes.includes(queryHash),
+  );
+  const queriesByPriority = [...new Set([...activeQueries, ...newestFirst])];
 
   let remainingBytes = MAXIMUM_CACHE_BYTES - prefix.length - suffix.length;
   const keptQueries: string[] = [];
-  for (const json of newestFirst.map(serializeQuery)) {
+  for (const json of queriesByPriority.map(serializeQuery)) {
     const byteCount = textEncoder.encode(`${json},`).length;
     if (byteCount <= remainingBytes) {
       keptQueries.push(json);
