@@ -7,14 +7,13 @@ import {
   CHART_HEIGHT,
   type ChartMarker,
   type LineChartLayout,
+  MARKER_RADIUS,
   type PlottedSeries,
 } from './lineChartLayout';
 
-const MARKER_SIZE = 6;
-
 function buildMarkerPath({ x, y, direction }: ChartMarker): string {
-  const tipOffset = direction === 'up' ? -MARKER_SIZE : MARKER_SIZE;
-  return `M${x} ${y + tipOffset}l${MARKER_SIZE} ${-1.8 * tipOffset}h${-2 * MARKER_SIZE}Z`;
+  const tipOffset = direction === 'up' ? -MARKER_RADIUS : MARKER_RADIUS;
+  return `M${x} ${y + tipOffset}l${MARKER_RADIUS} ${-1.8 * tipOffset}h${-2 * MARKER_RADIUS}Z`;
 }
 
 function SeriesLine({

@@ -44,6 +44,7 @@ export interface LineChartLayout {
 }
 
 export const CHART_HEIGHT = 200;
+export const MARKER_RADIUS = 6;
 
 /** Room for the end dot and the markers. */
 const INSETS = { top: 10, right: 8, bottom: 10, left: 6 };
@@ -52,6 +53,17 @@ export function getYRange({ series, overlay, markers = [] }: LineChartData): Ran
   return getValueRange(
     [...series.points, ...(overlay?.points ?? []), ...markers].map(({ y }) => y),
   );
+}
+
+/** Keeps one marker per direction in each column of `MARKER_RADIUS` pixels. */
+function downsampleMarkers(markers: readonly ChartMarker[]): ChartMarker[] {
+  const markersByColumn = new Map(
+    markers.map((marker) => [
+      `${marker.direction}:${Math.floor(marker.x / MARKER_RADIUS)}`,
+      marker,
+    ]),
+  );
+  return [...markersByColumn.values()];
 }
 
 export function layoutLineChart(data: LineChartData, width: number): LineChartLayout {
@@ -74,7 +86,7 @@ export function layoutLineChart(data: LineChartData, width: number): LineChartLa
     width,
     series: plotSeries(series),
     overlay: overlay && plotSeries(overlay),
-    markers: markers.map(scalePoint),
+    markers: downsampleMarkers(markers.map(scalePoint)),
     ticks: getTicks(yRange).map((value) => ({ value, y: scaleY(value) })),
     xRange,
   };
