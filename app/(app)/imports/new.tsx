@@ -5,6 +5,7 @@ import { useUploadSettings } from '@/api/imports';
 import { useWriteGuard } from '@/api/useWriteGuard';
 import {
   Button,
+  ErrorNotice,
   IconButton,
   ListGroup,
   ListRow,
@@ -19,7 +20,6 @@ import { pickSource } from '@/components/imports/upload/pickSource';
 import { TemplateRow } from '@/components/imports/upload/TemplateRow';
 import { useUpload } from '@/components/imports/upload/useUpload';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 
 export default function NewImportScreen(): ReactElement {
   const { t } = useTranslation('imports');
@@ -27,7 +27,6 @@ export default function NewImportScreen(): ReactElement {
   const { offlineMessage, checkCanWrite } = useWriteGuard('import');
   const { portfolioName, startUpload, progress, error } = useUpload(portfolioId);
   const [source, setSource] = useState(parseSource(broker));
-  const getErrorMessage = useErrorMessage();
   const settings = useUploadSettings().data;
   const isAiBlocked = source === 'ai' && settings?.isAiAvailable === false;
 
@@ -41,10 +40,10 @@ export default function NewImportScreen(): ReactElement {
 
   const footer = (
     <>
-      {offlineMessage !== null && <Notice kind="warning" message={offlineMessage} />}
-      {offlineMessage === null && error !== null && (
-        <Notice kind="error" message={getErrorMessage(error)} />
+      {offlineMessage !== null && (
+        <Notice kind="warning" icon="cloud-off-outline" message={offlineMessage} />
       )}
+      {offlineMessage === null && <ErrorNotice error={error} />}
       {progress === null ? (
         <Text variant="captionMedium" align="center">
           {t('new.formats')}

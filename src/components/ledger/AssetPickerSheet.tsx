@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useAssets, useCreateAsset, useListingSearch } from '@/api/assets';
 import type { AssetResponse, ListingResponse } from '@/api/generated';
 import {
+  ErrorNotice,
   ListRow,
   LoadingState,
-  Notice,
   QueryState,
   SearchField,
   SheetFrame,
@@ -15,14 +15,12 @@ import {
   useDebouncedValue,
 } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 
 import { AssetListRow } from './AssetListRow';
 import { assetPickerChannel } from './pickAsset';
 
 export function AssetPickerSheet(): ReactElement {
   const { t } = useTranslation('ledger');
-  const getErrorMessage = useErrorMessage();
   const { request, closeSheet } = assetPickerChannel.useSheetRequest();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
@@ -45,7 +43,7 @@ export function AssetPickerSheet(): ReactElement {
   return (
     <SheetFrame title={request.title} size="full">
       <SearchField label={t('assetPicker.search')} value={searchText} onChange={setSearchText} />
-      {createAsset.error && <Notice kind="error" message={getErrorMessage(createAsset.error)} />}
+      <ErrorNotice error={createAsset.error} />
       <SheetList
         data={options}
         keyExtractor={(option) => ('id' in option ? option.id : String(option.quoteSourceId))}

@@ -5,10 +5,16 @@ import { useForm } from 'react-hook-form';
 
 import { useDeleteAsset, useMergeAsset, useUpdateAsset } from '@/api/assets';
 import type { AssetResponse } from '@/api/generated';
-import { confirmAction, ListGroup, ListRow, navigateBack, Notice, showToast } from '@/components';
+import {
+  confirmAction,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  navigateBack,
+  showToast,
+} from '@/components';
 import { FormScreen } from '@/components/form';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 
 import { AssetFields } from './AssetFields';
 import {
@@ -17,11 +23,11 @@ import {
   buildAssetInput,
   convertToAssetValues,
 } from './assetValues';
+import { confirmDeletion } from './confirmDeletion';
 import { pickAsset } from './pickAsset';
 
 export function EditAssetForm({ asset }: { asset: AssetResponse }): ReactElement {
-  const { t } = useTranslation(['ledger', 'ui']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('ledger');
   const updateAsset = useUpdateAsset();
   const mergeAsset = useMergeAsset();
   const deleteAsset = useDeleteAsset();
@@ -58,12 +64,10 @@ export function EditAssetForm({ asset }: { asset: AssetResponse }): ReactElement
     );
   }
 
-  async function confirmDeletion(): Promise<boolean> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(): Promise<boolean> {
+    const isConfirmed = await confirmDeletion({
       title: t('portfolioForm.deleteTitle', { name: asset.name }),
       message: t('assetForm.deleteMessage'),
-      confirmLabel: t('ui:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await deleteAsset.mutateAsync(asset.id);
@@ -76,7 +80,7 @@ export function EditAssetForm({ asset }: { asset: AssetResponse }): ReactElement
       title={t('assetForm.editTitle')}
       form={form}
       onSubmit={submitForm}
-      deleteAction={{ label: t('assetForm.delete'), onPress: confirmDeletion }}
+      deleteAction={{ label: t('assetForm.delete'), onPress: requestDeletion }}
     >
       <AssetFields control={form.control} />
       <ListGroup>
@@ -88,7 +92,7 @@ export function EditAssetForm({ asset }: { asset: AssetResponse }): ReactElement
           onPress={() => void confirmMerge()}
         />
       </ListGroup>
-      {mergeAsset.error && <Notice kind="error" message={getErrorMessage(mergeAsset.error)} />}
+      <ErrorNotice error={mergeAsset.error} />
     </FormScreen>
   );
 }

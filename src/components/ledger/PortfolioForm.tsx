@@ -6,7 +6,7 @@ import { z } from 'zod/v3';
 
 import type { PortfolioKind, PortfolioResponse } from '@/api/generated';
 import { useCreatePortfolio, useDeletePortfolio, useUpdatePortfolio } from '@/api/portfolios';
-import { confirmAction, navigateBack, showToast } from '@/components';
+import { navigateBack, showToast } from '@/components';
 import { runLimitedAction } from '@/components/account/proGate';
 import {
   createDecimalSchema,
@@ -20,6 +20,8 @@ import {
 } from '@/components/form';
 import { convertFractionToPercent, convertPercentToFraction } from '@/format';
 import { i18n, useTranslation } from '@/i18n';
+
+import { confirmDeletion } from './confirmDeletion';
 
 const MAX_NAME_LENGTH = 40;
 const PORTFOLIO_KINDS = ['real', 'simulated', 'other'] as const satisfies PortfolioKind[];
@@ -41,7 +43,7 @@ interface PortfolioFormProps {
 }
 
 export function PortfolioForm({ title, original }: PortfolioFormProps): ReactElement {
-  const { t } = useTranslation(['ledger', 'ui']);
+  const { t } = useTranslation('ledger');
   const createPortfolio = useCreatePortfolio();
   const updatePortfolio = useUpdatePortfolio();
   const deletePortfolio = useDeletePortfolio();
@@ -87,12 +89,10 @@ export function PortfolioForm({ title, original }: PortfolioFormProps): ReactEle
     return true;
   }
 
-  async function confirmDeletion({ id, name }: PortfolioResponse): Promise<boolean> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion({ id, name }: PortfolioResponse): Promise<boolean> {
+    const isConfirmed = await confirmDeletion({
       title: t('portfolioForm.deleteTitle', { name }),
       message: t('portfolioForm.deleteMessage'),
-      confirmLabel: t('ui:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await deletePortfolio.mutateAsync(id);
@@ -107,7 +107,7 @@ export function PortfolioForm({ title, original }: PortfolioFormProps): ReactEle
       form={form}
       onSubmit={submitForm}
       deleteAction={
-        original && { label: t('portfolioForm.delete'), onPress: () => confirmDeletion(original) }
+        original && { label: t('portfolioForm.delete'), onPress: () => requestDeletion(original) }
       }
     >
       <FormSection>

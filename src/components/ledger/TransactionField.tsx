@@ -13,7 +13,7 @@ import type { TransactionValues } from './transactionSchema';
 import {
   type DecimalFieldName,
   type FieldName,
-  isAssetOptional,
+  isOptionalMainField,
   typeDefinitions,
 } from './transactionTypes';
 
@@ -39,24 +39,20 @@ export function TransactionField({
     name: ['type', 'kind', 'portfolioId', 'currency', 'feeCurrency'],
   });
   const hints: Partial<Record<FieldName, string>> = t('fieldHints', { returnObjects: true });
+  const label = getFieldLabel(name, type);
   const props = {
     control,
     name,
-    label: getFieldLabel(name, type),
+    label: isOptionalMainField(name, type, feeKind)
+      ? t('transactionForm.optionalLabel', { label })
+      : label,
     hint: hints[name],
   };
   const { assetType } = typeDefinitions[type];
 
   switch (name) {
     case 'assetId':
-      return (
-        <AssetField
-          {...props}
-          label={isAssetOptional(type, feeKind) ? t('transactionForm.optionalAsset') : props.label}
-          assetType={assetType}
-          onSelect={onAssetSelect}
-        />
-      );
+      return <AssetField {...props} assetType={assetType} onSelect={onAssetSelect} />;
     case 'targetAssetId':
       return <AssetField {...props} assetType={assetType} />;
     case 'currency':

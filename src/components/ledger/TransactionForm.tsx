@@ -4,13 +4,14 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { AssetResponse, PortfolioResponse, TransactionResponse } from '@/api/generated';
 import { useDeleteTransaction } from '@/api/transactions';
-import { confirmAction, navigateBack, showToast } from '@/components';
+import { navigateBack, showToast } from '@/components';
 import { runLimitedAction } from '@/components/account/proGate';
 import { DateField, FieldRow, FormScreen, FormSection, SelectField } from '@/components/form';
 import { RepurchaseWarning } from '@/components/planning/RepurchaseWarning';
 import { useLossSaleAnnouncement } from '@/components/tax/useLossSaleAnnouncement';
 import { useTranslation } from '@/i18n';
 
+import { confirmDeletion } from './confirmDeletion';
 import { DetailFieldsCard } from './DetailFieldsCard';
 import { NetAmountLine } from './NetAmountLine';
 import { TransactionField } from './TransactionField';
@@ -41,7 +42,7 @@ export function TransactionForm({
   portfolios,
   original,
 }: TransactionFormProps): ReactElement {
-  const { t } = useTranslation(['ledger', 'ui']);
+  const { t } = useTranslation('ledger');
   const saveTransaction = useSaveTransaction(original);
   const deleteTransaction = useDeleteTransaction();
   const announceLossSales = useLossSaleAnnouncement();
@@ -97,12 +98,10 @@ export function TransactionForm({
     return true;
   }
 
-  async function confirmDeletion(transactionId: string): Promise<boolean> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(transactionId: string): Promise<boolean> {
+    const isConfirmed = await confirmDeletion({
       title: t('transactionForm.deleteTitle'),
       message: t('transactionForm.deleteMessage'),
-      confirmLabel: t('ui:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await deleteTransaction.mutateAsync(transactionId);
@@ -119,7 +118,7 @@ export function TransactionForm({
       deleteAction={
         original && {
           label: t('transactionForm.delete'),
-          onPress: () => confirmDeletion(original.id),
+          onPress: () => requestDeletion(original.id),
         }
       }
     >

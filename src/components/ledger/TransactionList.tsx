@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { usePortfolios } from '@/api/portfolios';
 import { type TransactionType, useTransactions } from '@/api/transactions';
 import {
   ChipTrack,
@@ -58,6 +59,7 @@ export function TransactionList({
     query,
     types: typesByFilter[filter],
   });
+  const portfolioCount = usePortfolios().data?.items.length ?? 0;
   const isFiltered = searchText !== '' || query !== undefined || filter !== 'all';
   const hasNoTransactions =
     !isFiltered && !transactions.isPlaceholderData && transactions.data?.length === 0;
@@ -69,7 +71,7 @@ export function TransactionList({
       renderItem={({ item }) => (
         <TransactionRow
           transaction={item}
-          showsPortfolio={assetId !== undefined}
+          showsPortfolio={portfolioId === undefined && portfolioCount > 1}
           onPress={() =>
             router.push({ pathname: '/transactions/form', params: { transactionId: item.id } })
           }

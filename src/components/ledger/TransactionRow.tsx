@@ -24,7 +24,7 @@ function useTypeLabel(transaction: TransactionResponse): string {
 
 interface TransactionRowProps {
   transaction: TransactionResponse;
-  /** Replaces the asset's name with the portfolio's, for a list of one asset. */
+  /** For a list that spans several portfolios. */
   showsPortfolio: boolean;
   onPress: () => void;
 }
@@ -38,8 +38,11 @@ export function TransactionRow({
   const typeLabel = useTypeLabel(transaction);
   const portfolioName = usePortfolioName(transaction.portfolioId);
   const { icon, tone } = typeDefinitions[transaction.type];
-  const name = showsPortfolio ? portfolioName : transaction.assetName;
-  const date = formatDate(transaction.tradeDate);
+  const details = [
+    transaction.assetName && typeLabel,
+    formatDate(transaction.tradeDate),
+    showsPortfolio && portfolioName,
+  ];
 
   return (
     <Card onPress={onPress}>
@@ -47,8 +50,8 @@ export function TransactionRow({
         <IconBadge name={icon} tone={tone} />
         <Column fill>
           <TransactionSummary
-            title={name ?? typeLabel}
-            subtitle={name ? `${typeLabel} · ${date}` : date}
+            title={transaction.assetName ?? typeLabel}
+            subtitle={details.filter(Boolean).join(' · ')}
             figures={transaction}
           />
         </Column>

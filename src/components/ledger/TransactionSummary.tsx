@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Amount, Column, Row, Text } from '@/components';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { CHARGE_FIELDS } from './transactionTypes';
 
@@ -74,7 +76,7 @@ export function TransactionSummary({
           <Amount value={figures.totalAmount} currency={figures.currency} />
         ) : null}
       </Row>
-      <Row wrap justify="space-between" gap="xxs">
+      <Row wrap justify="space-between" gap="xxs" style={styles.details}>
         <Text variant="caption">{subtitle}</Text>
         {unitsText !== null && <Text variant="caption">{unitsText}</Text>}
       </Row>
@@ -82,3 +84,7 @@ export function TransactionSummary({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.md },
+});

@@ -7,7 +7,7 @@ import {
   type FieldName,
   formTypes,
   getFieldNames,
-  isAssetOptional,
+  isOptionalMainField,
   typeDefinitions,
 } from './transactionTypes';
 
@@ -46,14 +46,16 @@ export type TransactionValues = z.infer<typeof valuesSchema>;
 
 function getFieldError(name: FieldName, values: TransactionValues): string | null {
   const value = values[name];
-  if (value === '' && typeDefinitions[values.type].detailFields.includes(name)) return null;
+  const isOptional =
+    typeDefinitions[values.type].detailFields.includes(name) ||
+    isOptionalMainField(name, values.type, values.kind);
+  if (value === '' && isOptional) return null;
 
   switch (name) {
-    case 'assetId':
-      return value !== '' || isAssetOptional(values.type, values.kind) ? null : 'choiceRequired';
     case 'targetAssetId':
       if (value === '') return 'choiceRequired';
       return value === values.assetId ? i18n.t('errors.same_asset', { ns: 'ledger' }) : null;
+    case 'assetId':
     case 'targetPortfolioId':
     case 'currency':
     case 'feeCurrency':
@@ -77,7 +79,7 @@ function getFieldError(name: FieldName, values: TransactionValues): string | nul
     case 'feesEur':
     case 'spanishWithholding':
     case 'foreignWithholding':
-      return getDecimalError(value, { sign: 'nonNegative', isOptional: true });
+      return getDecimalError(value, { sign: 'nonNegative' });
     default:
       return getDecimalError(value);
   }

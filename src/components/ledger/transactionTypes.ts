@@ -183,7 +183,10 @@ export function getVisibleDetailFields(type: FormType, currency: string): FieldN
   );
 }
 
-/** A transaction tax is added to its asset's cost. Any other fee may belong to the whole account. */
-export function isAssetOptional(type: FormType, feeKind: string): boolean {
-  return type === 'fee' && feeKind !== 'transaction_tax';
+/** True for a main field that may stay empty. Every detail field may. */
+export function isOptionalMainField(name: FieldName, type: FormType, feeKind: string): boolean {
+  if (typeDefinitions[type].detailFields.includes(name)) return false;
+  // A transaction tax is added to its asset's cost. Any other fee may belong to the whole account.
+  if (name === 'assetId') return type === 'fee' && feeKind !== 'transaction_tax';
+  return name === 'feesEur' || CHARGE_FIELDS.some((chargeField) => chargeField === name);
 }

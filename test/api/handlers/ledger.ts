@@ -99,4 +99,6 @@ export const ledgerHandlers: Handlers = {
     return addItem(ledger.transactions, buildTransaction(id, portfolioId, body, ledger.assets));
   },
   deleteTransaction: ({ path }, { ledger }) => removeItem(ledger.transactions, path.transaction_id),
+
+  getFxRate: ({ query }) => ({ ...query, eurRate: '1.0465', isPreviousBusinessDay: false }),
 };

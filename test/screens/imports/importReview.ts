@@ -41,7 +41,7 @@ export async function renderReview(api: InMemoryApi, { isPrivacyModeOn = false }
     },
     async openRow(index: number) {
       await app.user.press((await findRow(index)).getByRole('button'));
-      await screen.findByRole('button', { name: 'Save' });
+      await screen.findByText(/· Line \d+$/);
     },
   };
 }

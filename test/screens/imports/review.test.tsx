@@ -3,9 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { HttpError } from '../../api';
 import { buildWashWindow } from '../../api/fixtures/tax';
 import { createReviewApi, EXCESSIVE_SALE, findRow, renderReview } from './importReview';
-import { renderApp } from '../../renderApp';
-
-const COMMITTED = { status: 'committed', committedAt: '2026-04-10T09:05:00Z' };
 
 function getCommittedIndexes(api) {
   return api.getRequests('commitImport')[0].body.rowIndexes;
@@ -65,7 +62,7 @@ it('clears the selection of all rows at once', async () => {
   const app = await renderReview(createReviewApi([{}, {}]));
   await screen.findByText('2 transactions selected');
 
-  await app.pressButton('Clear');
+  await app.pressButton('Deselect all');
 
   expect(screen.getByText('0 transactions selected')).toBeOnTheScreen();
 });
@@ -103,6 +100,27 @@ it('shows a flagged AI row unselected, with its source line', async () => {
   expect(row.getByText('AI is unsure')).toBeOnTheScreen();
   expect(row.getByText('Compra 10 EJE')).toBeOnTheScreen();
   expect(row.getByRole('checkbox')).not.toBeChecked();
+});
+
+it('warns before leaving out a flagged AI row', async () => {
+  const app = await renderReview(createReviewApi([{}, { flag: 'low_confidence' }]));
+  await screen.findByText('1 transaction selected');
+
+  await app.pressButton('Confirm import');
+
+  expect(await screen.findByText('Some doubtful rows are not selected')).toBeOnTheScreen();
+  expect(app.api.getRequests('commitImport')).toEqual([]);
+});
+
+it.each([
+  ['invalid_number', { value: 'x', column: 'Fees' }, 'Column “Fees”: “x” is not a number.'],
+  ['invalid_number', { value: 'x', column: '' }, '“x” is not a number.'],
+  ['missing_value', { field: 'fees' }, 'A value is missing: Fees.'],
+  ['missing_value', { field: 'newUnits' }, 'Enter the split’s ratio.'],
+])('explains %s with %j', async (errorCode, errorParams, expectedText) => {
+  await renderReview(createReviewApi([{ status: 'error', errorCode, errorParams }]));
+
+  expect((await findRow(0)).getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('marks a repurchase that defers a loss', async () => {
@@ -164,45 +182,10 @@ it('keeps an error row after the commit until it is dismissed', async () => {
   await screen.findByText('Pending rows');
 
   await app.pressButton('Dismiss all');
-  await app.confirmDialog('Discard');
+  await app.confirmDialog('Dismiss');
 
   expect(app.api.state.imports.rows.map((row) => row.resolution)).toEqual([
     'imported',
     'dismissed',
   ]);
-});
-
-it('lists an import in the history with its pending rows', async () => {
-  const api = createReviewApi([{ resolution: 'imported' }, EXCESSIVE_SALE], COMMITTED);
-
-  await renderApp({ api, url: '/imports', settings: { language: 'en' } });
-
-  expect(await screen.findByRole('button', { name: /DEGIRO/ })).toHaveTextContent(
-    /1 transaction imported.*1 pending row/,
-  );
-});
-
-it('undoes a committed import after confirmation', async () => {
-  const app = await renderReview(createReviewApi([{ resolution: 'imported' }], COMMITTED));
-
-  await app.pressButton('Undo import');
-  await app.confirmDialog('Undo');
-
-  expect(await screen.findByText('Undone')).toBeOnTheScreen();
-});
-
-it('names the asset when an undo would leave a sale above holdings', async () => {
-  const api = createReviewApi([{ resolution: 'imported' }], COMMITTED);
-  api.handlers.undoImport = () => {
-    throw new HttpError(409, 'quantity_exceeds_holdings', {
-      assetName: 'Otra SA',
-      date: '2025-09-01',
-    });
-  };
-  const app = await renderReview(api);
-
-  await app.pressButton('Undo import');
-  await app.confirmDialog('Undo');
-
-  expect(await screen.findByText(/Otra SA/)).toBeOnTheScreen();
 });

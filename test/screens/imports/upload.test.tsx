@@ -70,6 +70,24 @@ it('refuses a file over 10 MB without uploading it', async () => {
   expect(app.api.getRequests('createImport')).toEqual([]);
 });
 
+it("deletes the picker's copies of refused files", async () => {
+  const app = await renderImport();
+  app.services.fileStorage.deleteAllFiles.mockClear();
+
+  await app.chooseFiles([buildDocument('large.pdf', 10 * 1024 * 1024 + 1)]);
+
+  expect(app.services.fileStorage.deleteAllFiles).toHaveBeenCalledTimes(1);
+});
+
+it('names the only portfolio before the files are chosen', async () => {
+  const api = new InMemoryApi();
+  api.state.ledger.portfolios = [buildPortfolio({ name: 'Lucía' })];
+
+  await renderImport(api);
+
+  expect(await screen.findByText('Lucía')).toBeOnTheScreen();
+});
+
 it('lists recently used brokers first', async () => {
   const api = new InMemoryApi();
   api.state.imports.settings.recentBrokers = ['xtb'];
@@ -147,7 +165,7 @@ it('names the broker that a rejected file looks like, and offers its steps', asy
   await app.chooseFiles();
   await screen.findByText('You chose XTB, but the file looks like it is from Trade Republic.');
 
-  await app.user.press(screen.getByRole('button', { name: 'Choose another file' }));
+  await app.user.press(screen.getByRole('button', { name: 'Switch to Trade Republic' }));
 
   expect(await screen.findByText('In the app, open Profile › Documents.')).toBeOnTheScreen();
 });

@@ -40,3 +40,25 @@ test('merging keeps only the chosen asset', async () => {
 
   expect(api.state.ledger.assets.map(({ id }) => id)).toEqual(['asset-2']);
 });
+
+test('a coin is saved without the ISIN typed before its type changed', async () => {
+  const { api, user } = await renderEditForm();
+  await user.paste(await screen.findByLabelText('ISIN (opcional)'), 'ES123');
+
+  await user.press(screen.getByRole('radio', { name: 'Cripto' }));
+  await user.paste(screen.getByLabelText('Símbolo'), 'btc');
+  await user.press(screen.getByRole('button', { name: 'Guardar' }));
+  await screen.findByText('Activo guardado');
+
+  expect(api.state.ledger.assets[0]).toMatchObject({ type: 'crypto', ticker: 'BTC', isin: null });
+});
+
+test('an asset is deleted after a confirmation', async () => {
+  const { api, user } = await renderEditForm();
+
+  await user.press(await screen.findByRole('button', { name: 'Eliminar activo' }));
+  await user.press(await screen.findByRole('button', { name: 'Eliminar' }));
+  await screen.findByText('Activo eliminado');
+
+  expect(api.state.ledger.assets.map(({ id }) => id)).toEqual(['asset-2']);
+});

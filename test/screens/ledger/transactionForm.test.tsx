@@ -195,3 +195,52 @@ test('a transaction is deleted after a confirmation', async () => {
   expect(await screen.findByText('Operación eliminada')).toBeOnTheScreen();
   expect(app.api.state.ledger.transactions).toEqual([]);
 });
+
+test('the total of a purchase follows the typed figures', async () => {
+  const app = await renderForm();
+
+  await app.fillFields({
+    Cantidad: '5',
+    'Precio por unidad': '12,5',
+    'Comisiones (opcional)': '1',
+  });
+
+  expect(screen.getByText('63,50 €')).toBeVisible();
+});
+
+test('an empty exchange rate shows the ECB rate that will apply', async () => {
+  const app = await renderForm({ url: '/transactions/form?assetId=asset-2' });
+
+  await app.pressControl(/Más detalles/);
+
+  expect(await screen.findByPlaceholderText('1,0465')).toBeVisible();
+});
+
+test('a withholding typed for a dividend stays visible after the type changes to a sale', async () => {
+  const app = await renderForm();
+  await app.pressControl('Dividendo', 'radio');
+  await app.fillFields({ 'Retención en España (opcional)': '19' });
+
+  await app.pressControl('Venta', 'radio');
+
+  expect(screen.getByLabelText('Retención en España')).toHaveDisplayValue('19');
+});
+
+test('a change of broker with one portfolio says that it needs another', async () => {
+  const app = await renderForm();
+
+  await app.pressControl('Otra');
+  await app.pressControl(/Cambio de bróker/, 'radio');
+
+  expect(await screen.findByText(/Solo tienes una cartera/)).toBeVisible();
+});
+
+test('an ISIN that the search did not find fills the ISIN of the new asset', async () => {
+  const app = await renderForm({ url: '/transactions/form' });
+  await app.pressControl('Activo');
+  await app.fillFields({ 'Nombre, ticker o ISIN': 'ie00b03hd191' });
+
+  await app.pressControl('Añadir un activo a mano');
+
+  expect(await screen.findByLabelText('ISIN (opcional)')).toHaveDisplayValue('IE00B03HD191');
+});

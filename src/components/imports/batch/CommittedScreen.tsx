@@ -23,7 +23,9 @@ import { SkippedRowNotices } from '../review/SkippedRowNotices';
 import { useRowSelection } from '../review/useRowSelection';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { FileErrors } from './FileErrors';
+import { hasFixedRows } from './hasFixedRows';
 import { ImportResult } from './ImportResult';
+import { OtherBatchNotice } from './OtherBatchNotice';
 
 function PendingRowsHeading({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
@@ -39,7 +41,7 @@ function PendingRowsHeading({ batch }: BatchProps): ReactElement {
       <SectionTitle
         title={t('result.pending')}
         count={batch.pendingCount}
-        action={batch.pendingErrorCount === batch.pendingCount ? dismissAction : undefined}
+        action={hasFixedRows(batch) ? undefined : dismissAction}
       />
       <Notice kind="warning" message={t('review.errorsMessage')} />
     </>
@@ -73,12 +75,13 @@ export function CommittedScreen({ batch }: BatchProps): ReactElement {
   const rows = useImportRows(batch.id, 'pending');
   const selection = useRowSelection(batch.id);
   const hasPendingRows = batch.pendingCount > 0;
-  const hasFixedRows = batch.pendingCount > batch.pendingErrorCount;
 
   return (
     <ScreenFrame
       title={t('result.title')}
-      footer={hasFixedRows ? <CommitFooter batch={batch} selection={selection} /> : undefined}
+      footer={
+        hasFixedRows(batch) ? <CommitFooter batch={batch} selection={selection} /> : undefined
+      }
     >
       <ScreenList
         data={hasPendingRows ? rows.data : []}
@@ -90,6 +93,7 @@ export function CommittedScreen({ batch }: BatchProps): ReactElement {
         header={
           <>
             <ImportResult batch={batch} />
+            <OtherBatchNotice importId={batch.id} />
             <FileErrors files={batch.files} />
             <SkippedRowNotices batch={batch} />
             {hasPendingRows && <PendingRowsHeading batch={batch} />}

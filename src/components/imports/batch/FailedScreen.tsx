@@ -6,15 +6,21 @@ import { EmptyState, Screen } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import type { BatchProps } from '../BatchProps';
+import { describeSource, parseSource } from '../sources';
+import { useImportErrorMessage } from '../useImportErrorMessage';
 import { useImportTexts } from '../useImportTexts';
 import { FileErrors } from './FileErrors';
 
 export function FailedScreen({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
-  const { describeError, describeFiles } = useImportTexts();
+  const describeError = useImportErrorMessage();
+  const { describeFiles } = useImportTexts();
   const isAiAvailable = useUploadSettings().data?.isAiAvailable;
   const { errorParams, portfolioId } = batch;
   const retryBroker = errorParams.detectedBroker ?? errorParams.broker ?? batch.broker;
+  const retryLabel = errorParams.detectedBroker
+    ? t('failed.switchBroker', { broker: describeSource(parseSource(retryBroker)).label })
+    : t('failed.retry');
   const aiAction = { label: t('failed.tryAi'), onPress: () => restartImport('ai') };
 
   function restartImport(broker: string | null): void {
@@ -28,7 +34,7 @@ export function FailedScreen({ batch }: BatchProps): ReactElement {
         tone="negative"
         title={t('failed.title')}
         message={describeError(batch)}
-        action={{ label: t('failed.retry'), onPress: () => restartImport(retryBroker) }}
+        action={{ label: retryLabel, onPress: () => restartImport(retryBroker) }}
         secondaryAction={
           isAiAvailable && batch.errorCode === 'unknown_format' ? aiAction : undefined
         }

@@ -23,12 +23,12 @@ const STATUS_TONES: Record<ImportStatus, Tone> = {
 export function ImportHistoryCard({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
   const { formatDate } = useFormat();
-  const { buildCount } = useImportTexts();
+  const { buildCountOptions, describeCommit } = useImportTexts();
   const portfolioName = usePortfolioName(batch.portfolioId);
   const { id, status } = batch;
 
   function describeStatus(): string {
-    if (status === 'committed') return t('result.imported', buildCount(batch.importedCount));
+    if (status === 'committed') return describeCommit(batch);
     return t(`statuses.${batch.committedAt ? 'undone' : status}`);
   }
 
@@ -38,7 +38,10 @@ export function ImportHistoryCard({ batch }: BatchProps): ReactElement {
       <PillRow>
         <Pill label={describeStatus()} tone={STATUS_TONES[status]} />
         {status === 'committed' && batch.pendingCount > 0 && (
-          <Pill label={t('history.pendingCount', buildCount(batch.pendingCount))} tone="warning" />
+          <Pill
+            label={t('history.pendingCount', buildCountOptions(batch.pendingCount))}
+            tone="warning"
+          />
         )}
       </PillRow>
       <Text variant="caption">

@@ -11,7 +11,7 @@ import { useImportTexts } from '../useImportTexts';
 
 export function ImportResult({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
-  const { buildCount, describeFiles } = useImportTexts();
+  const { describeCommit, describeFiles } = useImportTexts();
   const id = batch.portfolioId;
   const portfolio = usePortfolios().data?.items.find((item) => item.id === id);
 
@@ -29,7 +29,7 @@ export function ImportResult({ batch }: BatchProps): ReactElement {
     <EmptyState
       icon="check-circle-outline"
       tone="positive"
-      title={t('result.imported', buildCount(batch.importedCount))}
+      title={describeCommit(batch)}
       message={`${describeBrokers(batch)} · ${describeFiles(batch)}`}
       action={{ label: t('result.taxReport'), onPress: openTaxReport }}
       secondaryAction={{ label: t('result.portfolio'), onPress: () => openPortfolio() }}

@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/form';
 import { useTranslation } from '@/i18n';
 
 import { buildDismissalConfirmation } from '../buildDismissalConfirmation';
-import { useImportTexts } from '../useImportTexts';
+import { useImportErrorMessage } from '../useImportErrorMessage';
 import type { CorrectionProps } from './CorrectionProps';
 import { SourceRowCard } from './SourceRowCard';
 
@@ -29,13 +29,16 @@ export function CorrectionFormScreen<Values extends FieldValues>({
   ...formProps
 }: CorrectionFormScreenProps<Values>): ReactElement {
   const { t } = useTranslation('imports');
-  const { describeError } = useImportTexts();
+  const describeError = useImportErrorMessage();
   const correctRow = useCorrectImportRow(batch.id, row.index);
   const dismissRows = useDismissImportRows(batch.id);
 
   async function saveCorrection(values: Values): Promise<void> {
     const correctedRow = await correctRow.mutateAsync(buildInput(values));
-    if (correctedRow.status === 'error') showToast(describeError(correctedRow), 'error');
+    // An error that an earlier row causes leaves nothing to change in this one.
+    const hasOwnError =
+      correctedRow.status === 'error' && !('earlierErrorIndex' in correctedRow.errorParams);
+    if (hasOwnError) showToast(describeError(correctedRow), 'error');
     else navigateBack();
   }
 

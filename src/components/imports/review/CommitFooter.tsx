@@ -3,24 +3,24 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import { invalidateReview, useCommitImport } from '@/api/imports';
 import { useWriteGuard } from '@/api/useWriteGuard';
-import { Button, confirmAction, Notice, Text } from '@/components';
+import { Button, confirmAction, ErrorNotice, Notice, QueryState, Text } from '@/components';
 import { useLossSaleAnnouncement } from '@/components/tax/useLossSaleAnnouncement';
 import { useTranslation } from '@/i18n';
-import { useErrorMessage } from '@/i18n/useErrorMessage';
 import { playHaptic } from '@/theme';
 
 import type { BatchProps } from '../BatchProps';
 import { useImportTexts } from '../useImportTexts';
+import { useCommitWarnings } from './useCommitWarnings';
 import type { RowSelection } from './useRowSelection';
 
 export function CommitFooter({
   batch,
   selection,
 }: BatchProps & { selection: RowSelection }): ReactElement {
-  const { t } = useTranslation(['imports', 'ui']);
-  const { buildCount } = useImportTexts();
+  const { t } = useTranslation('imports');
+  const { buildCountOptions } = useImportTexts();
+  const warnings = useCommitWarnings(batch, selection);
   const { offlineMessage, checkCanWrite } = useWriteGuard('import');
-  const getErrorMessage = useErrorMessage();
   const announceLossSales = useLossSaleAnnouncement();
   const commitImport = useCommitImport(batch.id);
   const { query, selectedIndexes } = selection;
@@ -28,26 +28,12 @@ export function CommitFooter({
   // With nothing selected, a first commit still completes trades and records the rows to fix.
   const hasEffect =
     selectedIndexes.size > 0 || (isInReview && batch.completionCount + batch.pendingErrorCount > 0);
-  const error = commitImport.error ?? query.error;
-  const retryAction = { label: t('ui:actions.retry'), onPress: () => void query.refetch() };
-
-  async function confirmWarnings(): Promise<boolean> {
-    const duplicatesWarning = {
-      title: t('review.duplicatesTitle'),
-      message: t('review.duplicatesMessage'),
-      confirmLabel: t('new.title'),
-    };
-    const errorsWarning = {
-      title: t('review.errorsTitle', buildCount(batch.pendingErrorCount)),
-      message: t('review.errorsMessage'),
-      confirmLabel: t('review.importRest'),
-    };
-    if (selection.hasSelectedDuplicates && !(await confirmAction(duplicatesWarning))) return false;
-    return !isInReview || batch.pendingErrorCount === 0 || confirmAction(errorsWarning);
-  }
 
   async function commitSelection(): Promise<void> {
-    if (!checkCanWrite() || !(await confirmWarnings())) return;
+    if (!checkCanWrite()) return;
+    for (const warning of warnings) {
+      if (!(await confirmAction(warning))) return;
+    }
     const reviewRevision = query.data?.reviewRevision;
     try {
       await commitImport.mutateAsync({ rowIndexes: [...selectedIndexes], reviewRevision });
@@ -61,16 +47,13 @@ export function CommitFooter({
 
   return (
     <>
-      {offlineMessage !== null && <Notice kind="warning" message={offlineMessage} />}
-      {offlineMessage === null && Boolean(error) && (
-        <Notice
-          kind="error"
-          message={getErrorMessage(error)}
-          action={query.error ? retryAction : undefined}
-        />
+      {offlineMessage !== null && (
+        <Notice kind="warning" icon="cloud-off-outline" message={offlineMessage} />
       )}
+      {offlineMessage === null && <ErrorNotice error={commitImport.error} />}
+      {offlineMessage === null && Boolean(query.error) && <QueryState query={query} isInline />}
       <Text variant="captionMedium" align="center" aria-live="polite">
-        {query.data ? t('review.selectedCount', buildCount(selectedIndexes.size)) : ' '}
+        {query.data ? t('review.selectedCount', buildCountOptions(selectedIndexes.size)) : ' '}
       </Text>
       <Button
         label={t('review.confirm')}

@@ -6,7 +6,7 @@ import { TransactionSummary } from '@/components/ledger/TransactionSummary';
 import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
 
-import { useImportTexts } from '../useImportTexts';
+import { useImportErrorMessage } from '../useImportErrorMessage';
 import { useRowLabels } from './useRowLabels';
 
 function RowPills({ row }: { row: ImportRowResponse }): ReactElement | null {
@@ -28,7 +28,7 @@ function RowPills({ row }: { row: ImportRowResponse }): ReactElement | null {
 export function ImportRowSummary({ row }: { row: ImportRowResponse }): ReactElement {
   const { t } = useTranslation('imports');
   const { formatDate, formatMoney, formatQuantity } = useFormat();
-  const { describeError } = useImportTexts();
+  const describeError = useImportErrorMessage();
   const { title, subtitle, sourceText } = useRowLabels(row);
   const figures = { ...row, totalAmount: row.grossAmount, targetAssetName: row.targetAsset?.name };
 

@@ -14,7 +14,7 @@ export function ReviewNotices({
   onShowRows,
 }: BatchProps & { onShowRows: (filter: ImportRowFilter) => void }): ReactElement {
   const { t } = useTranslation('imports');
-  const { buildCount } = useImportTexts();
+  const { buildCountOptions } = useImportTexts();
 
   function buildAction(filter: ImportRowFilter): ButtonAction {
     return { label: t('review.showRows'), onPress: () => onShowRows(filter) };
@@ -29,7 +29,7 @@ export function ReviewNotices({
       {batch.pendingErrorCount > 0 && (
         <Notice
           kind="warning"
-          title={t('review.errorsTitle', buildCount(batch.pendingErrorCount))}
+          title={t('review.errorsTitle', buildCountOptions(batch.pendingErrorCount))}
           message={t('review.errorsMessage')}
           action={buildAction('error')}
         />
@@ -37,18 +37,18 @@ export function ReviewNotices({
       {batch.flaggedCount > 0 && (
         <Notice
           kind="warning"
-          message={t('review.flagged', buildCount(batch.flaggedCount))}
+          message={t('review.flagged', buildCountOptions(batch.flaggedCount))}
           action={buildAction('attention')}
         />
       )}
       {batch.repurchaseCount > 0 && (
         <Notice
-          message={t('review.repurchases', buildCount(batch.repurchaseCount))}
+          message={t('review.repurchases', buildCountOptions(batch.repurchaseCount))}
           action={buildAction('attention')}
         />
       )}
       {batch.completionCount > 0 && (
-        <Notice message={t('review.completions', buildCount(batch.completionCount))} />
+        <Notice message={t('review.completions', buildCountOptions(batch.completionCount))} />
       )}
       <SkippedRowNotices batch={batch} />
     </>

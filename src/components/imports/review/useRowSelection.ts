@@ -15,6 +15,8 @@ export interface RowSelection {
   query: QueryResult<ImportSelectionResponse>;
   selectedIndexes: Set<number>;
   hasSelectedDuplicates: boolean;
+  /** True if a new row that the AI import flagged is still unselected. */
+  hasUnselectedFlaggedRows: boolean;
   areAllNewRowsSelected: boolean;
   selectRow: (row: ImportRowResponse, isSelected: boolean) => void;
   selectAllNewRows: (isSelected: boolean) => void;
@@ -29,13 +31,15 @@ export function useRowSelection(importId: string): RowSelection {
     const { newIndexes = [], duplicateIndexes = [], selectedIndexes = [] } = query.data ?? {};
     const { areAllSelected, byRow } = choices;
     const defaultIndexes = new Set(selectedIndexes);
-    const selectedNew = newIndexes.filter(
-      (index) => byRow[`new:${index}`] ?? areAllSelected ?? defaultIndexes.has(index),
-    );
+    const isNewRowSelected = (index: number): boolean =>
+      byRow[`new:${index}`] ?? areAllSelected ?? defaultIndexes.has(index);
+    const selectedNew = newIndexes.filter(isNewRowSelected);
+    const flaggedIndexes = newIndexes.filter((index) => !defaultIndexes.has(index));
     const selectedDuplicates = duplicateIndexes.filter((index) => byRow[`duplicate:${index}`]);
     return {
       selectedIndexes: new Set([...selectedNew, ...selectedDuplicates]),
       hasSelectedDuplicates: selectedDuplicates.length > 0,
+      hasUnselectedFlaggedRows: !flaggedIndexes.every(isNewRowSelected),
       areAllNewRowsSelected: selectedNew.length === newIndexes.length,
     };
   }, [query.data, choices]);
