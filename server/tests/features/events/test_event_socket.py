@@ -5,8 +5,7 @@ from sqlalchemy import text
 
 from plusvalo.core.events import EventTopic, publish_event
 from plusvalo.features.auth.sessions import SESSION_LIFETIME
-from plusvalo.features.events import router
-from plusvalo.features.events.hub import LISTENER_APPLICATION_NAME
+from plusvalo.features.events import hub, router
 from tests.support.api_user import ApiUser
 
 
@@ -36,7 +35,7 @@ def terminate_listeners(context):
         WHERE datname = current_database() AND application_name = :name
     """)
     with context.engine.begin() as connection:
-        return connection.scalar(query, {"name": LISTENER_APPLICATION_NAME})
+        return connection.scalar(query, {"name": hub.LISTENER_APPLICATION_NAME})
 
 
 def test_write_reaches_the_users_other_device(user, client, context):
@@ -52,6 +51,19 @@ def test_socket_gets_broadcasts_but_no_event_of_another_user(user, other_user, c
         commit_event(context, EventTopic.PRICES, user_id=None)
 
         assert socket.receive_json() == {"topic": "prices"}
+
+
+def test_broadcast_is_staggered_without_delaying_a_users_own_event(
+    user, other_user, context, monkeypatch
+):
+    monkeypatch.setattr(hub, "BROADCAST_INTERVAL_SECONDS", 3600)
+    with open_socket(user) as first_socket, open_socket(other_user) as second_socket:
+        commit_event(context, EventTopic.PRICES, user_id=None)
+        assert first_socket.receive_json() == {"topic": "prices"}
+
+        other_user.create_portfolio()
+
+        assert second_socket.receive_json() == {"topic": "ledger"}
 
 
 def test_invalid_token_closes_the_socket(client):

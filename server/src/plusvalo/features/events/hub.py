@@ -18,6 +18,8 @@ logger = logging.getLogger(__name__)
 # Sent whenever delivery starts or resumes. Events before it may have been missed.
 READY_TOPIC = "ready"
 LISTENER_APPLICATION_NAME = "plusvalo-events"
+# Each app answers a broadcast with several requests, which would time out if all came at once.
+BROADCAST_INTERVAL_SECONDS = 0.2
 
 _MIN_RECONNECT_DELAY_SECONDS = 0.1
 _MAX_RECONNECT_DELAY_SECONDS = 10.0
@@ -90,22 +92,25 @@ class EventHub:
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             self._is_listening = True
-            self._dispatch_topic(READY_TOPIC, user_id=None)
+            self._broadcast_topic(READY_TOPIC)
             async for notification in connection.notifies():
                 event = Event.model_validate_json(notification.payload)
                 self._evict_ledger(event)
-                self._dispatch_topic(event.topic, event.user_id)
+                self._dispatch_event(event)
 
     def _evict_ledger(self, event: Event) -> None:
         """Once all of a user's sessions end, as at deletion, no process keeps their ledger."""
         if event.topic == EventTopic.SESSION_ENDED and event.user_id and not event.resource_id:
             self._ledger_cache.remove_snapshot(event.user_id)
 
-    def _dispatch_topic(self, topic: str, user_id: UUID | None) -> None:
-        subscriptions = (
-            chain.from_iterable(self._subscriptions.values())
-            if user_id is None
-            else self._subscriptions.get(user_id, ())
-        )
-        for subscription in subscriptions:
-            subscription.add_topic(topic)
+    def _dispatch_event(self, event: Event) -> None:
+        if event.user_id is None:
+            self._broadcast_topic(event.topic)
+        else:
+            for subscription in self._subscriptions.get(event.user_id, ()):
+                subscription.add_topic(event.topic)
+
+    def _broadcast_topic(self, topic: str) -> None:
+        loop = asyncio.get_running_loop()
+        for index, subscription in enumerate(chain.from_iterable(self._subscriptions.values())):
+            loop.call_later(index * BROADCAST_INTERVAL_SECONDS, subscription.add_topic, topic)
