@@ -102,7 +102,7 @@ class HistoryBuilder:
 
     def calculate_tax(self, scope_id=None):
         scope, fx_rates = self.build_scope(scope_id), FxRateTable(self.fixings)
-        return calculate_tax(scope, self.assets, fx_rates, self.filed_losses, self.today)
+        return calculate_tax(scope, self.assets, fx_rates, self.filed_losses, self.today, [])
 
     def assess_year(self, year):
         return self.calculate_tax().assess_year(year)

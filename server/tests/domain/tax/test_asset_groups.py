@@ -41,7 +41,7 @@ def recalculate_tax(history, previous, fx_rates=None):
         fx_rates or previous.rates.fx_rates,
         history.filed_losses,
         history.today,
-        previous.group_results,
+        list(previous.group_results),
     )
 
 

@@ -26,6 +26,10 @@ class AssetGroup:
     assets: Mapping[UUID, Asset]
     rates: RateResolver
 
+    @property
+    def asset_ids(self) -> frozenset[UUID]:
+        return frozenset(self.assets)
+
 
 @dataclass(frozen=True)
 class GroupResult:
@@ -45,19 +49,22 @@ def replay_groups(
     scope: TaxScope,
     assets: Mapping[UUID, Asset],
     rates: RateResolver,
-    previous_results: Collection[GroupResult],
+    cached_results: list[GroupResult],
 ) -> list[GroupResult]:
-    """Replay each group of `scope`, unless one of `previous_results` has equal inputs."""
-    previous_by_asset_ids = {frozenset(item.group.assets): item for item in previous_results}
-    results = []
-    for asset_ids, transactions in _group_transactions(scope, assets.keys()).items():
-        group_assets = {asset_id: assets[asset_id] for asset_id in sorted(asset_ids)}
-        group = AssetGroup(replace(scope, transactions=transactions), group_assets, rates)
-        result = previous_by_asset_ids.get(asset_ids)
-        if result is None or result.group != group:
-            replay = replay_scope(group.scope, group.assets, group.rates)
-            result = GroupResult(group, replay, sum_lines_by_year(replay.sales, replay.payments))
-        results.append(result)
+    """Replay each group of `scope`, unless one of `cached_results` has equal inputs.
+
+    The results replace the contents of `cached_results`.
+    """
+    groups = _build_groups(scope, assets, rates)
+    reusable = {
+        result.group.asset_ids: result
+        for result in cached_results
+        if result.group == groups.get(result.group.asset_ids)
+    }
+    # Releasing the outdated results before the replay halves the peak memory.
+    cached_results.clear()
+    results = [reusable.get(key) or _replay_group(group) for key, group in groups.items()]
+    cached_results[:] = results
     return results
 
 
@@ -86,6 +93,24 @@ def merge_totals(results: Collection[GroupResult]) -> Mapping[int, TotalsByAsset
         for year, totals_by_asset in result.totals_by_year.items():
             totals_by_year.setdefault(year, {}).update(totals_by_asset)
     return totals_by_year
+
+
+def _replay_group(group: AssetGroup) -> GroupResult:
+    replay = replay_scope(group.scope, group.assets, group.rates)
+    return GroupResult(group, replay, sum_lines_by_year(replay.sales, replay.payments))
+
+
+def _build_groups(
+    scope: TaxScope, assets: Mapping[UUID, Asset], rates: RateResolver
+) -> dict[frozenset[UUID], AssetGroup]:
+    return {
+        asset_ids: AssetGroup(
+            replace(scope, transactions=transactions),
+            {asset_id: assets[asset_id] for asset_id in sorted(asset_ids)},
+            rates,
+        )
+        for asset_ids, transactions in _group_transactions(scope, assets.keys()).items()
+    }
 
 
 def _group_transactions(

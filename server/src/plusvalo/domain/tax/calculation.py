@@ -95,11 +95,11 @@ def calculate_tax(
     fx_rates: FxRateTable,
     filed_losses: FiledLosses,
     today: date,
-    previous_results: Sequence[GroupResult] = (),
+    cached_results: list[GroupResult],
 ) -> TaxCalculation:
-    """`previous_results`, the `group_results` of any earlier calculation, only save time."""
+    """`cached_results` is updated in place. Reusing it saves time and changes no figure."""
     rates = RateResolver(fx_rates, today)
-    results = replay_groups(scope, assets, rates, previous_results)
+    results = replay_groups(scope, assets, rates, cached_results)
     replay, totals = merge_replays(scope, results), merge_totals(results)
     return TaxCalculation(scope, assets, rates, filed_losses, replay, totals, results)
 

@@ -3,6 +3,7 @@
 from collections import deque
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
+from functools import partial
 from operator import attrgetter
 from uuid import UUID
 
@@ -15,7 +16,7 @@ from plusvalo.domain.tax.income import list_payments
 from plusvalo.domain.tax.issues import Issue
 from plusvalo.domain.tax.lot_queue import LotQueue
 from plusvalo.domain.tax.lots import Lot, create_lot
-from plusvalo.domain.tax.orders import Order, build_orders
+from plusvalo.domain.tax.orders import Order, build_order, build_orders
 from plusvalo.domain.tax.position import Position
 from plusvalo.domain.tax.results import (
     GainAmounts,
@@ -131,49 +132,25 @@ class _Replay:
                     self._spin_off_quantities[transaction.id],
                 )
             case StakingReward():
-                self._add_reward_lot(index, transaction, details)
+                lot = create_lot(self._build_order(index, transaction, details), is_purchase=False)
+                self._positions[details.asset_id].queue.append_lot(lot)
             case RightsSale():
-                self._sell_rights(index, transaction, details)
+                self._sell_rights(self._build_order(index, transaction, details))
             case CapitalReturn():
                 self._return_capital(transaction, details)
 
-    def _add_reward_lot(self, index: int, transaction: Transaction, reward: StakingReward) -> None:
-        """The lot costs the market value that was declared as income (art. 43.1)."""
-        rate = self._rates.resolve_rate(reward.currency, reward.trade_date, reward.eur_rate)
-        quantity = reward.quantity * self._scope.get_ownership(transaction.portfolio_id)
-        order = Order(
-            index=index,
-            is_sale=False,
-            fills=(transaction,),
-            asset_id=reward.asset_id,
-            trade_date=reward.trade_date,
-            rate=rate,
-            quantity=quantity,
-            gross_amount=quantity * reward.unit_price,
-            issues=list_rate_issues(rate, transaction),
-        )
-        self._positions[reward.asset_id].queue.append_lot(create_lot(order, is_purchase=False))
-
-    def _sell_rights(self, index: int, transaction: Transaction, details: RightsSale) -> None:
-        """The whole amount is a gain (art. 37.1.a); before 2017, only its excess over the cost."""
+    def _build_order(
+        self, index: int, transaction: Transaction, details: StakingReward | RightsSale
+    ) -> Order:
         ownership = self._scope.get_ownership(transaction.portfolio_id)
-        rate = self._rates.resolve_rate(details.currency, details.trade_date, details.eur_rate)
-        issues = list_rate_issues(rate, transaction)
-        order = Order(
-            index=index,
-            is_sale=True,
-            fills=(transaction,),
-            asset_id=details.asset_id,
-            trade_date=details.trade_date,
-            rate=rate,
-            quantity=ZERO,
-            gross_amount=details.amount * ownership,
-            fees=details.fees * ownership,
-            spanish_withholding=details.spanish_withholding * ownership,
-        )
+        return build_order(index, transaction, _convert_to_trade(details), ownership, self._rates)
+
+    def _sell_rights(self, order: Order) -> None:
+        """The whole amount is a gain (art. 37.1.a); before 2017, only its excess over the cost."""
+        rate, issues = order.rate, order.issues
         gain_eur = None if rate.eur_rate is None else round_amount(order.proceeds / rate.eur_rate)
-        if details.trade_date.year < _FIRST_YEAR_OF_RIGHTS_AS_GAIN and order.proceeds > 0:
-            position = self._positions[details.asset_id]
+        if order.trade_date.year < _FIRST_YEAR_OF_RIGHTS_AS_GAIN and order.proceeds > 0:
+            position = self._positions[order.asset_id]
             gain_eur, issues = position.reduce_cost(order.proceeds, rate, issues)
             if gain_eur == 0 and not order.spanish_withholding:
                 return
@@ -202,3 +179,24 @@ class _Replay:
                 issues=issues,
             )
         )
+
+
+def _convert_to_trade(details: StakingReward | RightsSale) -> Trade:
+    """A reward costs the market value declared as income (art. 43.1). Rights consume no units."""
+    build_trade = partial(
+        Trade,
+        asset_id=details.asset_id,
+        trade_date=details.trade_date,
+        currency=details.currency,
+        eur_rate=details.eur_rate,
+    )
+    if isinstance(details, StakingReward):
+        return build_trade(type="buy", quantity=details.quantity, unit_price=details.unit_price)
+    return build_trade(
+        type="sell",
+        quantity=ZERO,
+        unit_price=ZERO,
+        gross_amount=details.amount,
+        fees=details.fees,
+        spanish_withholding=details.spanish_withholding,
+    )

@@ -12,7 +12,7 @@ from plusvalo.domain.planning.simulator import SaleSimulator
 from plusvalo.domain.tax.calculation import TaxCalculation
 from plusvalo.domain.tax.notices import NoticeSeverity
 from plusvalo.features.ledger.dependencies import SnapshotDependency
-from plusvalo.features.performance.service import load_tracker
+from plusvalo.features.performance.service import load_current_prices
 from plusvalo.features.tax.notices import load_notices
 from plusvalo.features.tax.service import load_tax_calculation
 
@@ -32,12 +32,10 @@ class PlanningData:
         return self.load_prices(scope, [asset_id])[asset_id]
 
     def load_prices(self, scope: TaxScope, asset_ids: Sequence[UUID]) -> dict[UUID, Price | None]:
-        """For a single asset, only its own transactions are replayed."""
-        single_asset_id = asset_ids[0] if len(asset_ids) == 1 else None
-        tracker = load_tracker(self.session, self.context, self.snapshot, single_asset_id)
         portfolio_id = next(iter(scope.portfolios), None)
-        quotes = {asset_id: tracker.find_quote(asset_id, portfolio_id) for asset_id in asset_ids}
-        return {asset_id: quote.price if quote else None for asset_id, quote in quotes.items()}
+        return load_current_prices(
+            self.session, self.context, self.snapshot, asset_ids, portfolio_id
+        )
 
     def is_report_incomplete(self, simulator: SaleSimulator) -> bool:
         notices = load_notices(self.session, simulator.calculation, simulator.baseline)

@@ -62,6 +62,7 @@ def build_report_response(
 def build_export_response(
     session: Session, calculation: TaxCalculation, year: int
 ) -> TaxExportResponse:
+    """The lines are generators, so that serialisation holds one line's models at a time."""
     guide = build_filing_guide(calculation, year)
     payments = calculation.list_payments(year)
     deferrals = list_deferrals(calculation.replay.sales, year)
@@ -69,10 +70,10 @@ def build_export_response(
         generated_on=calculation.today,
         report=build_report_response(session, calculation, year),
         filing_guide=FilingGuideResponse.model_validate(guide),
-        form_rows=[build_form_row_response(calculation, row) for row in guide.list_rows()],
-        sales=[build_sale_response(calculation, sale) for sale in calculation.list_sales(year)],
-        payments=[build_payment_response(calculation, payment) for payment in payments],
-        deferred_losses=[build_deferral_response(calculation, item) for item in deferrals],
+        form_rows=(build_form_row_response(calculation, row) for row in guide.list_rows()),
+        sales=(build_sale_response(calculation, sale) for sale in calculation.list_sales(year)),
+        payments=(build_payment_response(calculation, payment) for payment in payments),
+        deferred_losses=(build_deferral_response(calculation, item) for item in deferrals),
     )
 
 

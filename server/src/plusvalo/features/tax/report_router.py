@@ -2,7 +2,7 @@
 
 from functools import partial
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from plusvalo.core.pagination import Page, PageDependency
 from plusvalo.dependencies import SessionDependency
@@ -88,12 +88,14 @@ def list_form_rows(
     return page.build_page(build_filing_guide(calculation, year).list_rows(section), build_item)
 
 
-@router.get("/tax-reports/{year}/export")
+@router.get("/tax-reports/{year}/export", response_model=TaxExportResponse)
 def get_tax_export(
     year: YearPath,
     user: UserDependency,
     calculation: CalculationDependency,
     session: SessionDependency,
-) -> TaxExportResponse:
+) -> Response:
     user.require_pro("export")
-    return build_export_response(session, calculation, year)
+    # FastAPI would serialise on the event loop, where building the lines blocks other requests.
+    content = build_export_response(session, calculation, year).model_dump_json()
+    return Response(content, media_type="application/json")

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
@@ -209,7 +210,7 @@ class TaxExportResponse(ApiModel):
     generated_on: date
     report: TaxReportResponse
     filing_guide: FilingGuideResponse
-    form_rows: list[FormRowResponse]
-    sales: list[SaleResponse]
-    payments: list[IncomePaymentResponse]
-    deferred_losses: list[DeferredLossResponse]
+    form_rows: Iterable[FormRowResponse]
+    sales: Iterable[SaleResponse]
+    payments: Iterable[IncomePaymentResponse]
+    deferred_losses: Iterable[DeferredLossResponse]

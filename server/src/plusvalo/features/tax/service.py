@@ -40,10 +40,8 @@ def load_tax_calculation(
     def calculate_scope() -> TaxCalculation:
         filed_losses = load_filed_losses(session, snapshot.user_id, scope_id)
         scope, assets = snapshot.get_scope(scope_id), snapshot.ledger.assets
-        previous_results = snapshot.group_results.get(scope_id, ())
-        calculation = calculate_tax(scope, assets, fx_rates, filed_losses, today, previous_results)
-        snapshot.group_results[scope_id] = calculation.group_results
-        return calculation
+        cached_results = snapshot.group_results.setdefault(scope_id, [])
+        return calculate_tax(scope, assets, fx_rates, filed_losses, today, cached_results)
 
     version = (today, fx_rates.revision)
     return snapshot.results.get_or_compute(("tax", scope_id), calculate_scope, version)
