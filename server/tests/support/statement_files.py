@@ -8,6 +8,7 @@ import openpyxl
 import pytest
 from reportlab.pdfgen.canvas import Canvas
 
+from plusvalo.statements.details import find_row_error
 from plusvalo.statements.errors import StatementError
 from plusvalo.statements.parse import parse_statement
 
@@ -60,7 +61,12 @@ def build_pdf(*pages, password=None):
 
 
 def parse_rows(content):
-    return parse_statement(content).rows
+    """Return the rows, each with the error that a review would show for its own fields."""
+    rows = parse_statement(content).rows
+    for row in rows:
+        if row.skip_reason is None:
+            row.error = row.error or find_row_error(row)
+    return rows
 
 
 def parse_active_rows(content):

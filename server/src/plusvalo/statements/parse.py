@@ -1,6 +1,5 @@
 """The entry points: a file's bytes to rows, or to text for the AI import."""
 
-from plusvalo.statements.details import find_row_error
 from plusvalo.statements.detection import detect_format
 from plusvalo.statements.errors import StatementError, StatementErrorCode
 from plusvalo.statements.readers.file_types import read_document
@@ -27,7 +26,8 @@ def parse_statement(content: bytes, broker: Broker | None = None) -> ParsedState
         move_purchases_first(rows)
         convert_rights(rows)
     for row in rows:
-        row.error = None if row.skip_reason else row.error or find_row_error(row)
+        if row.skip_reason:
+            row.error = None
     return ParsedStatement(
         broker=detected_broker,
         report_kind=f"{detected_broker}_{report_format.kind}",

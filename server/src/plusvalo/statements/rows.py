@@ -53,7 +53,7 @@ class AssetReference:
 
 @dataclass(slots=True, kw_only=True)
 class StatementRow:
-    """One transaction of a statement. It is valid when `error` and `skip_reason` are both None.
+    """One transaction of a statement. Only `details.build_details` checks that it is complete.
 
     Figures are unsigned, and None where the file does not state them. `amount` is gross: before
     fees and withholding. A trade needs `unit_price` or `amount`.

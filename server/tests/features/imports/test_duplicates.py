@@ -290,3 +290,12 @@ def test_incoming_leg_of_a_recorded_fund_transfer_is_a_duplicate(importer):
     )
 
     assert batch.list_values("status") == ["duplicate"]
+
+
+def test_complete_row_is_not_a_duplicate_of_an_incomplete_row_in_an_earlier_file(importer):
+    batch = importer.upload_files(
+        build_template(build_row("Buy", "2025-03-03", 10)),
+        build_template(build_row("Buy", "2025-03-03", 10, 100)),
+    )
+
+    assert batch.list_values("status", "errorCode") == [("error", "missing_value"), ("new", None)]

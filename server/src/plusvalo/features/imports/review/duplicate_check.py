@@ -16,6 +16,7 @@ from plusvalo.features.imports.duplicates.records import Candidate, Duplicate, R
 from plusvalo.features.imports.review.asset_matching import AssetMatcher
 from plusvalo.features.imports.review.reviewed_row import ReviewedRow
 from plusvalo.features.imports.values import ErrorDetails, ImportFile, Report, TransactionLink
+from plusvalo.statements.details import find_row_error
 from plusvalo.statements.errors import RowErrorCode
 
 
@@ -130,10 +131,12 @@ def _match_files(
             candidates = [item for item in candidates if item.transaction_id not in own_ids]
         duplicates |= find_duplicates(queries, report, candidates, asset_ids_with_isin)
         if file_index != items[-1].content.file_index:
+            # A later file's row must not count as the duplicate of one that cannot be imported.
             index.add_candidates(
                 Candidate(item.transaction_id, query.asset_id, query.fingerprint, report)
                 for query in queries
                 if query.row_index not in duplicates
                 and (item := item_by_index[query.row_index]).row.error is None
+                and find_row_error(item.row) is None
             )
     return duplicates
