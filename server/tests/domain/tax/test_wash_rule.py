@@ -70,6 +70,16 @@ def test_staking_reward_is_no_replacement():
     assert history.compute_totals(2025).deferred_loss_eur == 0
 
 
+def test_spin_off_shares_are_no_replacement():
+    history = build_loss_sale()
+    parent_id = history.add_asset()
+    terms = {"target_asset_id": history.asset_id, "target_quantity": 20, "cost_fraction": "0.2"}
+    history.add_purchase("2025-04-10", 100, 10, asset_id=parent_id)
+    history.add_transaction("spin_off", "2025-05-01", asset_id=parent_id, **terms)
+
+    assert history.compute_totals(2025).deferred_loss_eur == 0
+
+
 @pytest.mark.parametrize(("asset_type", "expected"), [("share", 100), ("fund", 0), ("crypto", 0)])
 def test_exchange_gain_offsets_the_tested_loss_of_funds_and_crypto(asset_type, expected):
     history = HistoryBuilder(asset_type)
@@ -164,6 +174,19 @@ def test_recent_purchase_is_still_a_replacement_after_an_exchange():
     history.add_transaction(
         "asset_exchange", "2025-05-01", quantity=150, target_asset_id=target_id, target_quantity=15
     )
+    history.add_sale("2025-05-10", 10, 80, asset_id=target_id)
+
+    assert history.compute_totals(2025).deferred_loss_eur == 100
+
+
+def test_purchase_is_not_the_single_one_once_units_were_transferred_in():
+    history = HistoryBuilder("fund")
+    target_id = history.add_asset("fund")
+    history.add_purchase("2020-01-10", 100, 10)
+    history.add_transaction(
+        "fund_transfer", "2025-04-10", quantity=100, target_asset_id=target_id, target_quantity=10
+    )
+    history.add_purchase("2025-04-20", 5, 80, asset_id=target_id)
     history.add_sale("2025-05-10", 10, 80, asset_id=target_id)
 
     assert history.compute_totals(2025).deferred_loss_eur == 100

@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from plusvalo.core.errors import ApiError, ConflictError
+from plusvalo.core.errors import ApiError
 from plusvalo.domain.assets import Asset
 from plusvalo.domain.performance.prices import Price
 from plusvalo.domain.planning.sale_queries import find_first_deductible_date, find_quantity_for_cash
@@ -10,8 +10,9 @@ from plusvalo.domain.tax.issues import IssueKind
 from plusvalo.domain.tax.results import Sale
 from plusvalo.domain.tax.windows import find_last_sensitive_day, is_window_length_unconfirmed
 from plusvalo.domain.transactions import Trade
-from plusvalo.domain.values import ZERO, format_decimal
+from plusvalo.domain.values import ZERO
 from plusvalo.features.ledger.reader import get_asset
+from plusvalo.features.ledger.validation import QuantityExceedsHoldingsError
 from plusvalo.features.performance.responses import build_price_response
 from plusvalo.features.planning.dependencies import PlanningData
 from plusvalo.features.planning.responses import get_effect_fields
@@ -25,7 +26,8 @@ def simulate_sale(data: PlanningData, request: SaleSimulationInput) -> SaleSimul
     scope, today, simulator = calculation.scope, calculation.today, SaleSimulator(calculation)
     held_quantity = calculation.get_held_quantities(asset.id).get(request.portfolio_id, ZERO)
     quantity = request.quantity or held_quantity
-    _require_holding(asset, quantity, held_quantity, today)
+    if quantity > held_quantity or not held_quantity:
+        raise QuantityExceedsHoldingsError(asset, today, quantity - held_quantity)
     market_price = data.find_price(scope, asset.id) if request.unit_price is None else None
     trade = _build_trade(request, asset, quantity, market_price, today)
     order = HypotheticalSale(request.portfolio_id, trade)
@@ -85,18 +87,6 @@ def _build_trade(
         fees=request.fees,
         fee_currency=request_currency,
     )
-
-
-def _require_holding(asset: Asset, quantity: Decimal, held_quantity: Decimal, today: date) -> None:
-    if quantity > held_quantity or not held_quantity:
-        raise ConflictError(
-            "quantity_exceeds_holdings",
-            f"Quantity exceeds holdings of asset {asset.id} on {today}",
-            asset_id=str(asset.id),
-            asset_name=asset.name,
-            date=today.isoformat(),
-            missing_quantity=format_decimal(quantity - held_quantity),
-        )
 
 
 def _require_rates(sale: Sale) -> None:
