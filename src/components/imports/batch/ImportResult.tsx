@@ -12,6 +12,7 @@ import { useImportTexts } from '../useImportTexts';
 export function ImportResult({ batch }: BatchProps): ReactElement {
   const { t } = useTranslation('imports');
   const { describeCommit, describeFiles } = useImportTexts();
+  const isComplete = batch.pendingCount === 0;
   const id = batch.portfolioId;
   const portfolio = usePortfolios().data?.items.find((item) => item.id === id);
 
@@ -27,8 +28,8 @@ export function ImportResult({ batch }: BatchProps): ReactElement {
 
   return (
     <EmptyState
-      icon="check-circle-outline"
-      tone="positive"
+      icon={isComplete ? 'check-circle-outline' : 'progress-check'}
+      tone={isComplete ? 'positive' : 'warning'}
       title={describeCommit(batch)}
       message={`${describeBrokers(batch)} · ${describeFiles(batch)}`}
       action={{ label: t('result.taxReport'), onPress: openTaxReport }}

@@ -23,7 +23,8 @@ export function ImportAssetRow({ importId, reference }: ImportAssetRowProps): Re
   function describeMatch(): string | undefined {
     // A reference that creates an asset gives it its own id.
     if (asset.id !== referenceId) return t('assets.matched', { name: asset.name });
-    return isin ?? asset.isin ?? (asset.type === 'crypto' ? undefined : t('assets.noIsin'));
+    if (asset.type === 'crypto' || label === isin) return undefined;
+    return isin ?? asset.isin ?? t('assets.noIsin');
   }
 
   async function pickType(): Promise<void> {
