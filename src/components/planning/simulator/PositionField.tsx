@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { Position } from '@/api/positions';
 import { AssetMonogram, pickOption } from '@/components';
 import { PickerInput } from '@/components/form';
-import { useFormat } from '@/format';
 import { useTranslation } from '@/i18n';
+import { useReportLocale } from '@/report/reportLocale';
+import { describeQuantity } from '@/report/reportText';
 
 export interface PositionFieldProps {
   positions: Position[];
@@ -18,11 +19,11 @@ export function PositionField({
   onPositionChange,
 }: PositionFieldProps): ReactElement {
   const { t } = useTranslation('planning');
-  const { formatQuantity } = useFormat();
+  const locale = useReportLocale();
 
   function describePosition({ holding, portfolio }: Position): string {
     return t('simulator.held', {
-      quantity: formatQuantity(holding.quantity),
+      units: describeQuantity(holding.quantity, locale),
       portfolio: portfolio.name,
     });
   }
