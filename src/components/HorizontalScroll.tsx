@@ -46,8 +46,10 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   indicator: {
     position: 'absolute',
-    right: spacing.xxs,
-    borderRadius: radii.full,
+    right: 0,
+    paddingVertical: spacing.xs,
+    borderTopLeftRadius: radii.sm,
+    borderBottomLeftRadius: radii.sm,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
     pointerEvents: 'none',

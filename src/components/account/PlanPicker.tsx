@@ -52,8 +52,10 @@ export function PlanPicker({ plans, value, onChange }: PlanPickerProps): ReactEl
               />
             </Row>
             <Text variant="figureMedium">{formatStorePrice(plan)}</Text>
-            <Row gap="xs" justify="space-between" wrap style={styles.period}>
-              <Text variant="caption">{t(`paywall.plans.${plan.id}.period`)}</Text>
+            <Row gap="xs" justify="space-between" wrap>
+              <Text variant="caption" style={styles.period}>
+                {t(`paywall.plans.${plan.id}.period`)}
+              </Text>
               {plan.id === 'annual' && discount > 0 && (
                 <Pill
                   tone="positive"
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  period: { minHeight: spacing.xxl, alignContent: 'center' },
+  // As tall as the discount pill, so that both plans have their period on the same line.
+  period: { paddingVertical: spacing.xs },
 });

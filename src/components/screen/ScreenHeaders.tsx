@@ -71,7 +71,7 @@ export function NavigationHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
