@@ -86,5 +86,5 @@ export function TransactionSummary({
 }
 
 const styles = StyleSheet.create({
-  details: { columnGap: spacing.md },
+  details: { columnGap: spacing.xl },
 });
