@@ -51,13 +51,18 @@ async function launchApp(api: InMemoryApi, services: TestServices, initialUrl: s
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await advanceTime(0);
+  const user = userEvent.setup();
 
   return {
     api,
     services,
     getPathname,
     getSearchParams,
-    user: userEvent.setup(),
+    user,
+    async pressControl(name: string | RegExp, role = 'button') {
+      await user.press(await screen.findByRole(role, { name }));
+      await advanceTime(0);
+    },
     setAirplaneMode: (isOn: boolean) => act(async () => services.network.setAirplaneMode(isOn)),
     /** A cold start on the same phone. */
     async restartApp(url = '/') {

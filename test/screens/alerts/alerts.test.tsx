@@ -5,9 +5,7 @@ import { buildAlert, buildAlertRule } from '../../api/fixtures/alerts';
 import { buildAsset } from '../../api/fixtures/ledger';
 import { buildHolding, buildPrice } from '../../api/fixtures/tracker';
 import { completePurchase } from '../../purchase';
-import { advanceTime, renderApp } from '../../renderApp';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp } from '../../renderApp';
 
 const LOSS_NOTICE = buildAlert({
   id: 'alert-2',
@@ -26,14 +24,9 @@ function createApi(plan: 'free' | 'pro' = 'pro') {
   return api;
 }
 
-async function pressControl(app: App, role: 'button' | 'radio' | 'switch', name: string | RegExp) {
-  await app.user.press(await screen.findByRole(role, { name }));
-  await advanceTime(1000);
-}
-
 async function renderRules(api = createApi()) {
   const app = await renderApp({ api, url: '/alerts' });
-  await pressControl(app, 'radio', 'Mis alertas');
+  await app.pressControl('Mis alertas', 'radio');
   return app;
 }
 
@@ -78,7 +71,7 @@ describe('Alert feed', () => {
   it('opens the asset of an alert and marks only that alert as read', async () => {
     const app = await renderApp({ api: createApi(), url: '/alerts' });
 
-    await pressControl(app, 'button', /Ejemplo SA/);
+    await app.pressControl(/Ejemplo SA/);
 
     expect(app.getPathname()).toBe('/asset/asset-1');
     expect(app.api.state.alerts.feed.map(({ isRead }) => isRead)).toEqual([true, false]);
@@ -89,7 +82,7 @@ describe('Alert feed', () => {
     api.state.alerts.feed = [{ ...LOSS_NOTICE, portfolioId: 'portfolio-2' }];
     const app = await renderApp({ api, url: '/alerts' });
 
-    await pressControl(app, 'button', /Otra SA/);
+    await app.pressControl(/Otra SA/);
 
     expect(app.getPathname()).toBe('/loss-sales');
     expect(app.getSearchParams()).toEqual({ portfolioId: 'portfolio-2' });
@@ -99,7 +92,7 @@ describe('Alert feed', () => {
     const app = await renderApp({ api: createApi(), url: '/alerts' });
     expect(await screen.findAllByText('Nuevo')).toHaveLength(2);
 
-    await pressControl(app, 'button', 'Marcar como leídos');
+    await app.pressControl('Marcar como leídos');
 
     expect(screen.queryByText('Nuevo')).toBeNull();
   });
@@ -109,7 +102,7 @@ describe('Alert rules', () => {
   it('pauses a rule', async () => {
     const app = await renderRules();
 
-    await pressControl(app, 'switch', /Ejemplo SA/);
+    await app.pressControl(/Ejemplo SA/, 'switch');
 
     expect(screen.getByText(/En pausa/)).toBeVisible();
   });
@@ -120,7 +113,7 @@ describe('Alert rules', () => {
       throw new HttpError(500, 'internal_error');
     };
 
-    await pressControl(app, 'switch', /Ejemplo SA/);
+    await app.pressControl(/Ejemplo SA/, 'switch');
 
     expect(screen.getByText(/El servidor ha fallado/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: /Ejemplo SA/ })).toBeChecked();
@@ -129,26 +122,26 @@ describe('Alert rules', () => {
   it('pauses the anomaly feed', async () => {
     const app = await renderRules();
 
-    await pressControl(app, 'switch', 'Anomalías');
+    await app.pressControl('Anomalías', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Anomalías' })).not.toBeChecked();
   });
 
   it('lists an edited rule with its new condition', async () => {
     const app = await renderRules();
-    await pressControl(app, 'button', /Ejemplo SA/);
-    await pressControl(app, 'button', 'Editar');
+    await app.pressControl(/Ejemplo SA/);
+    await app.pressControl('Editar');
 
-    await pressControl(app, 'radio', 'Baja');
-    await pressControl(app, 'button', 'Guardar');
+    await app.pressControl('Baja', 'radio');
+    await app.pressControl('Guardar');
 
     expect(screen.getByText(/Si baja a 120,00/)).toBeVisible();
   });
 
   it('deletes a rule after confirmation', async () => {
     const app = await renderRules();
-    await pressControl(app, 'button', /Ejemplo SA/);
-    await pressControl(app, 'button', 'Eliminar');
+    await app.pressControl(/Ejemplo SA/);
+    await app.pressControl('Eliminar');
 
     await app.user.press(
       within(screen.getByTestId('dialog')).getByRole('button', { name: 'Eliminar' }),
@@ -161,7 +154,7 @@ describe('Alert rules', () => {
     const app = await renderRules(createApi('free'));
     expect(screen.getByText(/siguen guardadas/)).toBeVisible();
 
-    await pressControl(app, 'switch', /Ejemplo SA/);
+    await app.pressControl(/Ejemplo SA/, 'switch');
 
     expect(app.getPathname()).toBe('/paywall');
   });
@@ -171,7 +164,7 @@ describe('Alert form', () => {
   it('opens for a free user after the purchase', async () => {
     const app = await renderApp({ api: createApi('free'), url: '/alerts' });
 
-    await pressControl(app, 'button', 'Nueva alerta');
+    await app.pressControl('Nueva alerta');
     await completePurchase();
 
     expect(await screen.findByLabelText('Precio de aviso')).toBeVisible();
@@ -181,7 +174,7 @@ describe('Alert form', () => {
     const app = await renderApp({ api: createApi(), url: '/alert-rules/form?assetId=asset-1' });
 
     await app.user.type(await screen.findByLabelText('Precio de aviso'), '130,5');
-    await pressControl(app, 'button', 'Guardar');
+    await app.pressControl('Guardar');
 
     expect(app.api.getRequests('createAlertRule')[0].body).toEqual({
       kind: 'price_above',
@@ -214,8 +207,8 @@ describe('Alert form', () => {
   it('saves a portfolio drop as a fraction', async () => {
     const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
 
-    await pressControl(app, 'radio', 'De cartera');
-    await pressControl(app, 'button', 'Guardar');
+    await app.pressControl('De cartera', 'radio');
+    await app.pressControl('Guardar');
 
     expect(app.api.getRequests('createAlertRule')[0].body).toEqual({
       kind: 'portfolio_drop',
@@ -227,10 +220,10 @@ describe('Alert form', () => {
 
   it('refuses a drop of 100% or more', async () => {
     const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
-    await pressControl(app, 'radio', 'De cartera');
+    await app.pressControl('De cartera', 'radio');
 
     await app.user.type(screen.getByLabelText('Caída en un día'), '00');
-    await pressControl(app, 'button', 'Guardar');
+    await app.pressControl('Guardar');
 
     expect(screen.getByText('Escribe un porcentaje menor que 100.')).toBeVisible();
   });
@@ -239,7 +232,7 @@ describe('Alert form', () => {
     const app = await renderApp({ api: createApi(), url: '/alert-rules/form' });
 
     await app.user.type(await screen.findByLabelText('Precio de aviso'), '130');
-    await pressControl(app, 'button', 'Guardar');
+    await app.pressControl('Guardar');
 
     expect(app.api.getRequests('createAlertRule')).toEqual([]);
   });

@@ -9,7 +9,7 @@ it('changes the inferred type of a new asset', async () => {
   api.state.imports.assets = [buildImportAsset({ isin: 'IE0000000001' })];
   const app = await renderReview(api);
 
-  await app.pressButton(/IE0000000001/);
+  await app.pressControl(/IE0000000001/);
   await app.user.press(await screen.findByRole('radio', { name: 'ETF' }));
 
   expect(await screen.findByRole('button', { name: 'ETF' })).toHaveTextContent(/IE0000000001/);
@@ -20,13 +20,13 @@ it('matches a name with no ISIN to an asset of the user', async () => {
   api.state.imports.assets = [buildImportAsset()];
   api.state.ledger.assets = [buildAsset({ id: 'held-asset', name: 'Inditex' })];
   const app = await renderReview(api);
-  await app.pressButton(/EJE.ES/);
-  await app.pressButton('Is the same as: A new asset');
+  await app.pressControl(/EJE.ES/);
+  await app.pressControl('Is the same as: A new asset');
   await app.user.press(await screen.findByRole('radio', { name: 'Find another asset' }));
-  await app.pressButton(/Inditex/);
+  await app.pressControl(/Inditex/);
   await screen.findByRole('button', { name: 'Is the same as: Inditex' });
 
-  await app.pressButton('Save');
+  await app.pressControl('Save');
 
   expect(await screen.findByText('Matched to Inditex')).toBeOnTheScreen();
 });

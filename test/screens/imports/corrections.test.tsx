@@ -24,13 +24,13 @@ function fillField(label, text) {
 }
 
 async function fillLot(app, isoDate, cost) {
-  await app.pressButton('Purchase date');
+  await app.pressControl('Purchase date');
   fireEvent.changeText(screen.getByTestId('date-picker'), isoDate);
   fillField('Total cost with fees', cost);
 }
 
 async function saveCorrection(app) {
-  await app.pressButton('Save');
+  await app.pressControl('Save');
   await screen.findByText('1 transaction selected');
   return app.api.getRequests('correctImportRow')[0].body;
 }
@@ -76,7 +76,7 @@ it('requires the purchases of transferred units to add up to them', async () => 
   await fillLot(app, '2020-01-10', '400');
   fillField('Quantity', '12');
 
-  await app.pressButton('Save');
+  await app.pressControl('Save');
 
   expect(await screen.findByText('The quantities must add up to 10.')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ it('requires the purchases of transferred units to add up to them', async () => 
 it('sets the direction of a row that has a total and no price', async () => {
   const app = await openCorrection(NO_DIRECTION);
 
-  await app.pressButton('Sell');
+  await app.pressControl('Sell');
 
   expect(await saveCorrection(app)).toMatchObject({ type: 'sell', amount: '150', unitPrice: null });
 });
@@ -93,7 +93,7 @@ it('marks every row with no direction as a purchase', async () => {
   const app = await renderReview(createReviewApi([NO_DIRECTION, NO_DIRECTION]));
   await app.openRow(0);
 
-  await app.pressButton('All are purchases');
+  await app.pressControl('All are purchases');
   await app.confirmDialog('Save');
 
   expect(await screen.findByText('2 transactions selected')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ it('does not accept zero as the value of a swap', async () => {
   const app = await openCorrection({ status: 'error', errorCode: 'market_value_required' });
   fillField('Total value in euros that day', '0');
 
-  await app.pressButton('Save');
+  await app.pressControl('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/zero/);
   expect(app.api.getRequests('correctImportRow')).toEqual([]);
@@ -150,8 +150,8 @@ it('moves units that left the broker to another portfolio', async () => {
   const app = await renderReview(api);
   await app.openRow(0);
 
-  await app.pressButton('Change of broker');
-  await app.pressButton('Destination portfolio');
+  await app.pressControl('Change of broker');
+  await app.pressControl('Destination portfolio');
   await app.user.press(await screen.findByRole('radio', { name: 'XTB' }));
   await screen.findByRole('button', { name: 'Destination portfolio: XTB' });
 
@@ -166,7 +166,7 @@ it('refuses a withholding while the amount is still the net one', async () => {
   const app = await openCorrection(NET_DIVIDEND);
   fillField(/^Spanish withholding/, '19');
 
-  await app.pressButton('Save');
+  await app.pressControl('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/net €81.00 plus the withholdings/);
   expect(app.api.getRequests('correctImportRow')).toEqual([]);
@@ -198,7 +198,7 @@ it('edits a purchase that a correction added', async () => {
 it('removes a purchase that a correction added', async () => {
   const app = await openCorrection({ type: 'sell', openingLots: [OPENING_LOT] });
 
-  await app.pressButton('Remove this purchase');
+  await app.pressControl('Remove this purchase');
 
   expect(await saveCorrection(app)).toEqual({ openingLots: [] });
 });
@@ -214,7 +214,7 @@ it('leads from a sale above holdings to the earlier row that may supply its unit
   );
   await app.openRow(1);
 
-  await app.pressButton('Open that row');
+  await app.pressControl('Open that row');
 
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('10');
 });
@@ -224,7 +224,7 @@ it.each(['unmatched_cancellation', 'unmatched_withholding', 'withholding_differs
   async (errorCode) => {
     const app = await openCorrection({ status: 'error', errorCode });
 
-    await app.pressButton('See my transactions');
+    await app.pressControl('See my transactions');
 
     expect(app.getSearchParams()).toEqual({ id: 'portfolio-1', tab: 'transactions' });
   },
@@ -235,7 +235,7 @@ it.each(['unmatched_cancellation', 'invalid_number'])(
   async (errorCode) => {
     const app = await openCorrection({ status: 'error', errorCode });
 
-    await app.pressButton('Dismiss row');
+    await app.pressControl('Dismiss row');
     await app.confirmDialog('Dismiss');
 
     expect(app.api.state.imports.rows[0].resolution).toBe('dismissed');

@@ -20,7 +20,7 @@ it('lists an import in the history with its pending rows', async () => {
 it('undoes a committed import after confirmation', async () => {
   const app = await renderReview(createReviewApi([{ resolution: 'imported' }], COMMITTED));
 
-  await app.pressButton('Undo import');
+  await app.pressControl('Undo import');
   await app.confirmDialog('Undo');
 
   expect(await screen.findByText('Undone')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('names the asset when an undo would leave a sale above holdings', async () =>
   };
   const app = await renderReview(api);
 
-  await app.pressButton('Undo import');
+  await app.pressControl('Undo import');
   await app.confirmDialog('Undo');
 
   expect(await screen.findByText(/Otra SA/)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ it('commits a pending row that no longer has an error', async () => {
   const app = await renderReview(createReviewApi([{ resolution: 'imported' }, {}], COMMITTED));
   await screen.findByText('1 transaction selected');
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   expect(await screen.findByText('2 transactions imported')).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ it('leads to another import whose pending rows are now fixed', async () => {
   api.handlers.listImports = () => ({ items: [otherBatch], nextCursor: null });
   const app = await renderReview(api);
 
-  await app.pressButton('Show rows');
+  await app.pressControl('Show rows');
 
   expect(app.getPathname()).toBe('/imports/import-2');
 });
@@ -71,7 +71,7 @@ it('counts the updated transactions of an import that added none', async () => {
 it('offers another import after a commit', async () => {
   const app = await renderReview(createReviewApi([{ resolution: 'imported' }], COMMITTED));
 
-  await app.pressButton('Import another statement');
+  await app.pressControl('Import another statement');
 
   expect(app.getPathname()).toBe('/imports/new');
 });

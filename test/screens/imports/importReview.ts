@@ -32,9 +32,6 @@ export async function renderReview(api: InMemoryApi, { isPrivacyModeOn = false }
   const app = await renderApp({ api, url: '/imports/import-1', settings });
   return {
     ...app,
-    async pressButton(name: string | RegExp) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    },
     async confirmDialog(name: string) {
       const dialog = within(await screen.findByTestId('dialog'));
       await app.user.press(dialog.getByRole('button', { name }));

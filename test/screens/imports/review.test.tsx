@@ -39,9 +39,9 @@ it('commits only the selected rows, then offers the tax report', async () => {
   const app = await renderReview(createReviewApi([{}, {}]));
   await app.user.press((await findRow(0)).getByRole('checkbox'));
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
   await screen.findByText('1 transaction imported');
-  await app.pressButton('See tax report');
+  await app.pressControl('See tax report');
 
   expect(getCommittedIndexes(app.api)).toEqual([1]);
   expect(app.getPathname()).toBe('/tax');
@@ -52,7 +52,7 @@ it('commits 10,000 rows without loading them', async () => {
   await screen.findByText('10,000 transactions selected');
   expect(screen.getAllByRole('checkbox').length).toBeLessThan(100);
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   await screen.findByText('10,000 transactions imported');
   expect(app.api.getRequests('listImportRows').filter(({ query }) => query.cursor)).toEqual([]);
@@ -62,7 +62,7 @@ it('clears the selection of all rows at once', async () => {
   const app = await renderReview(createReviewApi([{}, {}]));
   await screen.findByText('2 transactions selected');
 
-  await app.pressButton('Deselect all');
+  await app.pressControl('Deselect all');
 
   expect(screen.getByText('0 transactions selected')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ it('warns before importing a selected duplicate', async () => {
   const app = await renderReview(createReviewApi([{ status: 'duplicate' }]));
   await app.user.press((await findRow(0)).getByRole('checkbox'));
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   expect(await screen.findByText(/They will count twice/)).toBeOnTheScreen();
   expect(app.api.getRequests('commitImport')).toEqual([]);
@@ -86,7 +86,7 @@ it('unselects a row that became a duplicate when the review is stale', async () 
   const app = await renderReview(api);
   await screen.findByText('1 transaction selected');
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   expect(await screen.findByText(/Your data changed while you were reviewing/)).toBeOnTheScreen();
   expect(await screen.findByText('0 transactions selected')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ it('warns before leaving out a flagged AI row', async () => {
   const app = await renderReview(createReviewApi([{}, { flag: 'low_confidence' }]));
   await screen.findByText('1 transaction selected');
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   expect(await screen.findByText('Some doubtful rows are not selected')).toBeOnTheScreen();
   expect(app.api.getRequests('commitImport')).toEqual([]);
@@ -160,7 +160,7 @@ it('states the "do not buy until" date of an imported loss sale', async () => {
   const app = await renderReview(api);
   await screen.findByText('1 transaction selected');
 
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
 
   expect(await screen.findByTestId('dialog')).toHaveTextContent(/10 July 2026/);
 });
@@ -168,7 +168,7 @@ it('states the "do not buy until" date of an imported loss sale', async () => {
 it('discards a review after confirmation', async () => {
   const app = await renderReview(createReviewApi([{}]));
 
-  await app.pressButton('Discard import');
+  await app.pressControl('Discard import');
   await app.confirmDialog('Discard');
 
   expect(app.api.state.imports.batches[0].status).toBe('discarded');
@@ -177,11 +177,11 @@ it('discards a review after confirmation', async () => {
 it('keeps an error row after the commit until it is dismissed', async () => {
   const app = await renderReview(createReviewApi([{}, EXCESSIVE_SALE]));
   await screen.findByText('1 transaction selected');
-  await app.pressButton('Confirm import');
+  await app.pressControl('Confirm import');
   await app.confirmDialog('Import the rest');
   await screen.findByText('Pending rows');
 
-  await app.pressButton('Dismiss all');
+  await app.pressControl('Dismiss all');
   await app.confirmDialog('Dismiss');
 
   expect(app.api.state.imports.rows.map((row) => row.resolution)).toEqual([

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { HttpError, InMemoryApi, TimeoutError } from '../../api';
 import { buildAsset, buildPortfolio, buildTrade } from '../../api/fixtures/ledger';
-import { advanceTime, renderApp } from '../../renderApp';
+import { renderApp } from '../../renderApp';
 
 const EDIT_URL = '/transactions/form?transactionId=transaction-1';
 
@@ -21,18 +21,13 @@ async function renderForm({
   api.state.ledger.transactions.push(trade);
   const app = await renderApp({ api, url });
 
-  async function pressControl(name: string | RegExp, role = 'button') {
-    await app.user.press(await screen.findByRole(role, { name }));
-    await advanceTime(0);
-  }
-
   async function fillFields(textByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textByLabel)) {
       await app.user.paste(await screen.findByLabelText(label), text);
     }
   }
 
-  return { ...app, pressControl, fillFields };
+  return { ...app, fillFields };
 }
 
 test('a purchase typed with Spanish separators is sent as exact decimals', async () => {

@@ -26,18 +26,13 @@ export async function renderTaxApp({
 }: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ url, api, ...options });
 
-  async function pressControl(name: string | RegExp, role = 'button') {
-    await app.user.press(await screen.findByRole(role, { name }));
-    await advanceTime(0);
-  }
-
   async function fillField(label: string, text: string) {
     await app.user.paste(await screen.findByLabelText(label), text);
     await advanceTime(DEBOUNCE_DELAY_MS);
     await advanceTime(0);
   }
 
-  return { ...app, pressControl, fillField };
+  return { ...app, fillField };
 }
 
 export function renderReport(
