@@ -1,5 +1,4 @@
 import asyncio
-import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -22,8 +21,6 @@ logger = logging.getLogger(__name__)
 
 MAX_BODY_BYTES = 1_000_000
 EVICTION_INTERVAL_SECONDS = 60
-# A ledger is many long-lived objects, which the default threshold would scan again and again.
-_GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 
 def create_api() -> FastAPI:
@@ -58,7 +55,6 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     with context.session_factory.begin() as session:
         verify_keys(session)
     app.state.connection_semaphore = anyio.Semaphore(context.settings.database_pool_size)
-    gc.set_threshold(_GARBAGE_COLLECTION_THRESHOLD)
     eviction_task = asyncio.create_task(_run_eviction_loop(context))
     yield
     eviction_task.cancel()

@@ -1,5 +1,6 @@
 """The objects that a process creates once and that requests and jobs share."""
 
+import gc
 from dataclasses import dataclass
 
 from sqlalchemy import Engine, event
@@ -21,6 +22,8 @@ from plusvalo.providers.statement_extractor import StatementExtractor
 from plusvalo.providers.summarizer import Summarizer
 
 _SHARED_CACHE_ENTRY_COUNT = 1000
+# A ledger is many long-lived objects, which the default threshold would scan again and again.
+_GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -56,6 +59,7 @@ class AppContext:
 
 def create_context(settings: Settings, providers: Providers, clock: Clock) -> AppContext:
     configure_keyring(settings)
+    gc.set_threshold(_GARBAGE_COLLECTION_THRESHOLD)
     engine = create_database_engine(
         settings.database_url, settings.database_pool_size, get_keyring().get_application_name()
     )
