@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 
 import type { TransactionValues } from './transactionSchema';
 import type { FieldName } from './transactionTypes';
+import { useEcbRate } from './useEcbRate';
 
 interface DetailFieldsCardProps {
   control: Control<TransactionValues>;
@@ -14,7 +15,7 @@ interface DetailFieldsCardProps {
   children: ReactNode;
 }
 
-/** Holds the optional fields. It starts expanded if one has a value, and stays so while one has an error. */
+/** Holds the optional fields. It starts expanded if one has a value, and stays so while one needs input. */
 export function DetailFieldsCard({
   control,
   names,
@@ -24,11 +25,15 @@ export function DetailFieldsCard({
   const { errors } = useFormState({ control });
   const values = useWatch({ control, name: names });
   const [isExpanded, setIsExpanded] = useState(values.some((value) => value !== ''));
+  const ecbRate = useEcbRate(control);
+  const needsInput = names.some(
+    (name) => name in errors || (name === 'eurRate' && ecbRate.isMissing),
+  );
 
   return (
     <ExpandableCard
       summary={<Text variant="bodyMedium">{t('transactionForm.details')}</Text>}
-      isExpanded={isExpanded || names.some((name) => name in errors)}
+      isExpanded={isExpanded || needsInput}
       onToggle={() => setIsExpanded(!isExpanded)}
     >
       <Column gap="lg">{children}</Column>

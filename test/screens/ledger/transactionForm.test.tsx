@@ -9,8 +9,9 @@ const EDIT_URL = '/transactions/form?transactionId=transaction-1';
 async function renderForm({
   url = '/transactions/form?assetId=asset-1',
   trade = buildTrade(),
+  handlers = {},
 } = {}) {
-  const api = new InMemoryApi();
+  const api = new InMemoryApi(handlers);
   api.state.ledger.portfolios.push(buildPortfolio());
   api.state.ledger.assets.push(
     buildAsset(),
@@ -209,6 +210,16 @@ test('an empty exchange rate shows the ECB rate that will apply', async () => {
   await app.pressControl(/Más detalles/);
 
   expect(await screen.findByPlaceholderText('1,0465')).toBeVisible();
+});
+
+test('the form asks for an exchange rate that the ECB lacks', async () => {
+  const getFxRate = () => {
+    throw new HttpError(404, 'not_found');
+  };
+
+  await renderForm({ url: '/transactions/form?assetId=asset-2', handlers: { getFxRate } });
+
+  expect(await screen.findByText(/El BCE no tiene cambio/)).toBeVisible();
 });
 
 test('a withholding typed for a dividend stays visible after the type changes to a sale', async () => {
