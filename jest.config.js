@@ -11,6 +11,8 @@ const untranspiledPackages = [
 module.exports = {
   // With a cold cache, the first screen test transforms every route module.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app, so a worker's heap grows until it is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
